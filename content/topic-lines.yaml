@@ -1484,7 +1484,7 @@ safety-at-home:
   default:
     - "{I'm|He's} safe at home."
     - Nobody at home is hurting or frightening {me|him}.
-  words: [ abuse, abusive, hits me, violent, not safe at home ]
+  words: [ abuse, abusive, violent, not safe at home ]
 
 travel:
   name: Travel
