@@ -1,0 +1,39 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { size, themedStyles, useTheme } from '../constants/theme';
+
+/** Hands Paper our colours, and keeps the app to one centred column in a wide window. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { dark, colors } = useTheme();
+  const wide = useWindowDimensions().width > size.column;
+  const paperTheme = useMemo(() => {
+    const base = dark ? MD3DarkTheme : MD3LightTheme;
+    return {
+      ...base,
+      colors: {
+        ...base.colors,
+        primary: colors.accent,
+        onSurface: colors.text,
+        outlineVariant: colors.divider,
+      },
+    };
+  }, [dark, colors]);
+
+  return (
+    <ThemeProvider theme={paperTheme}>
+      <StatusBar style="auto" />
+      <View style={styles.window}>
+        <View style={[styles.column, wide && styles.ruled]}>{children}</View>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: size.column, overflow: 'hidden' },
+  ruled: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, space, themedStyles, useTheme } from '../constants/theme';
+import { OfflineBanner } from './Notice';
+
+/** Leaves room under a focused field for its error or its suggestions. */
+const FIELD_CLEARANCE = 140;
+
+interface ScreenProps {
+  header?: ReactNode;
+  children: ReactNode;
+  /** A white page, as for chat and sign-in. */
+  plain?: boolean;
+  /** Keeps the footer above the keyboard. A form uses `FormBody` instead. */
+  aboveKeyboard?: boolean;
+  offlineMessage?: string;
+}
+
+export function Screen({
+  header,
+  children,
+  plain,
+  aboveKeyboard = false,
+  offlineMessage,
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      role="main"
+      style={[
+        layout.fill,
+        {
+          paddingTop: Math.max(top, space.sm),
+          backgroundColor: plain ? colors.plainPage : colors.page,
+        },
+      ]}
+    >
+      {header}
+      <OfflineBanner message={offlineMessage} />
+      {aboveKeyboard ? (
+        // The keyboard covers the home bar, so the footer's room for it is given back.
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-Math.max(bottom - space.md, 0)}
+          style={layout.fill}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+/** Room at the end of scrolling content that no footer or tab bar follows. */
+export function useBottomRoom(): { paddingBottom: number } {
+  return { paddingBottom: useSafeAreaInsets().bottom + space.xl };
+}
+
+export function Body({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={[layout.list, useBottomRoom()]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Scrolls the focused field clear of the keyboard. */
+export function FormBody({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FIELD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.list, layout.looseStack, useBottomRoom()]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>{children}</View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  footer: {
+    gap: space.sm,
+    paddingTop: 10,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.plainPage,
+  },
+}));

@@ -1,0 +1,13 @@
+export { PaywallScreen } from './account/PaywallScreen';
+export { SettingsScreen } from './account/SettingsScreen';
+export { BriefingScreen } from './attempt/BriefingScreen';
+export { ConsultationScreen } from './attempt/ConsultationScreen';
+export { DecisionScreen } from './attempt/DecisionScreen';
+export { InvestigationsScreen } from './attempt/InvestigationsScreen';
+export { ResultsScreen } from './attempt/ResultsScreen';
+export { DisclaimerScreen } from './auth/DisclaimerScreen';
+export { WelcomeScreen } from './auth/WelcomeScreen';
+export { LibraryScreen } from './library/LibraryScreen';
+export { CompareScreen } from './review/CompareScreen';
+export { HistoryScreen } from './review/HistoryScreen';
+export { ScorecardScreen } from './review/ScorecardScreen';

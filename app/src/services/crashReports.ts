@@ -1,0 +1,2 @@
+/** Called once, before the first render. */
+export function startCrashReports(): void {}

@@ -1,0 +1,15 @@
+export type VoiceProblem = 'denied' | 'unavailable' | 'nothingHeard' | 'failed';
+
+/** A dictation finishes with exactly one call, to `onEnd` or `onProblem`, unless it is cancelled. */
+export interface VoiceListener {
+  /** Everything heard so far, replacing the words of the last call. */
+  onWords(words: string): void;
+  onEnd(words: string): void;
+  onProblem(problem: VoiceProblem): void;
+}
+
+/** Either may be called at any time, even before the microphone has opened. */
+export interface Dictation {
+  stop(): void;
+  cancel(): void;
+}
