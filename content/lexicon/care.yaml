@@ -1,0 +1,261 @@
+# Everything in a plan that is not a drug. The groups that begin with "any" are used by the rules.
+
+same:
+  # How and when
+  - IV, intravenous, intravenously, parenteral
+  - oral, orally, PO, by mouth
+  - IM, intramuscular, intramuscularly
+  - subcutaneous, subcut, SC, s/c, SQ, subq
+  - topical, topically, cream, ointment
+  - nebulised, nebuliser, neb
+  - urgent, urgently, immediate, immediately, emergency, emergent, emergently, stat, ASAP, as soon as possible, straight away, right away, at once, prompt, promptly, same day, today, tonight, expedite, without delay, rapid
+  - routine, routinely, non-urgent, nonurgent, elective, electively
+  - before, prior to, ahead of, pre
+  - after, following, post
+  - alone, only, just, solely, on its own, monotherapy
+  - lifelong, life-long, long-term, longterm, indefinitely, for life, maintenance
+  - wait, await, delay, defer, postpone, put off, wait for
+
+  # Verbs
+  - refer, referral, ref, discuss with, d/w, dw, consult, involve, input, opinion, liaise, contact, call, bleep, page, speak to, speak with, talk to, phone, alert, seek, under the care of
+  - review, r/v, rv, reassess, reassessment, re-assess, reconsider, rationalise
+  - check, test, measure, screen, screening, assess, assessment, evaluate, investigate, investigation, look for, work-up, workup, w/u
+  - monitor, watch, watch for, keep an eye on, serial, surveillance, track, trend
+  - repeat, recheck, re-check, retest, rpt
+  - advise, advice, counsel, educate, education, explain, explanation, inform, information, tell, told, teach, warn, warning, discuss, discussion, leaflet, instruct
+  - reassure, reassurance
+  - reduce, reduction, decrease, lower, cut down, cut back, limit, restrict, restriction, minimise, less, lessen
+  - increase, raise, boost, uptitrate, up-titrate, step up
+  - taper, wean, reducing course, reducing regimen, reducing regime, reducing dose, tail off
+  - replace, replacement, supplement, supplementation, replete, repletion, top up
+  - correct, correction, normalise
+  - remove, removal, take out, retrieve, retrieval, extract, extraction
+  - notify, notification, notifiable, report
+  - isolate, isolation, side room, single room, barrier nursing, barrier nurse, contact precautions, cubicle
+  - elevate, elevation
+  - prophylaxis, prophylactic, ppx, prevention, preventive, preventative, prevent
+  - caution, careful, cautious, beware, care with
+
+  # Where and who
+  - admit, admission, inpatient, keep in, keep him in, keep her in
+  - discharge, send home, send him home, send her home, send them home, sent home, go home, d/c home, dc home, let him go, let her go, allow home
+  - outpatient, out-patient, OPD, OPA, clinic
+  - follow-up, followup, f/u, FU, see again, see him again, see her again, bring back
+  - safety-net, safety netting, safetynet, return precautions, worsening advice, red flag advice, when to return, when to come back, when to seek help, return if, come back if, seek help if, re-attend if, return advice
+  - critical care, ICU, ITU, HDU, intensive care, high dependency, PICU, intensivist, level 2 care, critical care outreach
+  - CCU, coronary care
+  - emergency department, ED, A&E, A and E, ER, emergency room, accident and emergency, casualty
+  - ambulance, 999, 911, blue light, paramedic
+  - senior, consultant, registrar, reg, SpR, attending, escalate, escalation, call for help, get help
+  - GP, general practitioner, family doctor, PCP, primary care
+  - MDT, multidisciplinary, multi-disciplinary, tumour board
+  - suspected cancer, 2WW, 2 week wait, two week wait, USC, cancer pathway, fast track, 2 week rule, two week rule, 2 week referral, two week referral, urgent cancer
+  - surgeon, surgical team, surgical, surgeons, general surgery, gen surg, surg, surgical registrar
+  - cardiology, cardiologist, cardio, cards
+  - cardiothoracic, cardiac surgery, cardiac surgeon, CT surgery, heart surgeon
+  - respiratory, pulmonology, pulmonologist, chest physician, resp, chest clinic
+  - gastroenterology, gastroenterologist, gastro, GI team
+  - hepatology, hepatologist, liver team, liver unit, liver specialist, liver centre
+  - neurology, neurologist, neuro
+  - neurosurgery, neurosurgeon, neurosurgical, neurosurg, NSGY
+  - rheumatology, rheumatologist, rheum
+  - endocrinology, endocrinologist, endocrine, endo
+  - haematology, haematologist, haem, heme
+  - oncology, oncologist
+  - nephrology, nephrologist, renal team, renal physician, kidney specialist
+  - urology, urologist, urological, uro
+  - gynaecology, gynaecologist, gynae, gyn, gynaecological, O&G, OBGYN, OB/GYN, obs and gynae
+  - obstetrics, obstetrician, OB
+  - paediatrics, paediatrician, paeds, peds
+  - orthopaedics, ortho, orthopod, T&O, orthopaedist
+  - orthogeriatrics, orthogeriatrician, orthogeris, ortho-geriatric
+  - ophthalmology, ophthalmologist, ophthalmic, ophthal, ophtho, opthalmology, eye casualty, eye clinic, eye specialist, eye doctor, eye unit, eye team
+  - ENT, otolaryngology, otolaryngologist, ear nose and throat
+  - dermatology, dermatologist, derm
+  - psychiatry, psychiatrist, psychiatric, psych, mental health team, mental health services, CMHT
+  - anaesthetist, anaesthetics, anaesthesia, anaesthesiologist, anaesthesiology
+  - microbiology, microbiologist, micro
+  - infectious diseases, ID team, tropical medicine
+  - sexual health, GUM, genitourinary medicine, genito-urinary medicine
+  - physiotherapy, physiotherapist, physio, physical therapy, physical therapist
+  - occupational therapy, occupational therapist, OT
+  - dietitian, dietician, dietetics, nutritionist
+  - speech therapy, SALT team, SLT, speech and language, speech therapist
+  - specialist nurse, nurse specialist, CNS
+  - public health, health protection, UKHSA, PHE, HPT, health department
+  - social services, social care, social worker, social work
+  - palliative, palliation, hospice, end of life
+  - DVLA, DMV, licensing authority
+  - family, relatives, next of kin, NOK
+  - parent, mum, mom, mother, dad, father
+  - partner, boyfriend, girlfriend
+  - carer, caregiver
+
+  # Ward care and tests
+  - nil by mouth, NBM, NPO, nil orally, nothing by mouth, nil per os, nothing to eat or drink, bowel rest, keep fasted, starve
+  - cannula, cannulae, cannulate, IV access, intravenous access, venous access, venflon, IV line, IVs
+  - large-bore, wide-bore, widebore
+  - catheter, catheterise, Foley, urinary catheter, IDC
+  - nasogastric, NG, NGT, NG tube, nasogastric tube, Ryles, Ryle's tube
+  - fluid balance, urine output, input/output, input output, input and output, I/O, I&O, ins and outs, fluid chart, UO, UOP
+  - fluid restriction, fluid restrict, restrict fluids, restrict fluid intake, limit fluids, water restriction
+  - observations, obs, vitals, vital signs, NEWS, observe
+  - neuro obs, neurological observations, neuro observations, neuro checks, neurological checks
+  - cardiac monitoring, cardiac monitor, telemetry, ECG monitoring, continuous ECG, heart monitor, tele
+  - ABCDE, A-E, A to E, ABC, A2E, primary survey
+  - resuscitate, resuscitation, resus, stabilise
+  - bloods, blood tests, labs, blood work, bloodwork
+  - blood cultures, BCx, BC
+  - blood gas, ABG, VBG, gas, arterial blood gas, venous blood gas
+  - blood pressure, BP, SBP, systolic
+  - blood glucose, blood sugar, CBG, BM, BG, BGL, capillary glucose, glucose level
+  - heart rate, pulse
+  - saturations, sats, SpO2, oxygen saturations, O2 sats, oximetry
+  - crossmatch, cross-match, xmatch, x-match, XM, type and cross, crossmatching
+  - group and save, G&S, G+S, group & save, type and screen, T&S, group and screen
+  - major haemorrhage protocol, MHP, massive haemorrhage protocol, massive transfusion, MTP, major haemorrhage, massive haemorrhage
+  - FBC, CBC, full blood count, complete blood count, blood count
+  - U&E, U&Es, U+E, U+Es, UEs, renal function, kidney function, urea and electrolytes, BMP, renal profile, eGFR, creatinine
+  - LFT, liver function, liver tests, liver enzymes
+  - TFT, thyroid function, TSH
+  - clotting, coagulation, coag, INR
+  - lipids, cholesterol, lipid profile
+  - HbA1c, A1c
+  - hCG, beta hCG, bhCG, b-hCG, βhCG
+  - iron studies, ferritin
+  - ECG, EKG, electrocardiogram
+  - echo, echocardiogram, echocardiography, TTE
+  - X-ray, xray, XR, radiograph
+  - ultrasound, USS, US, sonogram, ultrasonography
+  - CT, CAT scan, CT scan, computed tomography
+  - MRI, MR, MRI scan, magnetic resonance
+  - DEXA, DXA, bone density, bone densitometry
+  - lumbar puncture, LP, spinal tap
+  - biopsy, bx, histology, tissue diagnosis
+  - spirometry, lung function, PFT, pulmonary function
+  - peak flow, PEFR, PEF
+  - H. pylori, helicobacter, helicobacter pylori, pylori, hpylori
+  - STI, STD, sexually transmitted infection, sexually transmitted disease
+  - TB, tuberculosis
+  - contact tracing, trace contacts, partner notification, notify partners
+  - sepsis six, sepsis 6, sepsis bundle, sepsis protocol, sepsis pathway
+
+  # Procedures
+  - surgery, operation, operate, operative, theatre, operating room, surgically, surgical management, surgical intervention, surgical treatment
+  - endoscopy, endoscopic, scope
+  - gastroscopy, OGD, EGD, upper GI endoscopy, upper endoscopy, oesophagogastroduodenoscopy
+  - PCI, PPCI, angioplasty, percutaneous coronary intervention, cath lab, catheter lab, cardiac catheterisation, cardiac cath, coronary stent
+  - angiography, angiogram, angio
+  - pacemaker, PPM, permanent pacemaker, permanent pacing
+  - cardioversion, cardiovert, DCCV, DC shock, synchronised shock
+  - valve replacement, AVR, SAVR, replace the valve, valve surgery
+  - chest drain, chest tube, intercostal drain, thoracostomy, Seldinger
+  - drain, drainage, I&D, incision and drainage
+  - aspirate, aspiration, needle aspiration
+  - decompress, decompression
+  - intubate, intubation, ETT, RSI, endotracheal, mechanical ventilation, invasive ventilation
+  - NIV, non-invasive ventilation, noninvasive ventilation, BiPAP
+  - CPAP, continuous positive airway pressure
+  - dialysis, haemodialysis, haemofiltration, RRT, renal replacement
+  - plasma exchange, plasmapheresis, PLEX
+  - caesarean, caesarean section, C-section, LSCS, CS, caesarian
+  - deliver, delivery, birth
+  - vaginal examination, VE, PV, PV exam, PV examination, vaginal exam, digital vaginal examination, bimanual
+  - CTG, cardiotocography, fetal monitoring, fetal heart monitoring
+  - appendicectomy, appendectomy, appy, remove the appendix
+  - cholecystectomy, chole, remove the gallbladder, gallbladder removal
+  - laparoscopy, laparoscopic, lap, keyhole
+  - laparotomy, ex lap
+  - explore, exploration, exploratory
+  - fixation, fix, pin, pinning, screw, ORIF
+  - washout, wash out, lavage, irrigation
+  - radiotherapy, radiation therapy, XRT, RT
+  - nerve block, fascia iliaca block, fascia iliaca, FIB, FICB, femoral block, femoral nerve block
+  - paracentesis, ascitic drain, ascitic tap
+  - vagal manoeuvre, vagal maneuver, vagal
+  - manoeuvre, maneuver, manouvre
+  - Epley, canalith repositioning, particle repositioning, repositioning manoeuvre
+
+  # Living
+  - smoking, smoke, cigarette, tobacco, cigs
+  - alcohol, EtOH, booze
+  - drive, driving
+  - exercise, physical activity, stay active, keep active, staying active, keeping active
+  - weight loss, lose weight, losing weight, weight reduction, reduce weight, weight management, lose some weight
+  - diet, dietary, eating, nutrition, nutritional
+  - caffeine, coffee
+  - sex, intercourse, sexual intercourse, sexual activity, sexual contact
+  - weight-bearing, weightbearing, weight bear, bear weight, WB
+  - mobilise, mobilisation, ambulate, ambulation
+  - off work, sick note, fit note, time off, sick leave
+  - fly, flying, flight, air travel
+  - CBT, cognitive behavioural therapy, cognitive behavioral therapy, cognitive behaviour therapy
+  - psychological therapy, talking therapy, psychotherapy, psychology, psychologist, psychological, IAPT, talk therapy, therapist
+  - rehabilitation, rehab
+  - stockings, TEDs, TED stockings, compression stockings, compression hosiery
+  - conservative, conservatively, supportive, symptomatic
+  - expectant, expectantly, watch and wait, watchful waiting, wait and see
+  - worse, worsen, deteriorate, deterioration
+  - power of attorney, LPA, POA
+  - alert bracelet, MedicAlert, medic alert, medical alert
+  - suicide, suicidal, suicidality, self-harm
+  - risk assessment, assess risk, risk assess
+  - risk factor, cardiovascular risk, CV risk, CVD risk, vascular risk
+  - free fluids, clear fluids, sips
+
+kinds:
+  any route: IV, oral, IM, subcutaneous, topical, inhaled, rectal = PR, sublingual = SL, intra-articular = intraarticular
+  IV: infusion = infuse = gtt
+  inhaled: nebulised, MDI
+  topical: drops = eye drops = eyedrops, gel
+  any timing: urgent, routine
+  any manner:
+    - high, low, dose = dosage, regular = regularly, early, short, lifelong, broad-spectrum, empirical = empiric, aggressive, generous, adequate, strict, close = closely, continuous, daily = OD = once daily = once a day, BD = BID = twice daily, TDS = TID, QDS = QID
+    - hourly, weekly, annual = annually = yearly, slow = slowly, gradual = gradually, full, therapeutic = treatment dose, loading dose, bolus, single, simple, formal, local, definitive, large-bore, good, plenty, lots, gentle, written, frequent, first, one, two, three, four, five, six, twelve
+  any unit: mg = milligram, g = gram, mcg = microgram = ug = μg, ml = millilitre = cc, l = litre, mmol, unit = u = iu, kg, mmHg, min = minute, hour = h = hr = hrs, any period
+  any period: day = d, week = wk, month = mth, year = yr, tomorrow, next, follow-up visit
+  any order: before, after
+  any wait: wait, forget, miss, hesitate
+  any check: check, monitor, repeat, review
+  any caution: reduce, caution, taper, reversal
+  any vague word: refer, advise, any check, team = service = department = centre = specialist = doctor, medication, replace, appointment, pathway, protocol, programme = program, regimen = regime, support, scan, intake, measures, technique, score, injection = inject = shot
+  any verb: refer, advise, any check, any caution, admit, discharge, reassure, increase, replace, correct, remove, notify, isolate, elevate, safety-net, follow-up, resuscitate, senior, nil by mouth, crossmatch
+  any routine care:
+    - admit, discharge, analgesia, antiemetic, antipyretic, fluids, oxygen, cannula, observations, ABCDE, resuscitate, bloods, senior, reassure, safety-net, follow-up, VTE prophylaxis
+    - lifestyle, conservative, rest, hospital, ward, GP, family, fluid balance, MDT, imaging, worse, diagnosis, condition, symptom, consent, document, comfortable, care, home, outpatient, medical, cause, underlying, guideline, result
+  any procedure: surgery, endoscopy, PCI, pacing, cardioversion, ablation, chest drain, intubate, NIV, CPAP, dialysis, plasma exchange, radiotherapy, lumbar puncture, thrombectomy = clot retrieval, paracentesis, phototherapy, ECT, CPR, defibrillation
+
+  surgery:
+    - laparotomy, laparoscopy, appendicectomy, cholecystectomy, resection = resect, colectomy = hemicolectomy, hysterectomy = TAH, myomectomy, salpingectomy, salpingotomy, oophorectomy, orchidectomy = orchiectomy, orchidopexy = orchiopexy
+    - thyroidectomy, parathyroidectomy, adrenalectomy, thymectomy, tonsillectomy, fasciotomy, pyloromyotomy = Ramstedt, craniotomy, burr hole = burrhole, laminectomy, discectomy, arthroplasty, vitrectomy, Whipple = pancreaticoduodenectomy
+    - oesophagectomy, lobectomy, TURP, TURBT, CABG = bypass, valve replacement, endarterectomy, embolectomy, amputation, caesarean, repair, fixation, washout, explore, shunt
+  resection: colectomy, lobectomy, oesophagectomy, Whipple, TURBT, TURP
+  arthroplasty: hemiarthroplasty = hemi, hip replacement = THR = total hip replacement
+  repair: EVAR, TEVAR
+  valve replacement: TAVI = TAVR
+  endoscopy: gastroscopy, colonoscopy, sigmoidoscopy = flexi sig, ERCP, bronchoscopy, cystoscopy, hysteroscopy
+  pacing: pacemaker, temporary wire = pacing wire
+  deliver: caesarean, induction = induce labour = IOL
+  vagal manoeuvre: Valsalva, carotid sinus massage = carotid massage
+  imaging: CT, MRI, ultrasound, X-ray
+  psychological therapy: CBT
+  hospital: emergency department
+  monitor: observations, cardiac monitoring, neuro obs
+  observations: neuro obs
+  lifestyle: exercise, weight loss, diet
+  surgeon: neurosurgery, cardiothoracic
+
+shorthand:
+  CXR: chest X-ray
+  AXR: abdominal X-ray
+  CTPA: CT pulmonary angiogram
+  CTCA: CT coronary angiogram
+  CTA: CT angiogram
+  TVUS, TVUSS, TVS: transvaginal ultrasound
+  NWB: non weight-bearing
+  GFD, gluten-free diet: avoid gluten
+  drip and suck: IV fluids and nasogastric tube
+  w/o: without
+  d/c, dc: stop
+  teetotal: stop alcohol
+  stop drinking, stopping drinking, quit drinking: stop alcohol

@@ -1,0 +1,74 @@
+import type { Diagnosis } from '@bedside/contract';
+import MiniSearch, { type SearchOptions } from 'minisearch';
+import { foldSpelling, splitWords } from '../../text/words.ts';
+import { lazy } from '../lazy.ts';
+import { listedDiagnoses, namesOf, plainCode, type ListedDiagnosis } from './list.ts';
+
+const MAX_SUGGESTIONS = 8;
+const MAX_QUERY_WORDS = 8;
+const CODE_START = /^[a-z]\d[\da-z]?\.?[\da-z]{0,4}$/i;
+const IGNORED = new Set(['of', 'the', 'likely', 'probable', 'possible', 'suspected', 'query']);
+
+interface Name {
+  id: number;
+  text: string;
+  folded: string;
+  diagnosis: ListedDiagnosis;
+}
+
+const tokenize = (text: string): string[] =>
+  splitWords(text).filter((word) => !IGNORED.has(word.toLowerCase()));
+
+const fold = (text: string): string => tokenize(text).map(foldSpelling).join(' ');
+
+const searchable = lazy(() => {
+  const names: Name[] = listedDiagnoses()
+    .flatMap((diagnosis) => namesOf(diagnosis).map((text) => ({ text, diagnosis })))
+    .map((name, id) => ({ ...name, id, folded: fold(name.text) }));
+  const index = new MiniSearch<Name>({
+    fields: ['text'],
+    tokenize,
+    // A half-typed "hae" cannot be folded yet, so both spellings are indexed.
+    processTerm: (word) => [...new Set([foldSpelling(word), word.toLowerCase()])],
+    searchOptions: { processTerm: foldSpelling, prefix: true, combineWith: 'AND' },
+  });
+  index.addAll(names);
+  return { names, index };
+});
+
+/** Each is tried only when those before it find nothing. */
+const SEARCHES: SearchOptions[] = [
+  {},
+  { fuzzy: (word) => word.length > 3 && 0.25, maxFuzzy: 2 },
+  { fuzzy: (word) => word.length > 4 && 0.2, maxFuzzy: 2, prefix: false, combineWith: 'OR' },
+];
+
+function searchNames(query: string): ListedDiagnosis[] {
+  const { names, index } = searchable();
+  const words = tokenize(query).slice(0, MAX_QUERY_WORDS).join(' ');
+  const folded = fold(words);
+  const closeness = (name: Name): number =>
+    name.folded === folded ? 2 : Number(name.folded.startsWith(folded));
+  for (const options of SEARCHES) {
+    const found = index.search(words, options).map(({ id }) => names[id]!);
+    if (found.length) {
+      return found.sort((a, b) => closeness(b) - closeness(a)).map(({ diagnosis }) => diagnosis);
+    }
+  }
+  return [];
+}
+
+function searchCodes(query: string): ListedDiagnosis[] {
+  if (!CODE_START.test(query)) return [];
+  return listedDiagnoses()
+    .filter(({ code }) => plainCode(code).startsWith(plainCode(query)))
+    .sort((a, b) => a.code.localeCompare(b.code));
+}
+
+/** Diagnoses for what has been typed so far. No case has any part in their choice or order. */
+export function suggestDiagnoses(query: string): Diagnosis[] {
+  const byCode = searchCodes(query.trim());
+  return [...new Set(byCode.length ? byCode : searchNames(query))]
+    .slice(0, MAX_SUGGESTIONS)
+    .map(({ title, code }) => ({ title, code }));
+}

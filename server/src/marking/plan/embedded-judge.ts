@@ -1,0 +1,29 @@
+import type { Encoder } from '../../models/encoder.ts';
+import { flawOf } from './flaws.ts';
+import type { PlanJudge } from './judgement.ts';
+import type { Match } from './matches.ts';
+import { quoteOf } from './reading.ts';
+import { readByRules } from './rules.ts';
+
+/** The words of each criterion's first match. */
+function quotes(plan: string, matches: Match[]): Record<string, string> {
+  const firsts = matches.filter(({ id }, at) => matches.findIndex((m) => m.id === id) === at);
+  return Object.fromEntries(
+    firsts.map(({ id, sentence, terms }) => [id, quoteOf(plan, sentence, terms)]),
+  );
+}
+
+export function createEmbeddedJudge(encoder: Encoder): PlanJudge {
+  void encoder;
+  return {
+    async judge(management, plan) {
+      const { actions, harms, heap } = readByRules(management, plan);
+      const credited = actions.flatMap(({ terms }) => terms);
+      return {
+        actions: quotes(plan, actions),
+        harms: quotes(plan, harms),
+        ...flawOf(heap, credited),
+      };
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { foldSpelling, splitWords, wordKey } from '../../text/words.ts';
+
+/** A word, number or mark, and where it stands in the text. */
+export interface Token {
+  word: string;
+  start: number;
+  end: number;
+}
+
+const PATTERNS = [
+  // The number of a list item
+  String.raw`(?<item>(?<=^|[\n.;:]\s*|\s)\(?\d{1,2}\)|(?<=^\s*|\n\s*|[.;:]\s+)\d{1,2}\.(?!\d)|(?<=\s)[2-9]\.(?=\s+\p{L}))`,
+  String.raw`(?<word>\b(?:\p{L}\.)+\p{L}\b\.?|\b[dwr]/[cwvo]\b|\bf/u\b|\p{L}[\p{L}\p{M}\p{Cf}]*(?:['’‘]\p{L}+)?)`,
+  // The dot of "H. pylori" and "Dr. Lee" ends no sentence.
+  String.raw`(?<skip>(?<=(?<!vitamin|vit|hepatitis|hep)(?:^|\W)[hcepsn]|\b(?:dr|st|vs|approx|incl?|eg|ie))\.|(?<=\d),(?=\d{3})|(?<=\d):(?=\d)|(?<=\d)/)`,
+  String.raw`(?<number>\d+(?:\.\d+)?)`,
+  String.raw`(?<dash>(?<=\s)[-–—]+(?=\s)|—|(?<=\p{L})-(?=\s))`,
+  String.raw`(?<mark>\n\s*\n|\+/-|-+>|=>|\?(?=\s*$|\s)|[\n.;!,:/&+()[\]?%<>±→•·|])`,
+];
+const TOKEN = new RegExp(PATTERNS.join('|'), 'giu');
+
+/** Marks that do another's job. */
+const MARKS: Record<string, string> = {
+  '!': '.',
+  '•': '\n',
+  '·': '\n',
+  '|': ';',
+  '[': '(',
+  ']': ')',
+  '±': '+/-',
+};
+
+function wordOf(match: RegExpExecArray, text: string): string | undefined {
+  const { item, word, number, dash, mark } = match.groups!;
+  if (word) return foldSpelling(splitWords(word).join(''));
+  if (item) return '\n';
+  if (dash) return /(^|\n)\s*$/.test(text.slice(0, match.index)) ? undefined : ':';
+  if (mark === '?' && /\p{L}$/u.test(text.slice(0, match.index))) return '.';
+  if (mark?.endsWith('>') && mark.length > 1) return '→';
+  if (mark?.startsWith('\n') && mark.length > 1) return '.';
+  return number ?? MARKS[mark ?? ''] ?? mark;
+}
+
+export function tokenise(text: string): Token[] {
+  return [...text.matchAll(TOKEN)].flatMap((match) => {
+    const word = wordOf(match, text);
+    return word ? { word, start: match.index, end: match.index + match[0].length } : [];
+  });
+}
+
+/** Words that the stemmer would confuse with another: "withdrawal" is not "withdraw". */
+const UNSTEMMED = new Set(
+  `ambulance avoidant consultant continuous contraindication definitive depending general initial
+  initially internal medical once positive preventer surgically withdrawal`.split(/\s+/),
+);
+
+/** What the inflections of a word share. Very short stems clash, as "one" and "on" would. */
+export function keyOf(word: string): string {
+  const singular = word.replace(/(?<!u)s$/, '');
+  if (UNSTEMMED.has(singular)) return singular;
+  const stem = wordKey(word);
+  return stem.length < 3 || word.endsWith('itis') ? word : stem;
+}
