@@ -28,6 +28,14 @@
       #root {
         display: flex;
       }
+      #announcer {
+        position: fixed;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+      }
       /* The box around a field shows its focus. */
       input,
       textarea {
@@ -38,5 +46,6 @@
   <body>
     <noscript>Bedside needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="announcer" role="status"></div>
   </body>
 </html>

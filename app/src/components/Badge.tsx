@@ -15,7 +15,7 @@ export function Badge({ label, tone = 'secondary', icon }: Props): ReactElement 
   return (
     <View style={[layout.tightRow, styles.badge, { backgroundColor: colors[TINTS[tone]] }]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <Text variant="small" weight="500" color={tone}>
+      <Text variant="small" weight="500" color={tone} style={layout.shrink}>
         {label}
       </Text>
     </View>
@@ -23,5 +23,10 @@ export function Badge({ label, tone = 'secondary', icon }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: radius.badge, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  badge: {
+    maxWidth: '100%',
+    borderRadius: radius.badge,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
 });

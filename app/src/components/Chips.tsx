@@ -33,7 +33,7 @@ export function Chip({ label, chosen, trailingIcon, ...rest }: ChipProps): React
 interface ChipRowProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Another filter, drawn ahead of the options. */
   leading?: ReactNode;
 }

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LIST_PROPS } from '../constants/lists';
 import { layout, space, themedStyles, useTheme } from '../constants/theme';
 import { OfflineBanner } from './Notice';
 
@@ -56,8 +57,8 @@ export function Screen({
   );
 }
 
-/** Room at the end of scrolling content that no footer or tab bar follows. */
-export function useBottomRoom(): { paddingBottom: number } {
+/** Keeps the end of scrolling content clear of the home bar. */
+function useBottomRoom(): { paddingBottom: number } {
   return { paddingBottom: useSafeAreaInsets().bottom + space.xl };
 }
 
@@ -66,6 +67,21 @@ export function Body({ children }: { children: ReactNode }): ReactElement {
     <ScrollView tabIndex={0} contentContainerStyle={[layout.list, useBottomRoom()]}>
       {children}
     </ScrollView>
+  );
+}
+
+/** A long page, drawn one child at a time so that its top shows at once. */
+export function LongBody({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <FlatList
+      tabIndex={0}
+      data={Children.toArray(children).filter(isValidElement)}
+      renderItem={({ item }) => item}
+      initialNumToRender={2}
+      maxToRenderPerBatch={1}
+      updateCellsBatchingPeriod={LIST_PROPS.updateCellsBatchingPeriod}
+      contentContainerStyle={[layout.list, useBottomRoom()]}
+    />
   );
 }
 

@@ -21,7 +21,7 @@ interface SegmentedProps<Value> {
   role?: 'radio' | 'tab';
   options: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segmented<Value extends string>({

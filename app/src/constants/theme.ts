@@ -10,6 +10,7 @@ const lightColors = {
   divider: '#F1F5F9',
   track: '#E2E8F0',
   outline: '#7F97B5',
+  quietBar: '#CBD5E1',
   text: '#1A202C',
   secondary: '#627188',
   brand: '#46B7C6',
@@ -69,6 +70,7 @@ const dark: Theme = {
     divider: 'rgba(255, 255, 255, 0.08)',
     track: '#383838',
     outline: '#818181',
+    quietBar: '#454545',
     text: '#FAFAFA',
     secondary: '#A6A6A6',
     accent: '#46B7C6',
@@ -153,6 +155,7 @@ export const motion = { quick: 200, enter: 300, pulse: 400 } as const;
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },

@@ -1,14 +1,16 @@
-import type { Attempt, Decision, HintTierId, ProgressBody } from '@bedside/contract';
+import type { Attempt, Decision, HintTierId, Step } from '@bedside/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import * as attempts from '../services/attempts';
 import { toFailure } from '../services/failure';
+import { haptics } from '../services/haptics';
 import { withExam, withHint, withOrder } from '../utils/attempt';
 import { amendAttempt, refreshAttempt } from './attemptCache';
 import { isOnline } from './connection';
-import { dropDrafts, keepDraft } from './drafts';
+import { dropDrafts, keepDraft, readDrafts } from './drafts';
 import { outbox } from './outbox';
+import { prefetchOnceScored } from './prefetch';
 import { queries } from './queries';
 import { queryClient } from './queryClient';
 
@@ -104,15 +106,27 @@ export function useTakeHint(attemptId: string): Write<HintTierId> {
 export function useCommit(attemptId: string): Write<Decision> {
   return useRepeatableWrite(async (decision: Decision) => {
     keepAttempt(await attempts.commitDecision(attemptId, decision));
+    haptics.success();
+    prefetchOnceScored(attemptId);
   }, attemptId);
 }
 
-/** Resolves to whether the server has it. The cached attempt takes the change either way. */
-export async function saveProgress(attemptId: string, progress: ProgressBody): Promise<boolean> {
-  const saved = await attempts.saveProgress(attemptId, progress).then(
-    () => true,
-    () => false,
-  );
-  amendAttempt(attemptId, (attempt) => ({ ...attempt, ...progress }));
-  return saved;
+/** Records where Resume returns to. The saved attempt takes it at once, so that it holds offline. */
+export function saveStep(attemptId: string, step: Step): void {
+  amendAttempt(attemptId, (attempt) => ({ ...attempt, step }));
+  // A step that does not arrive is sent again when its screen is next seen online.
+  if (isOnline()) attempts.saveProgress(attemptId, { step }).catch(() => undefined);
+}
+
+/** Hands the device's draft decision to the server. Until that succeeds, the device keeps it. */
+export async function uploadDraft(attemptId: string): Promise<void> {
+  const draft = readDrafts(attemptId).decision;
+  if (!draft || !isOnline()) return;
+  try {
+    await attempts.saveProgress(attemptId, { draft });
+  } catch {
+    return;
+  }
+  amendAttempt(attemptId, (attempt) => ({ ...attempt, draft }));
+  if (readDrafts(attemptId).decision === draft) keepDraft(attemptId, { decision: undefined });
 }

@@ -45,10 +45,9 @@ const STATE_AFTER: Record<FailureKind, QueuedQuestion['state']> = {
   refused: 'refused',
 };
 
-function nextToSend(questions: QueuedQuestion[], userId: string | null): Question | undefined {
+export function nextToSend(questions: QueuedQuestion[]): Question | undefined {
   const heldBack = new Set<string>();
   for (const question of questions) {
-    if (question.userId !== userId) continue;
     if (question.state === 'failed') heldBack.add(question.attemptId);
     if (question.state === 'waiting' && !heldBack.has(question.attemptId)) return question;
   }
@@ -88,12 +87,17 @@ export function createMessageQueue(link: QueueLink): MessageQueue {
     }
   }
 
+  function next(): Question | undefined {
+    return nextToSend(
+      useQueue.getState().questions.filter(({ userId }) => userId === link.sender()),
+    );
+  }
+
   async function flush(): Promise<void> {
     if (flushing) return;
     flushing = true;
-    let next: Question | undefined;
-    do next = nextToSend(useQueue.getState().questions, link.sender());
-    while (next && (await send(next)));
+    let question = next();
+    while (question && (await send(question))) question = next();
     flushing = false;
   }
 

@@ -1,4 +1,5 @@
-import type { AttemptSummary } from '@bedside/contract';
+import type { AttemptSummary, CaseSummary } from '@bedside/contract';
+import { QueryObserver } from '@tanstack/react-query';
 import { prefetchImages } from '../services/images';
 import { currentUserId } from './currentUser';
 import { ALL_FINISHED, queries } from './queries';
@@ -51,4 +52,27 @@ export async function prefetchForOffline(): Promise<void> {
     if (currentUserId() !== userId) return;
     await job().catch(() => undefined);
   }
+}
+
+/** Follows a committed attempt to its score, whichever screen is open, and then saves the review. */
+export function prefetchOnceScored(attemptId: string): void {
+  const stop = new QueryObserver(queryClient, queries.scorecard(attemptId)).subscribe(
+    ({ data, isError }) => {
+      if (data?.status !== 'scored' && !isError) return;
+      stop();
+      void prefetchForOffline();
+    },
+  );
+}
+
+/** Whether the device holds anything of this case to open offline. */
+export function isCaseSaved({ id, inProgress, lastAttempt }: CaseSummary): boolean {
+  const attemptId = inProgress?.attemptId ?? lastAttempt?.id;
+  return attemptId
+    ? isAttemptSaved(attemptId)
+    : queryClient.getQueryData(queries.briefing(id).queryKey) !== undefined;
+}
+
+export function isAttemptSaved(attemptId: string): boolean {
+  return queryClient.getQueryData(queries.attempt(attemptId).queryKey) !== undefined;
 }

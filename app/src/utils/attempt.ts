@@ -37,9 +37,18 @@ export const uncoveredFindings = (attempt: Attempt): Labelled[] =>
 /** Who does the talking: the patient, or whoever answers for them. */
 export const speakerName = ({ patient }: Briefing): string => patient.speaker?.name ?? patient.name;
 
-export function questionsSinceFinding(messages: Message[]): number {
+const FRUITLESS_QUESTIONS = 4;
+
+/** Several questions in a row have uncovered nothing, and a hint could help. */
+export function isStuck(attempt: Attempt): boolean {
+  const { messages } = attempt;
   const lastFinding = messages.map(({ findings }) => findings.length > 0).lastIndexOf(true);
-  return messages.slice(lastFinding + 1).filter(({ role }) => role === 'learner').length;
+  const since = messages.slice(lastFinding + 1).filter(({ role }) => role === 'learner');
+  return (
+    since.length >= FRUITLESS_QUESTIONS &&
+    hintPointsLeft(attempt) > 0 &&
+    attempt.uncoveredFindingIds.length < attempt.case.findingCount
+  );
 }
 
 /** Everything that happened, in order. A reply shares its question's position, and follows it. */

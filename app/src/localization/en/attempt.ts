@@ -73,6 +73,7 @@ export const attempt = {
     not_enough_points: 'Not enough points',
     nothing_new: 'Nothing new to add',
     back: 'Back to the case',
+    backTo: 'Back to {{name}}',
   },
   investigations: {
     title: 'Investigations',
@@ -84,8 +85,8 @@ export const attempt = {
     noMatchHelp: 'Try another name or an abbreviation, such as FBC.',
     submit: 'Submit orders',
     submitCount: 'Submit orders ({{count}})',
-    skip: 'Skip to Decision',
-    results: 'See results',
+    skip: 'Skip tests',
+    results: 'Results',
     confirmTitle_one: 'Order 1 test?',
     confirmTitle_other: 'Order {{count}} tests?',
     confirmBody: 'Tests that the patient does not need cost marks.',

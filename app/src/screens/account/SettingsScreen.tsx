@@ -117,7 +117,7 @@ export function SettingsScreen(): ReactElement | null {
             />
           </Panel>
           <Text variant="small" color="secondary" align="center">
-            {t('settings.version', { version: Constants.expoConfig?.version })}
+            {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
           </Text>
         </Section>
       </Body>

@@ -1,0 +1,212 @@
+import type { AttemptDigest, Competency } from '@bedside/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
+import { layout, space, useTheme, type ColorName } from '../../constants/theme';
+import { scoreOf } from '../../utils/comparison';
+import { Card } from '../Card';
+import { Text } from '../Text';
+import { IconButton } from '../Touchable';
+
+/** Up to this many attempts stand side by side. More get a row of bars for each competency. */
+const MOST_GROUPED = 3;
+const MOST_IN_A_ROW = 12;
+const TOP_MARK = 10;
+const VALUE_ROOM = 16;
+
+interface Props {
+  attempts: AttemptDigest[];
+  before: AttemptDigest;
+  after: AttemptDigest;
+}
+
+interface BarsProps {
+  bars: { value: number; color: ColorName }[];
+  width: number;
+  height: number;
+  widest: number;
+}
+
+/** Bars in equal slots across the width, each with its mark above it. */
+function Bars({ bars, width, height, widest }: BarsProps): ReactElement {
+  const { colors } = useTheme();
+  const slot = width / bars.length;
+  const barWidth = Math.min(slot - 3, widest);
+  const gap = slot - barWidth;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.bars,
+        { width, height: height + VALUE_ROOM, borderBottomColor: colors.border },
+      ]}
+    >
+      <BarChart
+        data={bars.map(({ value, color }) => ({
+          value,
+          frontColor: colors[color],
+          topLabelComponent: () => (
+            <Text
+              variant="small"
+              weight={color === 'accent' ? '600' : '400'}
+              color={color === 'accent' ? 'text' : 'secondary'}
+              allowFontScaling={false}
+            >
+              {value}
+            </Text>
+          ),
+        }))}
+        width={width}
+        height={height}
+        maxValue={TOP_MARK}
+        noOfSections={1}
+        barWidth={barWidth}
+        spacing={gap}
+        initialSpacing={gap / 2}
+        endSpacing={0}
+        minHeight={2}
+        barBorderTopLeftRadius={3}
+        barBorderTopRightRadius={3}
+        yAxisExtraHeight={VALUE_ROOM}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        xAxisLabelsHeight={0}
+        hideAxesAndRules
+        hideYAxisText
+        disableScroll
+        disablePress
+      />
+    </View>
+  );
+}
+
+export function CompetencyChart({ attempts, before, after }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [width, setWidth] = useState(0);
+  const [end, setEnd] = useState(Math.max(attempts.indexOf(after) + 1, MOST_IN_A_ROW));
+  const shown = attempts.slice(Math.max(end - MOST_IN_A_ROW, 0), end);
+  const competencies = after.scores.map(({ competency }) => competency);
+  const grouped = attempts.length <= MOST_GROUPED;
+
+  const barsFor = (competency: Competency): BarsProps['bars'] =>
+    shown.map((attempt) => ({
+      value: scoreOf(attempt, competency),
+      color: attempt === after ? 'accent' : attempt === before ? 'outline' : 'quietBar',
+    }));
+
+  const inWords = (competency: Competency): string =>
+    t('compare.chartRow', {
+      competency: t(`competency.${competency}`),
+      scores: shown
+        .map((attempt) =>
+          t('compare.chartScore', { number: attempt.number, score: scoreOf(attempt, competency) }),
+        )
+        .join(', '),
+    });
+
+  const groupWidth = Math.min(width / competencies.length - space.md, 26 * shown.length);
+
+  return (
+    <Card>
+      <View style={layout.spread}>
+        <Text variant="cardTitle" heading={2}>
+          {t('compare.chart')}
+        </Text>
+        <Text variant="small" color="secondary">
+          {t('compare.outOfTen')}
+        </Text>
+      </View>
+      <View
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={grouped ? styles.groups : layout.stack}
+      >
+        {width > 0 &&
+          competencies.map((competency) => (
+            <View
+              key={competency}
+              accessible
+              role="img"
+              aria-label={inWords(competency)}
+              style={grouped && [layout.fill, styles.group]}
+            >
+              {!grouped && (
+                <Text variant="caption" weight="600">
+                  {t(`competency.${competency}`)}
+                </Text>
+              )}
+              <Bars
+                bars={barsFor(competency)}
+                width={grouped ? groupWidth : width}
+                height={grouped ? 140 : 36}
+                widest={grouped ? 22 : 28}
+              />
+              {grouped && (
+                <Text
+                  variant="small"
+                  color="secondary"
+                  numberOfLines={1}
+                  allowFontScaling={false}
+                  style={styles.groupName}
+                >
+                  {t(`competencyShort.${competency}`)}
+                </Text>
+              )}
+            </View>
+          ))}
+      </View>
+      {!grouped && (
+        <View aria-hidden>
+          <View style={styles.groups}>
+            {shown.map(({ id, number }) => (
+              <Text
+                key={id}
+                variant="small"
+                weight="600"
+                color="secondary"
+                align="center"
+                allowFontScaling={false}
+                style={layout.fill}
+              >
+                {number}
+              </Text>
+            ))}
+          </View>
+          <Text variant="small" color="secondary" align="center">
+            {t('compare.attemptColumn')}
+          </Text>
+        </View>
+      )}
+      {attempts.length > MOST_IN_A_ROW && (
+        <View style={layout.spread}>
+          <IconButton
+            icon="chevronLeft"
+            label={t('compare.earlierAttempts')}
+            disabled={end <= MOST_IN_A_ROW}
+            onPress={() => setEnd(Math.max(end - MOST_IN_A_ROW, MOST_IN_A_ROW))}
+          />
+          <Text variant="caption" color="secondary">
+            {t('compare.chartRange', {
+              first: shown[0]?.number ?? 0,
+              last: shown.at(-1)?.number ?? 0,
+            })}
+          </Text>
+          <IconButton
+            icon="chevronRight"
+            label={t('compare.laterAttempts')}
+            disabled={end >= attempts.length}
+            onPress={() => setEnd(Math.min(end + MOST_IN_A_ROW, attempts.length))}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { overflow: 'hidden', borderBottomWidth: 1, pointerEvents: 'none' },
+  groups: { flexDirection: 'row' },
+  group: { alignItems: 'center', gap: 6 },
+  groupName: { fontSize: 11, letterSpacing: -0.2 },
+});

@@ -1,0 +1,124 @@
+import type { Attempt } from '@bedside/contract';
+import { LIMITS } from '@bedside/contract/limits';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { HintButton } from '../../components/attempt/HintButton';
+import { OpenAttempt, useGoToStep } from '../../components/attempt/OpenAttempt';
+import { Button } from '../../components/Button';
+import { Composer } from '../../components/consultation/Composer';
+import { Conversation } from '../../components/consultation/Conversation';
+import { ExamineSheet } from '../../components/consultation/ExamineSheet';
+import { FindingsSheet } from '../../components/consultation/FindingsSheet';
+import { useReplyEffects } from '../../components/consultation/useReplyEffects';
+import { Header } from '../../components/Header';
+import { Pill } from '../../components/Pill';
+import { Segments } from '../../components/Progress';
+import { Footer, Screen } from '../../components/Screen';
+import { IconButton } from '../../components/Touchable';
+import { layout, radius, size, themedStyles } from '../../constants/theme';
+import type { ScreenProps } from '../../navigation/routes';
+import { useUnsent } from '../../store/outbox';
+import { setReadAloud, usePreferences } from '../../store/preferences';
+import { questionCount, speakerName } from '../../utils/attempt';
+import { dotted, familiarName } from '../../utils/format';
+
+export function ConsultationScreen({ route }: ScreenProps<'Consultation'>): ReactElement {
+  return (
+    <OpenAttempt attemptId={route.params.attemptId} step="consultation">
+      {(attempt) => <Consultation attempt={attempt} />}
+    </OpenAttempt>
+  );
+}
+
+function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const goTo = useGoToStep(attempt.id);
+  const narrow = useWindowDimensions().width < size.narrowPhone;
+  const readAloud = usePreferences((preferences) => preferences.readAloud);
+  const [sheet, setSheet] = useState<'findings' | 'examine' | null>(null);
+  const examine = useCallback(() => setSheet('examine'), []);
+  useReplyEffects(attempt.id);
+
+  const queued = useUnsent(attempt.id);
+  // A question whose reply was lost can already be in the attempt while it is still queued.
+  const unsent = useMemo(
+    () => queued.filter(({ id }) => !attempt.messages.some((message) => message.id === id)),
+    [queued, attempt.messages],
+  );
+  const turnsLeft =
+    LIMITS.turnsPerAttempt -
+    questionCount(attempt) -
+    unsent.filter(({ state }) => state !== 'refused').length;
+
+  const { patient, findingCount: total } = attempt.case;
+  const uncovered = attempt.uncoveredFindingIds.length;
+  const name = familiarName(speakerName(attempt.case));
+
+  const header = (
+    <>
+      <Header title={patient.name} subtitle={dotted(patient.age, t('consultation.fictional'))}>
+        <Pill
+          icon="listChecks"
+          label={`${uncovered}/${total}`}
+          aria-label={t('findings.counter', { uncovered, total })}
+          onPress={() => setSheet('findings')}
+        />
+        <HintButton attempt={attempt} closeLabel={t('hints.backTo', { name })} />
+      </Header>
+      <Segments value={uncovered} max={total} />
+    </>
+  );
+
+  return (
+    <Screen plain aboveKeyboard header={header} offlineMessage={t('offline.chatBanner')}>
+      <Divider />
+      <Conversation attempt={attempt} unsent={unsent} onExamine={examine} />
+      <Footer>
+        <View style={layout.row}>
+          <IconButton
+            role="switch"
+            aria-checked={readAloud}
+            icon={readAloud ? 'volume2' : 'volumeX'}
+            iconSize={20}
+            color={readAloud ? 'accent' : 'secondary'}
+            label={t('consultation.readAloud')}
+            onPress={() => setReadAloud(!readAloud)}
+            style={[styles.speaker, readAloud && styles.speakerOn]}
+          />
+          <Button
+            compact
+            kind="secondary"
+            icon="stethoscope"
+            label={t('consultation.examine')}
+            onPress={examine}
+          />
+          <Button
+            compact
+            kind="tinted"
+            trailingIcon={narrow ? 'arrowRight' : undefined}
+            label={t(narrow ? 'consultation.nextShort' : 'consultation.next')}
+            aria-label={t('consultation.next')}
+            onPress={() => goTo('investigations')}
+            style={layout.fill}
+          />
+        </View>
+        <Composer attemptId={attempt.id} name={name} turnsLeft={turnsLeft} />
+      </Footer>
+      {sheet === 'findings' && <FindingsSheet attempt={attempt} onClose={() => setSheet(null)} />}
+      {sheet === 'examine' && <ExamineSheet attempt={attempt} onClose={() => setSheet(null)} />}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  speaker: {
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  speakerOn: { borderColor: colors.brand, backgroundColor: colors.accentTint },
+}));
