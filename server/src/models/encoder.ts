@@ -1,16 +1,26 @@
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { Tokenizer } from '@huggingface/tokenizers';
-import { startInference } from './inference.ts';
+import { SCORES_OUTPUT } from './adapter.ts';
+import { slimGraph } from './graph.ts';
+import { startInference, type Tokens } from './inference.ts';
 import { fetchModel } from './model-files.ts';
+import type { Weights } from './safetensors.ts';
 import { meanDirection } from './vectors.ts';
 
 const WIDTH = 384;
 const MAX_TOKENS = 256;
 
+/** Scores every token for every label: one row a token, laid end to end. */
+export type TokenScorer = (tokens: Tokens) => Promise<Float32Array>;
+
 export interface Encoder {
   /** A unit vector for the general meaning of each text. */
   embed(texts: string[]): Promise<Float32Array[]>;
+  /** The ids of a text's word pieces, with no start or end marker. */
+  tokenise(text: string): number[];
+  /** Loads a tuned copy of the encoder. `embed` is unaffected. */
+  tune(adapter: Weights): Promise<TokenScorer>;
   close(): Promise<void>;
 }
 
@@ -19,14 +29,15 @@ export async function loadEncoder(
   options: { onProgress?: (message: string) => void } = {},
 ): Promise<Encoder> {
   const folder = await fetchModel(options.onProgress);
-  const model = join(folder, 'onnx', 'model.onnx');
+  const path = join(folder, 'onnx', 'model.onnx');
   const readJson = async (file: string) => JSON.parse(await readFile(join(folder, file), 'utf8'));
   const tokenizer = new Tokenizer(
     await readJson('tokenizer.json'),
     await readJson('tokenizer_config.json'),
   );
+  const graph = await slimGraph(path);
   const inference = startInference();
-  await inference.open(model);
+  const model = await inference.open(graph, dirname(path));
 
   async function embedOne(text: string): Promise<Float32Array> {
     const { ids } = tokenizer.encode(text);
@@ -41,6 +52,11 @@ export async function loadEncoder(
       const vectors = [];
       for (const text of texts) vectors.push(await embedOne(text));
       return vectors;
+    },
+    tokenise: (text) => tokenizer.encode(text, { add_special_tokens: false }).ids,
+    async tune(adapter) {
+      const tuned = await inference.open(await slimGraph(path, adapter), dirname(path));
+      return (tokens) => inference.run(tuned, tokens, SCORES_OUTPUT);
     },
     close: () => inference.close(),
   };

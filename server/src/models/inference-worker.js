@@ -4,13 +4,14 @@ import { parentPort } from 'node:worker_threads';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
 const OPTIONS = { intraOpNumThreads: 1, interOpNumThreads: 1, enableCpuMemArena: false };
-const sessions = new Map();
+const sessions = [];
 
 const row = (values) => new Tensor('int64', BigInt64Array.from(values, BigInt), [1, values.length]);
 
 const operations = {
-  async open({ model }) {
-    if (!sessions.has(model)) sessions.set(model, await InferenceSession.create(model, OPTIONS));
+  async open({ graph, folder }) {
+    const extra = { session: { model_external_initializers_file_folder_path: folder } };
+    return sessions.push(await InferenceSession.create(graph, { ...OPTIONS, extra })) - 1;
   },
   async run({ model, ids, segments, output }) {
     const inputs = {
@@ -18,12 +19,11 @@ const operations = {
       token_type_ids: row(segments),
       attention_mask: row(ids.map(() => 1)),
     };
-    const outputs = await sessions.get(model).run(inputs, [output]);
+    const outputs = await sessions[model].run(inputs, [output]);
     return outputs[output].data;
   },
   async close() {
-    for (const session of sessions.values()) await session.release();
-    sessions.clear();
+    for (const session of sessions.splice(0)) await session.release();
   },
 };
 

@@ -7,11 +7,12 @@ export interface Tokens {
   segments: number[];
 }
 
-/** Runs ONNX models, each known by its path, away from the event loop. */
+/** Runs ONNX models away from the event loop. */
 export interface Inference {
-  open(model: string): Promise<void>;
+  /** Loads a model whose external weights lie in `folder`, and returns its number. */
+  open(graph: Uint8Array, folder: string): Promise<number>;
   /** The named output: one row for each token, laid end to end. */
-  run(model: string, tokens: Tokens, output: string): Promise<Float32Array>;
+  run(model: number, tokens: Tokens, output: string): Promise<Float32Array>;
   close(): Promise<void>;
 }
 
@@ -36,7 +37,7 @@ export function startInference(): Inference {
     for (const settle of waiting.values()) settle({ result: undefined, error: stopped });
   });
 
-  function call<Result>(operation: string, request: object = {}): Promise<Result> {
+  function call<Result>(operation: string, request = {}): Promise<Result> {
     if (stopped) return Promise.reject(new Error(stopped));
     return new Promise((resolve, reject) => {
       const id = nextId++;
@@ -53,7 +54,7 @@ export function startInference(): Inference {
   }
 
   return {
-    open: (model) => call('open', { model }),
+    open: (graph, folder) => call('open', { graph, folder }),
     run: (model, tokens, output) => call('run', { model, ...tokens, output }),
     async close() {
       if (stopped) return;
