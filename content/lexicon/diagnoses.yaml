@@ -46,6 +46,7 @@ same:
   - vein, venous
   - gastrointestinal, GI
   - hepatitis, hep
+  - unstable, instable
   - difficile, diff
   - 1, one, first, 1st
   - 2, two, ii, second, 2nd

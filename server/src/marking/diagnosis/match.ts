@@ -64,64 +64,81 @@ function meaningOf(answer: Answer, text: string): Meaning {
   return rightCodes.length === codes.length ? 'right' : 'list';
 }
 
-const namesDisease = (meaning: Meaning): boolean => meaning !== 'detail' && meaning !== 'unknown';
+type ReadPart = Part & { meaning: Meaning };
 
-function isListOfGuesses(parts: (Part & { meaning: Meaning })[]): boolean {
-  if (parts.some(({ meaning }) => meaning === 'list')) return true;
+const namesDisease = ({ meaning }: ReadPart): boolean =>
+  meaning !== 'detail' && meaning !== 'unknown';
+
+const textOf = (parts: Part[]): string => parts.map(({ text }) => text).join(' ');
+
+/** "PE: ruled out" denies the part before it. "PE, not severe" does not. */
+const BARE_DENIAL =
+  /^\W*((un|less )?likely|ruled out|excluded|doubt\w*|negative|absent|present)?\W*$/i;
+
+function deniesAnswer(parts: ReadPart[]): boolean {
+  return parts.some(
+    ({ negated, meaning, text }, at) =>
+      negated &&
+      (meaning === 'right' || (parts[at - 1]?.meaning === 'right' && BARE_DENIAL.test(text))),
+  );
+}
+
+function isListOfGuesses(answer: Answer, parts: ReadPart[]): boolean {
   const others = parts.filter(({ meaning }) => meaning === 'other' || meaning === 'rival');
-  if (others.length > MAX_LINKED_DISEASES) return true;
-  const named = parts.filter(({ meaning }) => meaning !== 'detail');
-  let inCauses = false;
-  return named.some(({ link, meaning }, at) => {
-    if (at === 0) return false;
-    const pair = [named[at - 1]!.meaning, meaning];
-    inCauses ||= link === 'cause';
-    if (link === 'cause' || pair.every((each) => each === 'right')) return false;
+  if (others.length > MAX_LINKED_DISEASES || parts.some(({ meaning }) => meaning === 'list')) {
+    return true;
+  }
+  // "Muscle pull" is on no list, and is a guess all the same.
+  const isGuess = (part: ReadPart): boolean =>
+    others.includes(part) ||
+    (part.meaning === 'unknown' &&
+      [...typedKeys(answer, part.text)].slice(0, 1).some(isDiseaseWord));
+  return parts.some((part, at) => {
+    const earlier = parts.slice(0, at);
+    const pair = [earlier.findLast(({ meaning }) => meaning !== 'detail') ?? earlier.at(-1), part];
+    const meanings = pair.map((each) => each?.meaning);
+    if (!at || part.link === 'cause' || meanings.every((each) => each === 'right')) return false;
     // "Ulcer due to aspirin and ibuprofen" lists causes, not guesses.
-    if (inCauses && !pair.includes('right') && !pair.includes('rival')) return false;
-    if (link === 'or') return true;
-    return pair.includes('rival') || (link === 'and' && pair.includes('other'));
+    const inCauses = earlier.some(({ link }) => link === 'cause');
+    if (inCauses && !meanings.includes('right') && !meanings.includes('rival')) return false;
+    if (part.link === 'or')
+      return part.meaning !== 'detail' || earlier.at(-1)!.meaning !== 'detail';
+    if (part.meaning === 'detail') return false;
+    if (meanings.includes('rival')) return true;
+    return (
+      part.link === 'and' &&
+      meanings.some((each) => each !== 'unknown') &&
+      pair.some((each) => isGuess(each!))
+    );
   });
 }
 
 /** Reads one field: the primary diagnosis, or one differential. */
 export function readField(answer: Answer, field: string): FieldReading {
+  const all = splitParts(field).map((part) => ({ ...part, meaning: meaningOf(answer, part.text) }));
   // A name may itself hold a link, as "dementia with Lewy bodies" does.
   const whole = typedKeys(answer, field);
-  const all = splitParts(field).map((part) => ({ ...part, meaning: meaningOf(answer, part.text) }));
   const exact = fullestNames(answer, whole).find(({ keys }) => keys.size === whole.size);
-  if (exact && all.every(({ link }) => link !== 'or')) {
+  if (exact && !all.some(({ link }) => link === 'or')) {
     return exact.standing === 'right' ? 'right' : 'other';
   }
 
-  const deniesAnswer = all.some(
-    ({ negated, meaning }, at) =>
-      negated && (meaning === 'right' || (meaning === 'detail' && isBareDenial(all, at))),
-  );
-  if (deniesAnswer) return 'negated';
   const parts = all.filter(({ negated }) => !negated);
-  if (!parts.length) return 'negated';
-  if (isListOfGuesses(parts)) return 'list';
+  if (deniesAnswer(all) || (all.length > 0 && !parts.length)) return 'negated';
+  if (isListOfGuesses(answer, parts)) return 'list';
 
   // Words on both sides of a link can make one name: "stroke (haemorrhagic)", "ulcer with bleeding".
-  const together = fullestNames(answer, typedKeys(answer, parts.map(({ text }) => text).join(' ')));
-  const hasRightName = together.some(({ standing }) => standing === 'right');
-  const detail = parts.filter(({ meaning }) => meaning === 'right' || meaning === 'detail');
+  const together = fullestNames(answer, typedKeys(answer, textOf(parts)));
+  const makesRightName = together.some(({ standing }) => standing === 'right');
   if (parts.some(({ meaning }) => meaning === 'right')) {
-    const withDetail = meaningOf(answer, detail.map(({ text }) => text).join(' '));
-    const absorbed = together.length > 0 && !hasRightName && !field.match(CODE);
-    return withDetail === 'right' && !absorbed ? 'right' : 'other';
+    const detailed = parts.filter(({ meaning }) => meaning === 'right' || meaning === 'detail');
+    const becomesOther = together.length > 0 && !makesRightName && !field.match(CODE);
+    return meaningOf(answer, textOf(detailed)) === 'right' && !becomesOther ? 'right' : 'other';
   }
-  if (parts.length > 1 && hasRightName && parts.every(({ meaning }) => meaning !== 'rival')) {
+  if (parts.length > 1 && makesRightName && parts.every(({ meaning }) => meaning !== 'rival')) {
     return 'right';
   }
-  return parts.some(({ meaning }) => namesDisease(meaning)) ? 'other' : 'unknown';
-}
-
-/** "PE: ruled out" denies the part before it. "PE, not severe" does not. */
-function isBareDenial(parts: (Part & { meaning: Meaning })[], at: number): boolean {
-  const bare = /^\W*((un|less )?likely|ruled out|excluded|doubt\w*|negative|absent|present)?\W*$/i;
-  return parts[at - 1]?.meaning === 'right' && bare.test(parts[at]!.text);
+  return parts.some(namesDisease) ? 'other' : 'unknown';
 }
 
 /** A code picked from the suggestions counts unless the text says something else. */

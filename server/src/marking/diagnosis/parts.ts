@@ -22,7 +22,7 @@ const LINKS: Record<Link, string> = {
 
 /** Negations that begin a part of their own: "PE not pneumonia". */
 const DENIES_WHAT_FOLLOWS =
-  /\b(?:not|no|isnt|never|neither|nor|without|rather than|instead of|anything but|other than|except|rule out|r o|exclude|unlikely to be)\b/i;
+  /\b(?:not|no|never|neither|nor|without|rather than|instead of|anything but|other than|except|rule out|r o|exclude|unlikely to be)\b/i;
 const DENIES_ITS_PART =
   /\b(?:unlikely|less likely|ruled out|excluded|doubt\w*|negative|absent|mimic\w*)\b/i;
 
@@ -41,7 +41,7 @@ export function splitParts(field: string): Part[] {
   const text = field
     .normalize('NFKC')
     .replace(/\br\/o\b/gi, 'rule out')
-    .replace(/\bisn['’]t\b/gi, 'isnt')
+    .replace(/\b(?:is|do|does|ca|wo|was|ai)n['’]?t\b|\bcannot\b/gi, 'not')
     .replace(/\s+/g, (space) => (space.includes('\n') ? '\n' : ' '));
   const parts: Part[] = [];
   let links: string[] = [];

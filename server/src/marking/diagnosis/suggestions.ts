@@ -3,6 +3,7 @@ import MiniSearch, { type SearchOptions } from 'minisearch';
 import { foldSpelling, splitWords } from '../../text/words.ts';
 import { lazy } from '../lazy.ts';
 import { listedDiagnoses, namesOf, plainCode, type ListedDiagnosis } from './list.ts';
+import { isQualifier, keysOfName } from './vocabulary.ts';
 
 const MAX_SUGGESTIONS = 8;
 const MAX_QUERY_WORDS = 8;
@@ -36,21 +37,26 @@ const searchable = lazy(() => {
   return { names, index };
 });
 
-/** Each is tried only when those before it find nothing. */
-const SEARCHES: SearchOptions[] = [
-  {},
-  { fuzzy: (word) => word.length > 3 && 0.25, maxFuzzy: 2 },
-  { fuzzy: (word) => word.length > 4 && 0.2, maxFuzzy: 2, prefix: false, combineWith: 'OR' },
-];
+const fuzzy: SearchOptions = { fuzzy: (word) => word.length > 3 && 0.25, maxFuzzy: 2 };
 
 function searchNames(query: string): ListedDiagnosis[] {
   const { names, index } = searchable();
-  const words = tokenize(query).slice(0, MAX_QUERY_WORDS).join(' ');
-  const folded = fold(words);
-  const closeness = (name: Name): number =>
-    name.folded === folded ? 2 : Number(name.folded.startsWith(folded));
-  for (const options of SEARCHES) {
-    const found = index.search(words, options).map(({ id }) => names[id]!);
+  const words = tokenize(query).slice(0, MAX_QUERY_WORDS);
+  const telling = words.filter((word) => ![...keysOfName(word)].every(isQualifier));
+  // Each search runs only when those before it find nothing.
+  const searches: [string[], SearchOptions][] = [
+    [words, {}],
+    [words, fuzzy],
+    [telling, fuzzy],
+    [telling, { ...fuzzy, prefix: false, combineWith: 'OR' }],
+  ];
+  for (const [sought, options] of searches) {
+    const folded = fold(sought.join(' '));
+    const closeness = ({ text, folded: name, diagnosis }: Name): number => {
+      if (name === folded) return 3;
+      return name.startsWith(folded) ? 1 + Number(text === diagnosis.title) : 0;
+    };
+    const found = index.search(sought.join(' '), options).map(({ id }) => names[id]!);
     if (found.length) {
       return found.sort((a, b) => closeness(b) - closeness(a)).map(({ diagnosis }) => diagnosis);
     }

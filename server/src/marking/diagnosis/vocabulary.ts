@@ -14,13 +14,19 @@ const DiagnosisLexicon = z.strictObject({
   distinct: Phrases,
 });
 
-/** Abbreviations that are everyday words when in lower case and followed by another word. */
-const EVERYDAY = new Set(['as', 'all', 'me', 'an']);
+/** Some abbreviations are everyday words too, as is the "A" of hepatitis A. */
+const isEveryday = (word: string, before = ''): boolean =>
+  /^(as|all|me|an)$/.test(word) ||
+  (/^a$/i.test(word) && !/^(hep|type|h(a)?emoph|influ)/i.test(before));
 
 const foldedWords = (text: string): string[] =>
   splitWords(text.replaceAll('#', ' fracture ').replace(/\btype(?=\d)/gi, 'type ')).map(
     foldSpelling,
   );
+
+/** "Gastro-oesophageal" closes up as both "gastrooesophageal" and "gastroesophageal". */
+const joinedForms = (name: string): string[] =>
+  [splitWords(name), foldedWords(name)].map((words) => foldSpelling(words.join('')));
 
 // The stemmer would make "pancreatitis" and "pancreatic" one word.
 const stem = (word: string): string => (word.endsWith('itis') ? word : wordKey(word));
@@ -43,7 +49,7 @@ const lexicon = lazy(() => {
     ignored: new Set(file.ignored),
     /** Words that stand for several: shorthand, and names typed without their hyphen. */
     expansions: new Map([
-      ...hyphenated.map((name) => [foldSpelling(splitWords(name).join('')), foldedWords(name)]),
+      ...hyphenated.flatMap((name) => joinedForms(name).map((form) => [form, foldedWords(name)])),
       ...Object.entries(file.shorthand).map(([short, long]) => [short, foldedWords(long)]),
     ] as [string, string[]][]),
     words: new Set([diseaseWords, file.same, file.qualifiers].flat(2).flatMap(foldedWords)),
@@ -84,7 +90,7 @@ export function keysOfTyped(text: string, caseNames: string[]): Set<string> {
     caseWords.includes(word) ||
     diseaseKeys.has(keyOf(word));
   const meant = splitWords(text).filter(
-    (word, at, all) => !EVERYDAY.has(word) || at === all.length - 1,
+    (word, at, all) => at === all.length - 1 || !isEveryday(word, all[at - 1]),
   );
   const typed = text.includes('#') ? ['#', ...meant] : meant;
   return toKeys(
