@@ -36,11 +36,19 @@ const ARTISTS: { [Kind in PictureKind]: (picture: PictureOf<Kind>, random: Rando
   'ultrasound-scrotum': drawScrotum,
 };
 
-/** `grain` is the strength of the noise, and the width and height of one fleck of it. */
+/**
+ * `blur` softens the whole study at a fraction of the cost of an SVG filter.
+ * `grain` is the strength of the noise, and the width and height of one fleck of it.
+ */
 const MEDIA = {
-  paper: { ground: '#fffaf7', ink: '#1c1c1c', grain: null },
-  film: { ground: '#000', ink: '#f2f2f2', grain: { strength: 9, across: 2, down: 2 } },
-  ultrasound: { ground: '#000', ink: '#f2f2f2', grain: { strength: 62, across: 7, down: 3 } },
+  paper: { ground: '#fffaf7', ink: '#1c1c1c', blur: false, grain: null },
+  film: { ground: '#000', ink: '#f2f2f2', blur: 1.6, grain: { strength: 9, across: 2, down: 2 } },
+  ultrasound: {
+    ground: '#000',
+    ink: '#f2f2f2',
+    blur: 2.6,
+    grain: { strength: 62, across: 7, down: 3 },
+  },
 };
 
 const FONT_FILE = createRequire(import.meta.url).resolve(
@@ -54,7 +62,7 @@ export function drawingOf<Kind extends PictureKind>(picture: PictureOf<Kind>): D
   return ARTISTS[picture.kind](picture, seededRandom(picture.seed));
 }
 
-function svgOf({ width, height, medium, body }: Drawing): Buffer {
+export function svgOf({ width, height, medium, body }: Drawing): Buffer {
   const size = `width="${width}" height="${height + FOOTER_HEIGHT}"`;
   const style = 'stroke-linecap="round" stroke-linejoin="round" fill-rule="evenodd"';
   return Buffer.from(
@@ -88,7 +96,7 @@ async function grainOf({ medium }: Drawing, seed: number): Promise<OverlayOption
 /** Draws a study as WebP. The same picture always gives the same image. */
 export async function drawStudy(picture: Picture): Promise<Buffer> {
   const drawing = drawingOf(picture);
-  const { ink } = MEDIA[drawing.medium];
+  const { ink, blur } = MEDIA[drawing.medium];
   const labels = drawing.labels.map(({ text, x, y }) => ({
     input: lettering(text, ink, 26),
     left: Math.round(x),
@@ -96,6 +104,7 @@ export async function drawStudy(picture: Picture): Promise<Buffer> {
   }));
   const watermark = { input: lettering('Simulated', ink, 42), left: 28, top: drawing.height + 14 };
   return sharp(svgOf(drawing))
+    .blur(blur)
     .composite([...(await grainOf(drawing, picture.seed)), ...labels, watermark])
     .removeAlpha()
     .webp({ quality: 82, effort: 2 })

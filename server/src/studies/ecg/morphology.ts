@@ -112,6 +112,8 @@ function patternOf({ findings, ageYears }: PictureOf<'ecg'>): Pattern {
   if (findings.rhythm === 'ventricular-tachycardia') return VENTRICULAR;
   if (findings.bundleBranchBlock)
     return findings.bundleBranchBlock === 'left' ? LEFT_BLOCK : RIGHT_BLOCK;
+  // The escape rhythm starts below the block, so it is broad.
+  if (findings.rhythm === 'complete-heart-block') return RIGHT_BLOCK;
   return ageYears < 8 ? YOUNG_CHILD : ADULT;
 }
 
@@ -147,8 +149,7 @@ function applyWidespread(shape: Shape, lead: Lead, findings: Findings): void {
   shape.qrs = shape.qrs.map((height) => height * gain) as Qrs;
   if (findings.lowVoltage) shape.t *= 0.45;
   if (findings.deltaWave) {
-    const dominant = Math.abs(shape.qrs[1]) > Math.abs(shape.qrs[2]) ? shape.qrs[1] : shape.qrs[2];
-    shape.qrs[0] = dominant * 0.32;
+    shape.qrs[0] = shape.qrs[1] * 0.34;
   }
   if (findings.peakedT) {
     shape.t *= 2.8;
@@ -180,8 +181,8 @@ function applyRegional(shape: Shape, lead: Lead, findings: Findings): void {
     shape.qrs = [shape.qrs[0], Math.max(shape.qrs[1], 0.7), 0.15 + shape.qrs[2] * 0.25];
   }
   if (findings.stDepression?.includes(lead)) {
-    shape.st = -0.19;
-    shape.t *= 0.6;
+    shape.st = -0.2;
+    shape.t = Math.max(0.22, shape.t * 0.7);
   }
   if (strained || findings.tInversion?.includes(lead)) {
     shape.t = -(lead.startsWith('V') ? 0.38 : 0.26) - Math.max(0, shape.st);

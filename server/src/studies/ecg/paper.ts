@@ -50,7 +50,7 @@ export function drawEcg(picture: PictureOf<'ecg'>, random: Random): Drawing {
   const labels: Label[] = [{ text: '25 mm/s   10 mm/mV', x: WIDTH - 320, y: HEIGHT + 20 }];
   const panel = (lead: Lead, row: number, fromMs: number, toMs: number) => {
     const x = LEFT + fromMs * PIXELS_PER_MS;
-    labels.push({ text: lead, x: x + 6, y: baselineOf(row) - 12 * PIXELS_PER_MM });
+    labels.push({ text: lead, x: x + 6, y: baselineOf(row) - 19 * PIXELS_PER_MM });
     const divider = fromMs > 0 ? stroke(`M${x},${baselineOf(row) - 44}v22m0,44v22`, INK, 2) : '';
     return divider + trace(signalOf(picture, lead, timing), row, fromMs, toMs);
   };

@@ -30,7 +30,7 @@ function prInterval({ findings, ageYears }: PictureOf<'ecg'>, rate: number): num
 
 function qrsDuration({ findings, ageYears }: PictureOf<'ecg'>): number {
   if (findings.rhythm === 'ventricular-tachycardia') return 168;
-  if (findings.bundleBranchBlock) return 148;
+  if (findings.bundleBranchBlock || findings.rhythm === 'complete-heart-block') return 148;
   if (findings.deltaWave) return 124;
   return ageYears < 12 ? 68 : 88;
 }

@@ -47,7 +47,7 @@ function ventricularWave(
   // Turning points sit on samples, or the peaks would be clipped.
   const times = [0, ...moments, 1].map((part) => Math.round((part * qrs) / SAMPLE_MS) * SAMPLE_MS);
   const heights = [0, ...shape.qrs, shape.st];
-  const tWidth = Math.min(qt - qrs, findings.peakedT ? 150 : 230);
+  const tWidth = Math.min((qt - qrs) * 0.85, findings.peakedT ? 150 : 215);
   const tPeak = qt - tWidth * (findings.peakedT ? 0.5 : 0.38);
   return sampled(qt + 200, (time) => {
     const next = times.findIndex((turn) => turn > time);

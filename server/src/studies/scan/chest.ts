@@ -168,6 +168,10 @@ function slice(random: Random, findings: Findings, window: Window, throughHeart:
     fill(BODY, window.fat),
     transformed('scale(.93)', fill(BODY, window.muscle)),
     eachSide((side) => lung(random, findings, window, side)),
+    !throughHeart &&
+      eachSide(() =>
+        stroke('M125,25 L190,5 M130,35 L185,75 M125,20 L165,-45', window.vessel + 12, 11),
+      ),
     throughHeart ? fill(HEART, window.solid) : fill(MEDIASTINUM, window.fat + 6),
     findings.mediastinalMass && fill(lump(random, [5, -150], 150, 66, 0.14), window.solid),
     !throughHeart && greatVessels(findings, window),
@@ -185,8 +189,7 @@ export function drawChestCt({ findings }: PictureOf<'ct-chest'>, random: Random)
   const atHila = upperZone
     ? findings
     : { ...findings, consolidation: undefined, mass: undefined, cavity: undefined };
-  const body = soft(
-    1.3,
+  const body = stack(
     moved(490, 310, slice(random, atHila, SOFT_TISSUE, false)),
     moved(
       490,

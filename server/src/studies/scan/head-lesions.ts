@@ -46,8 +46,7 @@ export function lowerLesions(random: Random, findings: Findings, palette: Palett
         ),
       ),
     plaques &&
-      soft(
-        2.5,
+      stack(
         fill(lump(random, [-165, 70], 15, 10), palette.oedema),
         fill(lump(random, [52, 190], 12, 10), palette.oedema),
       ),
@@ -71,13 +70,12 @@ export function upperLesions(random: Random, findings: Findings, palette: Palett
       ),
     temporalOedema &&
       onSide(temporalOedema, soft(8, fill(oval(165, -15, 26, 72), palette.oedema, 0.9))),
-    mass &&
-      onSide(mass, soft(7, fingers()), soft(2, walled(lump(random, [135, -95], 48), 30, 68, 13))),
+    mass && onSide(mass, soft(7, fingers()), walled(lump(random, [135, -95], 48), 30, 68, 13)),
     haemorrhage &&
       onSide(
         haemorrhage,
         soft(6, fill(oval(112, -15, 66, 86), palette.oedema)),
-        soft(2, fill(lump(random, [112, -15], 48, 68), palette.blood)),
+        fill(lump(random, [112, -15], 48, 68), palette.blood),
       ),
     subdural &&
       onSide(
@@ -85,10 +83,6 @@ export function upperLesions(random: Random, findings: Findings, palette: Palett
         fill(CRESCENT, subdural.age === 'acute' ? palette.blood - 4 : palette.oldBlood),
       ),
     extradural && onSide(extradural, fill(LENS, palette.blood - 4)),
-    plaques &&
-      soft(
-        2.5,
-        eachSide((side) => stack(...PLAQUES.slice(0, side === 'left' ? 4 : 3).map(plaque))),
-      ),
+    plaques && eachSide((side) => stack(...PLAQUES.slice(0, side === 'left' ? 4 : 3).map(plaque))),
   );
 }

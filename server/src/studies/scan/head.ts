@@ -204,7 +204,7 @@ export function drawHead(
     ventricles: all.hydrocephalus ? 4 : all.atrophy ? 2.4 : ageing,
     swollen: all.subdural?.side ?? all.extradural ?? all.mass,
   };
-  const body = soft(1.3, moved(350, 420, lowerSlice(brain)), moved(1010, 420, upperSlice(brain)));
+  const body = stack(moved(350, 420, lowerSlice(brain)), moved(1010, 420, upperSlice(brain)));
   const labels = [
     { text: 'R', x: 28, y: 28 },
     { text: 'L', x: 1316, y: 28 },

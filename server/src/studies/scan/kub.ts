@@ -13,7 +13,6 @@ import {
   polar,
   polyline,
   repeat,
-  soft,
   stack,
   stroke,
   walled,
@@ -87,8 +86,7 @@ export function drawKubCt({ findings }: PictureOf<'ct-kub'>, random: Random): Dr
     ),
   );
   const vertebra = 'M-48,0 H48 Q38,32 48,64 H-48 Q-38,32 -48,0Z';
-  const body = soft(
-    1.4,
+  const body = stack(
     walled(trunk, 20, 42, 5),
     fill(loop('-320,0 -100,-30 40,20 -60,150 -190,190 -290,300 -325,200'), 55),
     fill(loop('170,30 290,10 322,120 305,215 250,150'), 52),

@@ -9,6 +9,7 @@ import {
   fill,
   loop,
   lump,
+  moved,
   oval,
   polyline,
   repeat,
@@ -60,9 +61,10 @@ function gallbladderView(
     [36, 278, 25],
     [90, 276, 19],
   ] as const;
-  const duct = curve('-235,335 -170,352 -90,400');
-  const width = dilatedDuct ? 42 : 9;
-  const branches = curve('-235,335 -170,250 -135,170') + curve('-170,250 -205,215 -200,170');
+  const duct = curve('-225,335 -150,358 -60,425');
+  const portalVein = curve('-250,362 -170,384 -80,450');
+  const width = dilatedDuct ? 54 : 9;
+  const branches = curve('-225,335 -170,250 -135,170') + curve('-170,250 -205,215 -200,170');
   return curvedView(
     random,
     'Gallbladder and bile duct',
@@ -76,8 +78,7 @@ function gallbladderView(
       ),
     stroke(gallbladder, BRIGHT, thickGallbladder ? 16 : 9),
     fill(gallbladder, FLUID),
-    stroke(curve('-280,385 -195,408 -110,462'), BRIGHT, 50),
-    stroke(curve('-280,385 -195,408 -110,462'), FLUID + 4, 38),
+    moved(0, width / 2, stroke(portalVein, BRIGHT, 44), stroke(portalVein, FLUID + 6, 33)),
     stroke(duct, BRIGHT, width + 11),
     dilatedDuct && stroke(branches, BRIGHT, 24) + stroke(branches, FLUID, 15),
     stroke(duct, FLUID, width),
@@ -220,6 +221,6 @@ export function drawAorta(
     walled(oval(25, y, radius), diameter >= 4 ? 30 : FLUID, BRIGHT, 7),
     diameter >= 4 && fill(oval(25 - radius * 0.15, y + radius * 0.2, radius * 0.58), FLUID),
   );
-  const callipers = repeat(2, (end) => `M15,${y + (end ? radius : -radius)}h20m-10,-10v20`);
-  return screen({ ...view, body: view.body + stroke(callipers, '#ffe14d', 3) });
+  const callipers = repeat(2, (end) => `M11,${y + (end ? radius : -radius)}h28m-14,-14v28`);
+  return screen({ ...view, body: view.body + stroke(callipers, '#ffe14d', 6) });
 }

@@ -17,7 +17,7 @@ function veinView(random: Random, side: Side, clotted: boolean, compressed: bool
     : oval(70, y + 30, 86, compressed ? 5 : 70);
   return linearView(
     random,
-    `${NAMES[side]} femoral vessels, ${compressed ? 'compressed' : 'at rest'}`,
+    `${NAMES[side]} leg vessels, ${compressed ? 'compressed' : 'at rest'}`,
     walled(vein, FLUID, BRIGHT - 10, 7),
     clotted
       ? fill(lump(random, [75, y + 32], 84, 74, 0.06), 34)

@@ -12,7 +12,6 @@ import {
   oval,
   polar,
   repeat,
-  stack,
   stroke,
   walled,
   within,
@@ -24,6 +23,7 @@ type Findings = PictureOf<'ultrasound-pelvis'>['findings'];
 
 const UTERUS = loop('-205,300 -150,195 -20,178 110,250 235,320 245,390 170,405 40,402 -120,405');
 const CAVITY = curve('-130,292 -30,290 70,322 200,360');
+const ILIAC_VEIN = curve('-400,500 0,535 400,450');
 const CENTRE: Point = [0, 300];
 
 function sac(centre: Point, radius: number, contents: boolean): string {
@@ -76,7 +76,7 @@ function uterus(random: Random, finding: Findings['uterus'] = 'empty', ageYears:
       fibroid(random, [10, 378], 66) +
       fibroid(random, [-150, 372], 42),
   };
-  return walled(UTERUS, 33, 64, 5) + contents[finding]();
+  return walled(UTERUS, 29, 70, 7) + contents[finding]();
 }
 
 function ovary(
@@ -154,15 +154,8 @@ export function drawPelvis(
     fill(loop('-190,420 -40,395 200,380 285,450 170,530 20,490 -90,520'), FLUID + 2);
   const side = (which: Side, title: string) => {
     const finding = affects(findings.adnexa?.side, which) ? findings.adnexa?.finding : undefined;
-    const iliacVein =
-      stroke(curve('-260,500 0,525 260,480'), 66, 46) +
-      stroke(curve('-260,500 0,525 260,480'), 9, 36);
-    return curvedView(
-      random,
-      title,
-      iliacVein,
-      stack(finding && fluid, adnexa(random, finding, ageYears > 52 ? 0 : 4)),
-    );
+    const iliacVein = stroke(ILIAC_VEIN, 66, 46) + stroke(ILIAC_VEIN, 9, 36);
+    return curvedView(random, title, iliacVein, adnexa(random, finding, ageYears > 52 ? 0 : 4));
   };
   return screen(
     curvedView(random, 'Uterus', fluid, uterus(random, findings.uterus, ageYears)),

@@ -1,6 +1,6 @@
 import type { Drawing } from '../drawing.ts';
 import type { Random } from '../random.ts';
-import { box, fill, inside, moved, repeat, soft, stack, stroke, type Layer } from '../svg.ts';
+import { box, fill, inside, moved, repeat, stack, stroke, type Layer } from '../svg.ts';
 
 /** One view, drawn about x = 0 and from the skin at y = 0 to a depth of 600. */
 export interface View {
@@ -22,7 +22,7 @@ const SLAB = box(-320, 10, 640, 570);
 function field(random: Random, outline: string, sag: number, layers: Layer[]): string {
   const streaks = repeat(70, () => {
     const streak = `M${random(-380, 320)},${random(60, 600)}q30,${random(-6, 10)} ${random(40, 90)},${random(-8, 8)}`;
-    return stroke(streak, random(18, 62), random(4, 14), 0.5);
+    return stroke(streak, random(18, 62), random(4, 14), 0.35);
   });
   const wall = repeat(5, (index) => {
     const y = 12 + index * 13 - sag / 2;
@@ -32,7 +32,7 @@ function field(random: Random, outline: string, sag: number, layers: Layer[]): s
       index % 2 ? 16 : 6,
     );
   });
-  return inside(outline, fill(outline, TISSUE), soft(4, streaks), soft(2.6, ...layers, wall));
+  return inside(outline, fill(outline, TISSUE), streaks, ...layers, wall);
 }
 
 export function curvedView(random: Random, title: string, ...layers: Layer[]): View {

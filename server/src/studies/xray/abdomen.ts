@@ -104,7 +104,7 @@ function dilatedSmallBowel(): string {
       stroke(folds.join(''), 55, 3.5, 0.85)
     );
   });
-  return soft(2, faded(0.74, ...loops));
+  return faded(0.74, ...loops);
 }
 
 /** A peripheral frame whose haustra cross only part of the lumen. */
@@ -117,15 +117,14 @@ function dilatedColon(): string {
       polyline([polar(neck, across + wall * 180, 70), polar(neck, across + wall * 180, 32)]),
     );
   });
-  return soft(2.5, faded(0.76, ...sacs, stroke(haustra.join(''), 58, 7)));
+  return faded(0.76, ...sacs, stroke(haustra.join(''), 58, 7));
 }
 
 function faeces(random: Random): string {
   const mottling = along(COLON, 14).map(({ centre }) =>
     repeat(5, () => oval(...within(random, centre, 42), random(2, 7))),
   );
-  return soft(
-    2,
+  return stack(
     stroke(curve(COLON), 15, 104, 0.35),
     stroke(curve(COLON), 62, 88, 0.5),
     fill(mottling.join(''), 8, 0.6),
@@ -182,9 +181,9 @@ export function drawAbdominalXray(
       fill(loop('-390,-50 100,-50 20,160 -200,290 -380,350'), 46),
     ),
     soft(5, organs),
-    soft(1.6, bones),
+    bones,
     bowel,
     faecalLoading && faeces(random),
-    stone && onSide(stone.side, soft(1.2, fill(lump(random, STONES[stone.site], 10, 13), 98))),
+    stone && onSide(stone.side, fill(lump(random, STONES[stone.site], 10, 13), 98)),
   );
 }

@@ -3,7 +3,6 @@ import type { Side } from '../findings.ts';
 import type { PictureOf } from '../picture.ts';
 import type { Random } from '../random.ts';
 import {
-  affects,
   box,
   curve,
   direction,
@@ -14,29 +13,29 @@ import {
   loop,
   lump,
   moved,
-  onSide,
-  oval,
   soft,
   stack,
   stroke,
   transformed,
 } from '../svg.ts';
 import { bone, vertebrae } from './bone.ts';
-import { dome, lung } from './lung.ts';
+import { dome, isDistended, lung } from './lung.ts';
 
 type Findings = PictureOf<'chest-xray'>['findings'];
 
 const TRUNK =
   'M-2,-60 H105 C110,50 200,75 330,95 C450,105 540,160 560,330 L470,360 C440,420 440,700 445,1080 H-2Z';
 /** How far each rib reaches from the midline. */
-const RIB_REACH = [150, 222, 275, 315, 345, 366, 380, 390, 396, 398];
+const RIB_REACH = [150, 222, 275, 315, 345, 366, 380, 390, 396, 398, 392];
 
-function ribs(slope: number): string {
-  const back = RIB_REACH.map((reach, index) => {
-    const y = 128 + index * 63;
-    const drop = (48 + index * 7) * slope;
-    return `M42,${y} C${reach * 0.45},${y - 34} ${reach * 0.92},${y - 12} ${reach},${y + drop}`;
-  }).join('');
+function ribs(count: number, slope: number): string {
+  const back = RIB_REACH.slice(0, count)
+    .map((reach, index) => {
+      const y = 128 + index * 63;
+      const drop = (48 + index * 7) * slope;
+      return `M42,${y} C${reach * 0.45},${y - 34} ${reach * 0.92},${y - 12} ${reach},${y + drop}`;
+    })
+    .join('');
   const front = RIB_REACH.slice(0, 7).map((reach, index) => {
     const y = 128 + index * 63 + (48 + index * 7) * slope;
     return `M${reach},${y} Q${reach - 4},${y + 62 + index * 5} ${reach * 0.56},${y + 72 + index * 12}`;
@@ -56,7 +55,7 @@ function shoulder(): string {
       0.2,
       4,
     ),
-    bone(loop('395,185 425,150 480,150 515,210 560,400 495,410 455,260 410,235'), 0.2, 6),
+    bone(loop('395,185 425,150 480,150 515,210 660,480 590,490 465,265 410,235'), 0.2, 6),
     fill(loop('300,175 385,165 392,240 372,400 340,440 312,320'), 100, 0.06),
   );
 }
@@ -70,7 +69,7 @@ function mediastinum(random: Random, { findings, ageYears }: PictureOf<'chest-xr
       : ageYears < 3
         ? 1.12
         : random(0.97, 1.04);
-  const base = slim ? 850 : 790;
+  const base = isDistended(findings, 'left') || isDistended(findings, 'right') ? 850 : 790;
   const [right, left] = [-112 * size, 215 * size];
   const heart =
     `M-48,110 C-52,250 -66,330 -68,470 C${right - 12},540 ${right - 14},680 ${right + 22},${base} ` +
@@ -92,26 +91,24 @@ function mediastinum(random: Random, { findings, ageYears }: PictureOf<'chest-xr
 
 /** Tension, or air trapped in one lung, pushes the mediastinum to the other side. */
 function shiftOf({ pneumothorax, hyperinflation }: Findings): number {
-  if (pneumothorax?.size === 'tension') return -75 * direction(pneumothorax.side);
+  if (pneumothorax?.size === 'tension') return -90 * direction(pneumothorax.side);
   return hyperinflation && hyperinflation !== 'both' ? -36 * direction(hyperinflation) : 0;
 }
 
 /** A crescent of gas that shows the diaphragm as a thin line. */
 function freeAir(findings: Findings, side: Side): string {
   const edge = `M${dome(findings, side)}`;
-  const crescent = side === 'right' ? oval(205, 660, 165, 112) : oval(280, 700, 85, 100);
-  return inside(
-    `${edge}V1000H400Z`,
-    inside(crescent, stroke(edge, 7, side === 'right' ? 78 : 50)),
-    stroke(edge, 70, 14),
-  );
+  const crescent =
+    side === 'right'
+      ? 'M45,640 V712 Q215,738 358,772 V640Z'
+      : 'M200,640 V722 Q300,762 375,822 V640Z';
+  return inside(`${edge}V1000H400Z`, fill(crescent, 8), stroke(edge, 66, 14));
 }
 
 export function drawChestXray(picture: PictureOf<'chest-xray'>, random: Random): Drawing {
   const { findings, ageYears } = picture;
   const shift = shiftOf(findings);
-  const lowDome =
-    affects(findings.hyperinflation, 'left') || findings.pneumothorax?.size === 'tension';
+  const fundus = `M150,${isDistended(findings, 'left') ? 905 : 815} c0,-62 130,-66 136,0Z`;
   const airway =
     curve('0,20 0,200 -4,360') + curve('-4,360 -35,405 -62,450') + curve('-4,360 35,400 75,425');
   const chest = stack(
@@ -124,22 +121,15 @@ export function drawChestXray(picture: PictureOf<'chest-xray'>, random: Random):
       fill(loop('-380,420 -250,150 0,60 250,150 380,420 410,1100 -410,1100'), 44),
       fill(box(-405, 690, 810, 460), 68),
     ),
-    soft(
-      1.5,
-      eachSide((side) => lung(random, findings, side)),
-    ),
-    soft(14, fill(box(-52 + shift / 2, -40, 104, 1100), 62), fill(box(-85, 720, 170, 330), 68)),
+    eachSide((side) => lung(random, findings, side)),
+    soft(14, fill(box(-50 + shift, -40, 100, 840), 62), fill(box(-85 + shift, 720, 170, 400), 68)),
     moved(shift, 0, mediastinum(random, picture)),
-    soft(6, onSide('left', fill(lump(random, [205, lowDome ? 890 : 815], 58, 30), 22, 0.75))),
-    findings.freeAir &&
-      soft(
-        1.5,
-        eachSide((side) => freeAir(findings, side)),
-      ),
-    soft(2.5, vertebrae(-10, 18, 58, 0.07), moved(shift * 0.8, 0, stroke(airway, 10, 28, 0.36))),
-    soft(
-      1.6,
-      eachSide(() => ribs(ageYears < 5 ? 0.55 : 1) + shoulder()),
+    soft(6, fill(fundus, 24, 0.6)),
+    findings.freeAir && eachSide((side) => freeAir(findings, side)),
+    vertebrae(-10, 18, 58, 0.07),
+    moved(shift, 0, stroke(airway, 10, 28, 0.36)),
+    eachSide(
+      (side) => ribs(isDistended(findings, side) ? 11 : 10, ageYears < 5 ? 0.55 : 1) + shoulder(),
     ),
   );
   // A small child's chest is short and broad.
@@ -147,6 +137,6 @@ export function drawChestXray(picture: PictureOf<'chest-xray'>, random: Random):
     1040,
     1000,
     'R',
-    ageYears < 5 ? transformed('translate(0 70) scale(1 .88)', chest) : chest,
+    ageYears < 5 ? transformed('translate(0 10) scale(1 .92)', chest) : chest,
   );
 }

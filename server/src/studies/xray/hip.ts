@@ -75,7 +75,7 @@ function socket(random: Random, arthritic: boolean): string {
   if (!arthritic)
     return stroke('M228,462 A69,69 0 0 1 340,425', 12, 10, 0.5) + stroke(roof, 100, 7, 0.5);
   return stack(
-    soft(4, stroke('M240,438 A66,66 0 0 1 345,432', 100, 36, 0.7)),
+    soft(4, stroke('M240,438 A66,66 0 0 1 345,432', 100, 32, 0.5)),
     fill(
       'M335,402 L385,428 345,436Z M350,452 L378,456 366,480Z M282,538 L278,566 308,550Z',
       100,
@@ -91,7 +91,7 @@ function socket(random: Random, arthritic: boolean): string {
 
 function sacroiliitis(random: Random): string {
   const erosions = repeat(9, (index) => oval(113 + random(-7, 7), 172 + index * 14, random(3, 7)));
-  return soft(7, stroke(curve('116,172 126,225 120,285'), 100, 50, 0.7)) + fill(erosions, 25, 0.65);
+  return soft(8, fill(oval(120, 228, 30, 72), 100, 0.62)) + fill(erosions, 25, 0.65);
 }
 
 export function drawHipXray(picture: PictureOf<'hip-xray'>, random: Random): Drawing {
@@ -110,6 +110,6 @@ export function drawHipXray(picture: PictureOf<'hip-xray'>, random: Random): Dra
     940,
     'R',
     soft(22, fill(flesh, 21)),
-    soft(1.4, vertebrae(-22, 2, 94, 0.26), pelvis(), eachSide(hip)),
+    stack(vertebrae(-22, 2, 94, 0.26), pelvis(), eachSide(hip)),
   );
 }

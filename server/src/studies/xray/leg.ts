@@ -52,8 +52,7 @@ export function drawKneeXray({ findings, ageYears }: PictureOf<'knee-xray'>): Dr
   const knee = stack(
     soft(14, fill(flesh, 20)),
     findings.swelling && soft(18, fill(oval(0, -190, 255, 215), 42, 0.8)),
-    soft(
-      1.5,
+    stack(
       transformed(tilt, thigh()),
       bone(TIBIA, 0.4, 12),
       bone(FIBULA, 0.3, 7),
@@ -84,7 +83,7 @@ export function drawLowerLegXray({ findings, ageYears }: PictureOf<'lower-leg-xr
     tibia: broken(distal, 'translate(16 18)', tibia) + fibula,
     'tibia-and-fibula': broken(distal, 'translate(40 14) rotate(3 0 900)', tibia, fibula),
   }[findings.fracture ?? 'none'];
-  const leg = stack(soft(18, fill(flesh, 21)), soft(2, thigh(), shin, growthPlates(ageYears)));
+  const leg = stack(soft(18, fill(flesh, 21)), thigh(), shin, growthPlates(ageYears));
   return film(
     760,
     1100,

@@ -4,6 +4,7 @@ import type { PictureOf } from '../picture.ts';
 import type { Random } from '../random.ts';
 import {
   affects,
+  box,
   curve,
   faded,
   fill,
@@ -35,12 +36,15 @@ const COLLAPSED = {
   tension: loop('-90,330 30,320 95,370 125,470 115,580 50,650 -90,650'),
 };
 
+export function isDistended({ pneumothorax, hyperinflation }: Findings, side: Side): boolean {
+  const tension = pneumothorax?.side === side && pneumothorax.size === 'tension';
+  return tension || affects(hyperinflation, side);
+}
+
 /** The hemidiaphragm, from the costophrenic angle to beyond the midline. */
 export function dome(findings: Findings, side: Side): string {
-  const { pneumothorax, hyperinflation, fibrosis } = findings;
-  const tension = pneumothorax?.side === side && pneumothorax.size === 'tension';
-  if (tension || affects(hyperinflation, side)) return '392,880 C330,835 200,815 -80,812';
-  const top = (side === 'right' ? 690 : 720) - (fibrosis ? 25 : 0);
+  if (isDistended(findings, side)) return '392,880 C330,835 200,815 -80,812';
+  const top = (side === 'right' ? 690 : 720) - (findings.fibrosis ? 25 : 0);
   return `384,${top + 125} C350,${top + 5} 200,${top - 45} -80,${top + 60}`;
 }
 
@@ -55,9 +59,9 @@ function vessels(random: Random, findings: Findings, side: Side): string {
     width: findings.oedema ? 15 : 11,
     tone: 100,
   });
-  const opacity = affects(findings.hyperinflation, side) ? 0.13 : 0.22;
+  const opacity = affects(findings.hyperinflation, side) ? 0.12 : 0.18;
   const artery = stroke(curve('60,415 105,430 122,480 138,550'), 100, 30, 0.24);
-  return soft(2, faded(opacity, tree)) + soft(7, artery);
+  return faded(opacity, tree) + soft(7, artery);
 }
 
 function fluff(random: Random, centre: Point, rx: number, ry: number, opacity: number): string {
@@ -71,20 +75,20 @@ function consolidation(random: Random, centre: Point): string {
   const root: Point = [centre[0] - 110, centre[1] + (HILUM[1] - centre[1]) * 0.35];
   const degrees = (Math.atan2(centre[1] - root[1], centre[0] - root[0]) * 180) / Math.PI;
   const bronchi = branches(random, { root, trunks: [[degrees, 62]], width: 8, tone: 15 });
-  return fluff(random, centre, 135, 105, 0.72) + soft(1.5, faded(0.45, bronchi));
+  return fluff(random, centre, 135, 105, 0.72) + faded(0.45, bronchi);
 }
 
 function mass(random: Random, centre: Point): string {
   const spicules = repeat(22, () =>
     polyline([centre, polar(centre, random(0, 360), random(58, 80))]),
   );
-  return soft(2.5, stroke(spicules, 75, 3, 0.45), fill(lump(random, centre, 52), 76, 0.88));
+  return stack(stroke(spicules, 75, 3, 0.45), fill(lump(random, centre, 52), 68, 0.85));
 }
 
 function cavity(random: Random, centre: Point): string {
   const wall = lump(random, centre, 46, 44, 0.09);
   return (
-    fluff(random, centre, 100, 90, 0.3) + soft(2.5, fill(wall, 9, 0.92), stroke(wall, 76, 15, 0.9))
+    fluff(random, centre, 125, 115, 0.36) + stack(fill(wall, 9, 0.92), stroke(wall, 70, 15, 0.8))
   );
 }
 
@@ -93,7 +97,7 @@ function oedema(random: Random): string {
     7,
     (index) => `M${392},${585 + index * 21}h${-random(55, 75) - (6 - index) * 3}`,
   );
-  return fluff(random, [165, 480], 120, 165, 0.5) + soft(1, stroke(kerleyLines, 80, 3, 0.7));
+  return fluff(random, [165, 480], 120, 165, 0.5) + stroke(kerleyLines, 80, 3, 0.7);
 }
 
 /** Reticulation, worst at the base and the edge of the lung. */
@@ -103,13 +107,12 @@ function fibrosis(random: Random): string {
     return oval(385 - (800 - y) * 0.12 - random(0, 1) ** 1.5 * (y - 260) * 0.62, y, random(4, 10));
   });
   return (
-    soft(24, fill(loop('345,420 390,800 110,760 250,620'), 70, 0.3)) +
-    soft(1.2, stroke(cells, 85, 2.4, 0.42))
+    soft(24, fill(loop('345,420 390,800 110,760 250,620'), 70, 0.3)) + stroke(cells, 85, 2.4, 0.42)
   );
 }
 
 function bronchiectasis(random: Random): string {
-  const rings = repeat(16, () => oval(...within(random, [235, 635], 95, 65), random(9, 17)));
+  const rings = repeat(16, () => oval(...within(random, [235, 635], 95, 65), random(8, 15)));
   const tramLines = repeat(4, (index) => {
     const degrees = 32 + index * 13 + random(-3, 3);
     return repeat(2, (rail) => {
@@ -117,7 +120,10 @@ function bronchiectasis(random: Random): string {
       return polyline([start, polar(start, degrees + 3, 125)]);
     });
   });
-  return soft(1.4, fill(rings, 5, 0.4), stroke(rings + tramLines, 85, 4, 0.55));
+  return (
+    fluff(random, [225, 620], 110, 80, 0.14) +
+    stack(fill(rings, 5, 0.4), stroke(rings + tramLines, 85, 4, 0.5))
+  );
 }
 
 function effusion(size: 'small' | 'large', side: Side): string {
@@ -163,5 +169,7 @@ export function lung(random: Random, findings: Findings, side: Side): string {
       affects(findings.effusion.side, side) &&
       effusion(findings.effusion.size, side),
   );
-  return inside(field, contents);
+  // Only a side under pressure reaches across the midline.
+  const medial = isDistended(findings, side) && findings.hyperinflation !== 'both' ? -80 : 10;
+  return inside(box(medial, 0, 600, 1000), inside(field, contents));
 }

@@ -42,5 +42,5 @@ export function drawSpineXray({ findings }: PictureOf<'spine-xray'>, random: Ran
     );
   });
   const bones = stack(...levels, transformed('translate(-30 0)', bone(SACRUM, 0.32, 7)));
-  return film(820, 1100, '', soft(26, fill(box(-380, -100, 660, 1300), 22)), soft(1.5, bones));
+  return film(820, 1100, '', soft(26, fill(box(-380, -100, 660, 1300), 22)), bones);
 }
