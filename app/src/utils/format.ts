@@ -45,7 +45,9 @@ export function referenceRange({
   refLow,
   refHigh,
 }: Pick<TestResult['values'][number], 'refLow' | 'refHigh'>): string | null {
-  if (refLow !== null && refHigh !== null) return `${refLow}–${refHigh}`;
+  if (refLow !== null && refHigh !== null) {
+    return refLow < 0 ? `${signed(refLow)} to ${refHigh}` : `${refLow}–${refHigh}`;
+  }
   if (refHigh !== null) return `≤ ${refHigh}`;
   return refLow === null ? null : `≥ ${refLow}`;
 }

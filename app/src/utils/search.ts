@@ -1,13 +1,15 @@
-/** Lower case, without accents or punctuation, and with "ae" and "oe" spelt as "e". */
+/** Lower case, without accents or punctuation. */
 function plainWords(text: string): string[] {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/[ao]e/g, 'e')
     .split(/[^\p{L}\p{N}]+/u)
     .filter(Boolean);
 }
+
+/** A text as it stands, and with "ae" and "oe" spelt the American way. */
+const spellings = (text: string): string[] => [text, text.replace(/[ao]e/gi, 'e')];
 
 /** How well a text answers a search: 3 is the whole text, 2 starts its words, 1 is inside it. */
 function closeness(wanted: string[], text: string): number {
@@ -30,7 +32,11 @@ export function search<Item>(
   return items
     .map((item) => ({
       item,
-      rank: Math.max(...textsOf(item).map((text) => closeness(wanted, text))),
+      rank: Math.max(
+        ...textsOf(item)
+          .flatMap(spellings)
+          .map((text) => closeness(wanted, text)),
+      ),
     }))
     .filter(({ rank }) => rank > 0)
     .sort((a, b) => b.rank - a.rank)
