@@ -11,7 +11,13 @@ import type {
   Scorecard,
   ServerInfo,
 } from '@bedside/contract';
-import { infiniteQueryOptions, keepPreviousData, queryOptions } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  queryOptions,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { getServerInfo } from '../services/accounts';
 import { getAttempt } from '../services/attempts';
 import { getBriefing, getCatalogue, getLibrary, suggestDiagnoses } from '../services/cases';
@@ -24,6 +30,15 @@ const SCORE_POLL_MS = { committed: 700, retrying: 4000 };
 
 /** Searches are neither written to the device nor kept for long. */
 const FLEETING = { gcTime: MINUTE_MS, meta: { fleeting: true } };
+
+type Options<Data> = ReturnType<typeof queryOptions<Data>>;
+const historyOptions = infiniteQueryOptions<
+  HistoryPage,
+  Error,
+  InfiniteData<HistoryPage>,
+  QueryKey,
+  string
+>;
 
 export type HistoryFilter = Pick<HistoryQuery, 'specialty' | 'q'> & {
   status: 'finished' | 'abandoned';
@@ -44,17 +59,17 @@ export const queries = {
 
   insights: queryOptions<Insights>({ queryKey: ['insights'], queryFn: getInsights }),
 
-  briefing: (caseId: string) =>
+  briefing: (caseId: string): Options<Briefing> =>
     queryOptions<Briefing>({ queryKey: ['briefing', caseId], queryFn: () => getBriefing(caseId) }),
 
-  attempt: (attemptId: string) =>
+  attempt: (attemptId: string): Options<Attempt> =>
     queryOptions<Attempt>({
       queryKey: ['attempt', attemptId],
       queryFn: () => getAttempt(attemptId),
       staleTime: ({ state }) => (state.data && isSettled(state.data.status) ? Infinity : 0),
     }),
 
-  scorecard: (attemptId: string) =>
+  scorecard: (attemptId: string): Options<Scorecard> =>
     queryOptions<Scorecard>({
       queryKey: ['scorecard', attemptId],
       queryFn: () => getScorecard(attemptId),
@@ -65,14 +80,14 @@ export const queries = {
           : false,
     }),
 
-  comparison: (caseId: string) =>
+  comparison: (caseId: string): Options<Comparison> =>
     queryOptions<Comparison>({
       queryKey: ['comparison', caseId],
       queryFn: () => getComparison(caseId),
     }),
 
-  history: (filter: HistoryFilter) =>
-    infiniteQueryOptions({
+  history: (filter: HistoryFilter): ReturnType<typeof historyOptions> =>
+    historyOptions({
       queryKey: ['history', filter],
       queryFn: ({ pageParam }): Promise<HistoryPage> =>
         getHistory({ ...filter, cursor: pageParam || undefined, limit: HISTORY_PAGE_SIZE }),
@@ -85,7 +100,7 @@ export const queries = {
       ...((filter.q || filter.specialty) && FLEETING),
     }),
 
-  diagnoses: (words: string) =>
+  diagnoses: (words: string): Options<DiagnosisSuggestions> =>
     queryOptions<DiagnosisSuggestions>({
       queryKey: ['diagnoses', words],
       queryFn: () => suggestDiagnoses(words),

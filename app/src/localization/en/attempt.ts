@@ -3,9 +3,7 @@ export const attempt = {
   consultation: {
     title: 'Consultation',
     fictional: 'Fictional patient',
-    speakingFor: 'For {{name}}, {{age}}',
     conversation: 'Conversation',
-    you: 'You',
     begin: 'Introduce yourself, then ask in your own words.',
     finding: 'Key finding uncovered',
     examination: 'Examination',
@@ -56,7 +54,6 @@ export const attempt = {
   examine: {
     title: 'Examine',
     help: 'Choose what to examine. Each finding is added to your consultation.',
-    examined: 'Examined',
   },
   hints: {
     title: 'Hints',
@@ -79,7 +76,6 @@ export const attempt = {
     title: 'Investigations',
     search: 'Search tests',
     category: { all: 'All', blood: 'Bloods', imaging: 'Imaging', bedside: 'Bedside' },
-    selected: 'Selected ({{count}})',
     ordered: 'Ordered',
     noMatch: 'No tests match',
     noMatchHelp: 'Try another name or an abbreviation, such as FBC.',

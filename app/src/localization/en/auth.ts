@@ -1,6 +1,5 @@
 export const auth = {
   auth: {
-    welcome: 'Welcome',
     tagline: 'Take the history. Make the call. Learn why.',
     modes: 'New or returning',
     newHere: 'I’m new',
