@@ -1,6 +1,7 @@
 # What any patient can say about each topic of topics.tsv.
 
 # name       the label a learner sees
+# noun       a symptom's lay name, to follow "no" or "the"
 # askBack    completes "Do you mean ...?" and never implies an answer
 # default    two wordings of one fact, used when the case says nothing
 # parents    broader topics whose default would be false if this one is present
@@ -189,6 +190,7 @@ meal-related:
 
 fever:
   name: Fever
+  noun: fever
   askBack: whether {I've|he's} had a fever
   default:
     - No, {I haven't|he hasn't} had a fever or chills.
@@ -197,6 +199,7 @@ fever:
 
 night-sweats:
   name: Night sweats
+  noun: night sweats
   askBack: whether {I've|he's} been sweating at night
   default:
     - No, {I haven't|he hasn't} had night sweats.
@@ -206,6 +209,7 @@ night-sweats:
 
 sweating:
   name: Sweating
+  noun: sweating
   askBack: whether {I've|he's} been sweaty or clammy
   default:
     - No, {I haven't|he hasn't} been sweaty or clammy.
@@ -230,6 +234,7 @@ appetite:
 
 fatigue:
   name: Tiredness
+  noun: tiredness
   askBack: how {my|his} energy's been
   default:
     - I wouldn't say {I've|he's} been unusually tired.
@@ -246,6 +251,7 @@ sleep:
 
 thirst:
   name: Thirst
+  noun: thirst
   askBack: whether {I've|he's} been more thirsty than usual
   default:
     - No, {I haven't|he hasn't} been especially thirsty.
@@ -270,6 +276,7 @@ temperature-intolerance:
 
 lumps:
   name: Lumps and swollen glands
+  noun: lumps
   askBack: whether I've noticed any lumps or swollen glands
   default:
     - No, I haven't noticed any lumps or swollen glands.
@@ -278,6 +285,7 @@ lumps:
 
 bruising:
   name: Easy bruising or bleeding
+  noun: bruising
   askBack: whether {I bruise or bleed|he bruises or bleeds} easily
   default:
     - No, {I don't|he doesn't} bruise or bleed easily.
@@ -286,6 +294,7 @@ bruising:
 
 chest-pain:
   name: Chest pain
+  noun: chest pain
   askBack: whether {I've|he's} had any pain in {my|his} chest
   default:
     - No, {I haven't|he hasn't} had any chest pain.
@@ -294,6 +303,7 @@ chest-pain:
 
 palpitations:
   name: Palpitations
+  noun: palpitations
   askBack: whether {I've|he's} felt {my|his} heart racing or skipping
   default:
     - No, {I haven't|he hasn't} had any palpitations.
@@ -302,6 +312,7 @@ palpitations:
 
 breathlessness:
   name: Breathlessness
+  noun: breathlessness
   askBack: whether {I've|he's} been short of breath
   default:
     - No, {I haven't|he hasn't} been short of breath.
@@ -330,6 +341,7 @@ orthopnoea:
 
 leg-swelling:
   name: Leg swelling
+  noun: leg swelling
   askBack: whether {my|his} legs or ankles have been swollen
   default:
     - No, {my|his} legs and ankles haven't been swollen.
@@ -338,6 +350,7 @@ leg-swelling:
 
 calf-pain:
   name: Calf or leg pain
+  noun: leg pain
   askBack: whether {I've|he's} had any pain in {my|his} calves or legs
   default:
     - No, {I haven't|he hasn't} had any pain in {my|his} calves.
@@ -346,6 +359,7 @@ calf-pain:
 
 fainting:
   name: Fainting
+  noun: blackouts
   askBack: whether {I've|he's} fainted or blacked out
   default:
     - No, {I haven't|he hasn't} fainted or blacked out.
@@ -354,6 +368,7 @@ fainting:
 
 dizziness:
   name: Dizziness
+  noun: dizziness
   askBack: whether {I've|he's} felt dizzy
   default:
     - No, {I haven't|he hasn't} been dizzy or light-headed.
@@ -362,6 +377,7 @@ dizziness:
 
 cough:
   name: Cough
+  noun: cough
   askBack: whether {I've|he's} had a cough
   default:
     - No, {I haven't|he hasn't} had a cough.
@@ -370,6 +386,7 @@ cough:
 
 sputum:
   name: Phlegm
+  noun: phlegm
   askBack: whether {I've|he's} been bringing up any phlegm
   default:
     - "{I haven't|He hasn't} been bringing up any phlegm."
@@ -388,6 +405,7 @@ haemoptysis:
 
 wheeze:
   name: Wheeze or noisy breathing
+  noun: wheezing
   askBack: whether {my|his} breathing's been wheezy or noisy
   default:
     - No, {I haven't|he hasn't} been wheezy.
@@ -396,6 +414,7 @@ wheeze:
 
 snoring:
   name: Snoring
+  noun: snoring
   askBack: whether {I snore|he snores}
   default:
     - No, {I don't|he doesn't} snore, as far as I know.
@@ -412,6 +431,7 @@ colour-change:
 
 sore-throat:
   name: Sore throat
+  noun: sore throat
   askBack: whether {I've|he's} had a sore throat
   default:
     - No, {I haven't|he hasn't} had a sore throat.
@@ -420,6 +440,7 @@ sore-throat:
 
 runny-nose:
   name: Runny or blocked nose
+  noun: runny nose
   askBack: whether {I've|he's} had a runny or blocked nose
   default:
     - No, {my|his} nose hasn't been runny or blocked.
@@ -428,6 +449,7 @@ runny-nose:
 
 nosebleed:
   name: Nosebleeds
+  noun: nosebleeds
   askBack: whether {I've|he's} had any nosebleeds
   default:
     - No, {I haven't|he hasn't} had any nosebleeds.
@@ -444,6 +466,7 @@ smell-taste:
 
 facial-pain:
   name: Facial or sinus pain
+  noun: face pain
   askBack: whether {I've|he's} had any pain in {my|his} face or sinuses
   default:
     - No, {I haven't|he hasn't} had any pain in {my|his} face or sinuses.
@@ -452,6 +475,7 @@ facial-pain:
 
 facial-swelling:
   name: Swollen face, lips or tongue
+  noun: face swelling
   askBack: whether {my|his} face, lips or tongue have been swollen
   default:
     - No, {my|his} face, lips and tongue haven't been swollen.
@@ -460,6 +484,7 @@ facial-swelling:
 
 ear-pain:
   name: Earache or discharge
+  noun: earache
   askBack: whether {I've|he's} had earache or anything coming from {my|his} ears
   default:
     - No, {I haven't|he hasn't} had any earache or runny ears.
@@ -468,6 +493,7 @@ ear-pain:
 
 hearing:
   name: Hearing
+  noun: hearing trouble
   askBack: whether {my|his} hearing has changed
   default:
     - "{My|His} hearing's the same as usual."
@@ -476,6 +502,7 @@ hearing:
 
 tinnitus:
   name: Ringing in the ears
+  noun: ringing in the ears
   askBack: whether {I've|he's} had any ringing in {my|his} ears
   default:
     - No, {I haven't|he hasn't} had any ringing in {my|his} ears.
@@ -484,6 +511,7 @@ tinnitus:
 
 voice-change:
   name: Voice change
+  noun: voice change
   askBack: whether {my|his} voice has changed
   default:
     - "{My|His} voice sounds the same as usual."
@@ -500,6 +528,7 @@ mouth:
 
 vision:
   name: Vision
+  noun: eyesight trouble
   askBack: whether {my|his} eyesight has changed
   default:
     - "{My|His} eyesight's the same as usual."
@@ -508,6 +537,7 @@ vision:
 
 double-vision:
   name: Double vision
+  noun: double vision
   askBack: whether {I've|he's} been seeing double
   default:
     - No, {I haven't|he hasn't} had any double vision.
@@ -526,6 +556,7 @@ visual-phenomena:
 
 eye-pain:
   name: Eye pain
+  noun: eye pain
   askBack: whether {I've|he's} had any pain in {my|his} eyes
   default:
     - No, {I haven't|he hasn't} had any pain in {my|his} eyes.
@@ -534,6 +565,7 @@ eye-pain:
 
 red-eye:
   name: Red or irritated eyes
+  noun: eye redness
   askBack: whether {my|his} eyes have been red or irritated
   default:
     - No, {my|his} eyes haven't been red, dry or watery.
@@ -550,6 +582,7 @@ photophobia:
 
 abdominal-pain:
   name: Abdominal pain
+  noun: tummy pain
   askBack: whether {I've|he's} had any pain in {my|his} tummy
   default:
     - No, {I haven't|he hasn't} had any tummy pain.
@@ -558,6 +591,7 @@ abdominal-pain:
 
 nausea-vomiting:
   name: Nausea and vomiting
+  noun: sickness
   askBack: whether {I've|he's} felt sick or vomited
   default:
     - No, {I haven't|he hasn't} felt sick or been sick.
@@ -584,6 +618,7 @@ haematemesis:
 
 heartburn:
   name: Heartburn
+  noun: heartburn
   askBack: whether {I've|he's} had heartburn or indigestion
   default:
     - No, {I haven't|he hasn't} had heartburn or indigestion.
@@ -592,6 +627,7 @@ heartburn:
 
 swallowing:
   name: Swallowing
+  noun: trouble swallowing
   askBack: whether {I've|he's} had any trouble swallowing
   default:
     - "{My|His} swallowing's been fine."
@@ -600,6 +636,7 @@ swallowing:
 
 bloating:
   name: Bloating
+  noun: bloating
   askBack: whether {my|his} tummy's been bloated
   default:
     - No, {I haven't|he hasn't} been bloated.
@@ -608,6 +645,7 @@ bloating:
 
 bowel-habit:
   name: Bowel habit
+  noun: bowel trouble
   askBack: how {my|his} bowels have been
   default:
     - "{My|His} bowels have been the same as usual."
@@ -616,6 +654,7 @@ bowel-habit:
 
 diarrhoea:
   name: Diarrhoea
+  noun: diarrhoea
   askBack: whether {I've|he's} had diarrhoea
   default:
     - No, {I haven't|he hasn't} had diarrhoea.
@@ -625,6 +664,7 @@ diarrhoea:
 
 constipation:
   name: Constipation
+  noun: constipation
   askBack: whether {I've|he's} been constipated
   default:
     - No, {I haven't|he hasn't} been constipated.
@@ -643,6 +683,7 @@ stool-appearance:
 
 blood-in-stool:
   name: Blood in the stool
+  noun: blood in the poo
   askBack: whether there's been any blood in {my|his} poo, or it's been black
   default:
     - No, I haven't seen any blood in {my|his} poo, and it hasn't been black.
@@ -652,6 +693,7 @@ blood-in-stool:
 
 jaundice:
   name: Jaundice
+  noun: yellowness
   askBack: whether {my|his} skin or eyes have looked yellow
   default:
     - No, {my|his} skin and eyes haven't looked yellow.
@@ -660,6 +702,7 @@ jaundice:
 
 urinary:
   name: Urinary symptoms
+  noun: waterworks trouble
   askBack: how {my|his} waterworks have been
   default:
     - "{My|His} waterworks have been the same as usual."
@@ -668,6 +711,7 @@ urinary:
 
 dysuria:
   name: Pain on passing urine
+  noun: stinging when weeing
   askBack: whether it hurts when {I wee|he wees}
   default:
     - No, it doesn't hurt when {I wee|he wees}.
@@ -686,6 +730,7 @@ urinary-frequency:
 
 haematuria:
   name: Blood in the urine
+  noun: blood in the wee
   askBack: whether there's been any blood in {my|his} wee
   default:
     - No, I haven't seen any blood in {my|his} wee.
@@ -713,6 +758,7 @@ urine-flow:
 
 incontinence:
   name: Incontinence
+  noun: leaking
   askBack: whether {I've|he's} lost control of {my|his} bladder or bowels
   default:
     - No, {I haven't|he hasn't} lost control of {my|his} bladder or bowels.
@@ -725,6 +771,7 @@ incontinence:
 
 flank-pain:
   name: Flank pain
+  noun: pain in the side
   askBack: whether {I've|he's} had any pain in {my|his} sides, around the kidneys
   default:
     - No, {I haven't|he hasn't} had any pain around {my|his} kidneys.
@@ -733,6 +780,7 @@ flank-pain:
 
 testicular:
   name: Testicular symptoms
+  noun: testicle trouble
   askBack: whether {I've|he's} had any pain or swelling in the testicles
   default:
     - No, {I haven't|he hasn't} had any pain or swelling in {my|his} testicles.
@@ -822,6 +870,7 @@ periods:
 
 vaginal-bleeding:
   name: Abnormal vaginal bleeding
+  noun: unusual bleeding
   askBack: whether {I've|he's} had any unexpected vaginal bleeding
   default:
     - No, {I haven't|he hasn't} had any unexpected vaginal bleeding.
@@ -880,6 +929,7 @@ breast:
 
 headache:
   name: Headache
+  noun: headache
   askBack: whether {I've|he's} had a headache
   default:
     - No, {I haven't|he hasn't} had any headaches.
@@ -888,6 +938,7 @@ headache:
 
 neck-stiffness:
   name: Neck stiffness or pain
+  noun: neck stiffness
   askBack: whether {my|his} neck's been stiff or painful
   default:
     - No, {my|his} neck hasn't been stiff or painful.
@@ -896,6 +947,7 @@ neck-stiffness:
 
 weakness:
   name: Limb or facial weakness
+  noun: weakness
   askBack: whether {I've|he's} had any weakness in {my|his} arms, legs or face
   default:
     - No, {I haven't|he hasn't} had any weakness in {my|his} arms, legs or face.
@@ -904,6 +956,7 @@ weakness:
 
 numbness:
   name: Numbness or tingling
+  noun: numbness
   askBack: whether {I've|he's} had any numbness or tingling
   default:
     - No, {I haven't|he hasn't} had any numbness or tingling.
@@ -921,6 +974,7 @@ saddle-numbness:
 
 speech:
   name: Speech
+  noun: speech trouble
   askBack: whether {I've|he's} had any trouble speaking
   default:
     - "{My|His} speech has been the same as usual."
@@ -929,6 +983,7 @@ speech:
 
 seizure:
   name: Seizures
+  noun: fits
   askBack: whether {I've|he's} had a fit or seizure
   default:
     - No, {I haven't|he hasn't} had a fit or seizure.
@@ -937,6 +992,7 @@ seizure:
 
 confusion:
   name: Confusion or drowsiness
+  noun: confusion
   askBack: whether {I've|he's} been confused or drowsy
   default:
     - No, {I haven't|he hasn't} been confused or drowsy.
@@ -945,6 +1001,7 @@ confusion:
 
 memory:
   name: Memory
+  noun: memory trouble
   askBack: how {my|his} memory's been
   default:
     - "{My|His} memory's the same as usual."
@@ -956,6 +1013,7 @@ memory:
 
 balance:
   name: Balance and walking
+  noun: unsteadiness
   askBack: whether {I've|he's} been unsteady
   default:
     - "{I haven't|He hasn't} been any more unsteady or clumsy than usual."
@@ -964,6 +1022,7 @@ balance:
 
 tremor:
   name: Tremor
+  noun: shaking
   askBack: whether {I've|he's} had a tremor or shaky hands
   default:
     - No, {I don't|he doesn't} have a tremor.
@@ -980,6 +1039,7 @@ jaw-scalp:
 
 joint-pain:
   name: Joint pain
+  noun: joint pain
   askBack: whether {I've|he's} had any pain in {my|his} joints
   default:
     - No, {my|his} joints haven't been aching in general.
@@ -988,6 +1048,7 @@ joint-pain:
 
 local-swelling:
   name: Local swelling or redness
+  noun: swelling
   askBack: whether a joint or sore spot has been swollen, red or hot
   default:
     - No, I haven't noticed a joint or sore spot looking swollen or red.
@@ -996,6 +1057,7 @@ local-swelling:
 
 stiffness:
   name: Joint stiffness
+  noun: stiffness
   askBack: whether {my|his} joints have been stiff
   default:
     - No, {my|his} joints haven't been stiff.
@@ -1004,6 +1066,7 @@ stiffness:
 
 muscle-aches:
   name: Muscle aches
+  noun: muscle aches
   askBack: whether {my|his} muscles have been aching
   default:
     - No, {I haven't|he hasn't} had aching muscles.
@@ -1012,6 +1075,7 @@ muscle-aches:
 
 back-pain:
   name: Back pain
+  noun: back pain
   askBack: whether {I've|he's} had any back pain
   default:
     - No, {I haven't|he hasn't} had any back pain.
@@ -1044,6 +1108,7 @@ injury:
 
 rash:
   name: Rash or skin change
+  noun: rash
   askBack: whether {I've|he's} had a rash or any skin changes
   default:
     - No, {I haven't|he hasn't} had a rash.
@@ -1052,6 +1117,7 @@ rash:
 
 itch:
   name: Itching
+  noun: itching
   askBack: whether {I've|he's} been itchy
   default:
     - No, {my|his} skin hasn't been itchy.
@@ -1084,6 +1150,7 @@ new-products:
 
 mood:
   name: Mood
+  noun: low mood
   askBack: how {my|his} mood's been
   default:
     - I wouldn't say {I've|he's} been low in mood.
@@ -1100,6 +1167,7 @@ enjoyment:
 
 anxiety:
   name: Anxiety
+  noun: anxiety
   askBack: whether {I've|he's} had trouble with anxiety or panic
   default:
     - I wouldn't say anxiety's been a problem in general.
@@ -1610,3 +1678,11 @@ child-behaviour:
   only: { maxAge: 12 }
   otherwise:
     old: That sounds like a question for a small child, and {I'm|he's} a bit old for it.
+
+# Not a topic of its own: a patient who has a painful symptom answers with that instead.
+pain-anywhere:
+  name: Pain anywhere
+  askBack: whether {I'm|he's} in any pain
+  default:
+    - No, {I'm not|he doesn't seem to be} in any real pain.
+    - No pain to speak of.

@@ -9,6 +9,7 @@ const Lines = z.array(z.string());
 
 const TopicLines = z.object({
   name: z.string(),
+  noun: z.string().optional(),
   askBack: z.string(),
   default: Lines.default([]),
   parents: Lines.default([]),

@@ -1,0 +1,129 @@
+import { LIMITS } from '@bedside/contract';
+import type { Case } from '../cases/schema.ts';
+import type { ChatModel } from '../models/chat.ts';
+import { disclose } from './disclose.ts';
+import { faultIn } from './guard.ts';
+import { settleDoubt, voiceLine } from './language-model.ts';
+import type { Memory } from './memory.ts';
+import { asksAboutPainAnywhere, isPainful, NO_PAIN } from './pain.ts';
+import { speak } from './speak.ts';
+import type {
+  AddedTopic,
+  Ask,
+  Understander,
+  Understanding,
+  Utterance,
+} from './understand/types.ts';
+
+export interface Turn {
+  reply: string;
+  understanding: Understanding;
+  /** The keys of the answers that the reply gives. */
+  answerKeys: string[];
+  /** Every key finding that the reply tells, whether or not it was known. */
+  findingIds: string[];
+  invitesExamination: boolean;
+  memory: Memory;
+}
+
+/** With a language model, both calls throw `ChatUnavailable` when it fails or stalls. */
+export interface Patient {
+  understand(utterance: Utterance): Promise<Understanding>;
+  answer(record: Case, memory: Memory, question: string, deadline?: number): Promise<Turn>;
+}
+
+/** When to give up on a language model: short of the app's own limit, so that the app hears why. */
+export const turnDeadline = (): number => Date.now() + LIMITS.requestTimeoutMs - 5_000;
+
+const signalAt = (deadline: number): AbortSignal =>
+  AbortSignal.timeout(Math.max(0, deadline - Date.now()));
+
+/** What was asked once the conversation is taken into account. */
+function inContext(
+  record: Case,
+  memory: Memory,
+  question: string,
+  heard: Understanding,
+): Understanding {
+  if (heard.act === 'yes' && memory.pending) {
+    return { ...heard, asks: [memory.pending, ...heard.asks], unsure: undefined };
+  }
+  const isBareQuestion =
+    heard.asks.length <= 1 && !['wants-answer', 'out-of-role'].includes(heard.act ?? '');
+  if (isBareQuestion && asksAboutPainAnywhere(question)) {
+    const painful = Object.keys(record.symptoms).filter((symptom) => isPainful(record, symptom));
+    const asks = (painful.length ? painful.slice(0, 2) : [NO_PAIN]).map((topic): Ask => ({
+      topic,
+    }));
+    return { asks, shortlist: heard.shortlist };
+  }
+  return heard;
+}
+
+export function createPatient(understander: Understander, chat?: ChatModel): Patient {
+  async function understand(
+    utterance: Utterance,
+    addedTopics: AddedTopic[] = [],
+    deadline = turnDeadline(),
+  ): Promise<Understanding> {
+    const understanding = await understander.understand(utterance, addedTopics);
+    return chat ? settleDoubt(chat, utterance, understanding, signalAt(deadline)) : understanding;
+  }
+
+  async function voice(
+    record: Case,
+    question: string,
+    line: string,
+    deadline: number,
+  ): Promise<string> {
+    if (!chat || !line) return line;
+    const voiced = await voiceLine(chat, record.patient, question, line, signalAt(deadline));
+    return voiced && !faultIn(voiced, line, record.diagnosis) ? voiced : line;
+  }
+
+  return {
+    understand,
+    async answer(record, memory, question, deadline = turnDeadline()) {
+      const { lastQuestion, lastAnswer } = memory;
+      const addedTopics = Object.entries(record.topics).map(([id, { examples }]) => ({
+        id,
+        examples,
+      }));
+      const heard = await understand({ question, lastQuestion, lastAnswer }, addedTopics, deadline);
+      const understanding = inContext(record, memory, question, heard);
+      const { asks, act, unsure } = understanding;
+
+      const { facts, findingIds, isCutShort, subject } = disclose(record, memory, asks, question);
+      const isGreeted = asks.some(({ topic }) => topic === 'greeting');
+      const cue = { persona: record.patient, facts, isCutShort, isGreeted, act, askBack: unsure };
+      const speech = speak(cue, memory);
+      const told = await voice(record, question, speech.facts, deadline);
+      const reply = [speech.before, told, speech.after].filter(Boolean).join(' ');
+
+      const answerKeys = facts.map(({ key }) => key);
+      const timesTold = answerKeys.map((key) => [key, (memory.told[key] ?? 0) + 1]);
+      // A follow-up refers to the last real exchange, not to an "okay" or a "yes" in between.
+      const exchange =
+        facts.length || unsure
+          ? {
+              lastQuestion: act === 'yes' && memory.pending ? lastQuestion : question,
+              lastAnswer: reply,
+            }
+          : { lastQuestion, lastAnswer };
+      return {
+        reply,
+        understanding,
+        answerKeys,
+        findingIds,
+        invitesExamination: act === 'examine',
+        memory: {
+          ...exchange,
+          told: { ...memory.told, ...Object.fromEntries(timesTold) },
+          stockUsed: speech.stockUsed,
+          subject,
+          pending: isCutShort ? undefined : unsure,
+        },
+      };
+    },
+  };
+}
