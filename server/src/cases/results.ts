@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import type { TestResult } from '@bedside/contract';
 import { normalFinding } from '../catalogue/examinations.ts';
 import { resultOf } from '../catalogue/results.ts';
 import { TESTS } from '../catalogue/tests.ts';
+import { sha256 } from '../hash.ts';
 import { subjectOf } from './facts.ts';
 import type { Case } from './schema.ts';
 
@@ -27,7 +27,7 @@ export function runTest(record: Case, testId: string): { result: TestResult; stu
   });
   const study = picture
     ? {
-        id: createHash('sha256').update(JSON.stringify(picture)).digest('hex').slice(0, 32),
+        id: sha256(JSON.stringify(picture)).slice(0, 32),
         picture,
       }
     : undefined;

@@ -1,0 +1,19 @@
+import type { Logger } from 'pino';
+import type { Config } from './config.ts';
+import type { Db } from './db/database.ts';
+import type { Jobs } from './jobs/queue.ts';
+import type { CaseReader } from './library/case-reader.ts';
+import type { PlanJudge } from './marking/plan/judge.ts';
+import type { Patient } from './patient/turn.ts';
+
+/** What routes and jobs work with. */
+export interface Services {
+  config: Config;
+  db: Db;
+  jobs: Jobs;
+  log: Logger;
+  now(): Date;
+  readCase: CaseReader;
+  patient: Patient;
+  planJudge: PlanJudge;
+}
