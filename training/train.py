@@ -1,36 +1,38 @@
-"""Tunes the question encoder on training/lines and writes the weights that the server loads."""
+"""Trains question understanding on training/lines and writes the weights that the server loads."""
 
 import argparse
 import json
 import re
 import time
 from collections import Counter
+from collections.abc import Callable
+from itertools import islice
 from pathlib import Path
 from random import Random
 
 import torch
-from safetensors.torch import load_file, save_file
-from transformers import AutoTokenizer
+from safetensors.torch import load_file, save
+from transformers import AutoTokenizer, PreTrainedTokenizerBase
 
 from tuning.batches import CONTEXT, batches
 from tuning.lines import LABELS, ROOT
 from tuning.network import MODEL, Network
+from tuning.ngrams import train_ngrams
 from tuning.turns import Turns
 
 WARM_UP_STEPS = 100
-REPORT_EVERY = 250
+SAVE_EVERY = 250
 
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--steps", type=int, default=16000)
+    parser.add_argument("--steps", type=int, default=12000, help="batches for the adapter")
     parser.add_argument("--rate", type=float, default=1.2e-3, help="the peak learning rate")
     parser.add_argument("--seed", type=int, default=1)
     parser.add_argument("--threads", type=int, default=2)
-    parser.add_argument("--start-from", type=Path, help="earlier weights, with the same topics")
-    parser.add_argument(
-        "--out", type=Path, default=ROOT / "server" / "weights" / "questions.safetensors"
-    )
+    parser.add_argument("--start-from", type=Path, help="an earlier adapter with the same topics")
+    parser.add_argument("--only", choices=["adapter", "ngrams"], help="train one model of the two")
+    parser.add_argument("--out", type=Path, default=ROOT / "server" / "weights")
     return parser.parse_args()
 
 
@@ -43,25 +45,18 @@ def vocabulary(turns: Turns) -> list[str]:
     return [word for word, _ in counts.most_common()]
 
 
-def save(network: Network, turns: Turns, path: Path) -> None:
-    notes = {
-        "labels": LABELS,
-        "context": CONTEXT,
-        "symptomNames": turns.templates.symptom_names(),
-        "vocabulary": vocabulary(turns),
-    }
-    tensors = {name: value.detach().bfloat16() for name, value in network.trained().items()}
+def write(path: Path, tensors: dict[str, torch.Tensor], **notes: object) -> None:
+    metadata = {"notes": json.dumps({"labels": LABELS, **notes}, separators=(",", ":"))}
     path.parent.mkdir(parents=True, exist_ok=True)
-    save_file(tensors, path, metadata={"notes": json.dumps(notes, separators=(",", ":"))})
+    path.write_bytes(save(tensors, metadata))
 
 
-def main() -> None:
-    arguments = parse_arguments()
-    torch.set_num_threads(arguments.threads)
-    torch.set_flush_denormal(True)
-    torch.manual_seed(arguments.seed)
-    turns = Turns(Random(arguments.seed))
-    tokenizer = AutoTokenizer.from_pretrained(MODEL)
+def train_adapter(
+    turns: Turns,
+    tokenizer: PreTrainedTokenizerBase,
+    arguments: argparse.Namespace,
+    keep: Callable[[dict[str, torch.Tensor]], None],
+) -> None:
     network = Network()
     if arguments.start_from:
         for name, value in load_file(arguments.start_from).items():
@@ -77,20 +72,44 @@ def main() -> None:
         optimiser, lambda step: min(1, (step + 1) / WARM_UP_STEPS) * (1 - step / arguments.steps)
     )
     started, total = time.monotonic(), 0.0
-    for step, batch in zip(range(1, arguments.steps + 1), batches(turns, tokenizer), strict=False):
-        loss = network(batch)
-        loss.backward()
+    last_loss: dict[str, float] = {}
+    for step, batch in enumerate(islice(batches(turns, tokenizer, last_loss), arguments.steps), 1):
+        losses = network(batch)
+        last_loss.update(zip(batch.sources, losses.tolist(), strict=True))
+        losses.mean().backward()
         torch.nn.utils.clip_grad_norm_(parameters, 1)
         optimiser.step()
         optimiser.zero_grad()
         schedule.step()
-        total += loss.item()
-        if step % REPORT_EVERY == 0:
+        total += losses.mean().item()
+        if step % SAVE_EVERY == 0 or step == arguments.steps:
             seconds = time.monotonic() - started
-            print(f"step {step}: loss {total / REPORT_EVERY:.3f} after {seconds:.0f} s", flush=True)
+            print(f"step {step}: loss {total / SAVE_EVERY:.3f} after {seconds:.0f} s", flush=True)
             total = 0.0
-            save(network, turns, arguments.out)
-    save(network, turns, arguments.out)
+            keep({name: value.detach().bfloat16() for name, value in network.trained().items()})
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    torch.set_num_threads(arguments.threads)
+    torch.set_flush_denormal(True)
+    torch.manual_seed(arguments.seed)
+    tokenizer = AutoTokenizer.from_pretrained(MODEL)
+
+    if arguments.only != "adapter":
+        turns = Turns(Random(arguments.seed))
+        write(
+            arguments.out / "ngrams.safetensors",
+            train_ngrams(turns, tokenizer),
+            symptomNames=turns.templates.symptom_names(),
+            vocabulary=vocabulary(turns),
+        )
+    if arguments.only != "ngrams":
+        path = arguments.out / "adapter.safetensors"
+        turns = Turns(Random(arguments.seed))
+        train_adapter(
+            turns, tokenizer, arguments, lambda tensors: write(path, tensors, context=CONTEXT)
+        )
 
 
 if __name__ == "__main__":

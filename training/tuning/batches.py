@@ -6,11 +6,12 @@ from dataclasses import dataclass
 import torch
 from transformers import PreTrainedTokenizerBase
 
-from .lines import LABELS
+from .lines import LABELS, Line
 from .turns import Turn, Turns
 
 BATCH_SIZE = 32
 BATCHES_SORTED_TOGETHER = 24
+LEARNT_LINE_SHARE = 0.25
 # How much of the last exchange a turn sees. The server reads these from the weights.
 CONTEXT = {"questionUpTo": 30, "lastQuestion": 18, "answerUpTo": 16, "lastAnswer": 10}
 INDEX = {label: index for index, label in enumerate(LABELS)}
@@ -29,6 +30,7 @@ class Batch:
     ids: torch.Tensor
     segments: torch.Tensor
     # The rest have one row for each part of each turn.
+    sources: list[str]
     turn_of_part: torch.Tensor
     in_part: torch.Tensor
     right: torch.Tensor
@@ -53,6 +55,19 @@ def encode(turn: Turn, tokenizer: PreTrainedTokenizerBase) -> Encoded:
     return Encoded(turn, ids, spans)
 
 
+def label_masks(lines: list[Line]) -> tuple[torch.Tensor, torch.Tensor]:
+    """Which labels are right for each line, and which are wrong."""
+
+    def mask(labels_by_line: list[tuple[str, ...]]) -> torch.Tensor:
+        marked = torch.zeros(len(lines), len(LABELS), dtype=torch.bool)
+        rows = [row for row, labels in enumerate(labels_by_line) for _ in labels]
+        marked[rows, [INDEX[label] for labels in labels_by_line for label in labels]] = True
+        return marked
+
+    right = mask([line.labels for line in lines])
+    return right, ~right & ~mask([line.unjudged for line in lines])
+
+
 def collate(samples: list[Encoded]) -> Batch:
     width = max(len(sample.ids) for sample in samples)
     ids = torch.tensor([sample.ids + [0] * (width - len(sample.ids)) for sample in samples])
@@ -63,14 +78,11 @@ def collate(samples: list[Encoded]) -> Batch:
         for row, sample in enumerate(samples)
         for part, span in zip(sample.turn.parts, sample.spans, strict=True)
     ]
-    right = torch.zeros(len(parts), len(LABELS), dtype=torch.bool)
-    wrong = torch.ones_like(right)
-    for index, (_, part, _) in enumerate(parts):
-        right[index, [INDEX[label] for label in part.labels]] = True
-        wrong[index, [INDEX[label] for label in part.labels + part.unjudged]] = False
+    right, wrong = label_masks([part for _, part, _ in parts])
     return Batch(
         ids=ids,
         segments=(position > separator[:, None]).long(),
+        sources=[part.source for _, part, _ in parts],
         turn_of_part=torch.tensor([row for row, _, _ in parts]),
         in_part=torch.stack([(position >= start) & (position < end) for *_, (start, end) in parts]),
         right=right,
@@ -78,10 +90,21 @@ def collate(samples: list[Encoded]) -> Batch:
     )
 
 
-def batches(turns: Turns, tokenizer: PreTrainedTokenizerBase) -> Iterator[Batch]:
+def batches(
+    turns: Turns, tokenizer: PreTrainedTokenizerBase, last_loss: dict[str, float]
+) -> Iterator[Batch]:
+    """Endless batches that mostly pass over lines whose last loss shows them to be learnt."""
+
+    def worthwhile_turn() -> Turn:
+        while True:
+            turn = turns.sample()
+            loss = max(last_loss.get(part.source, 1) for part in turn.parts)
+            if turns.chance(LEARNT_LINE_SHARE + 2 * loss):
+                return turn
+
     while True:
         count = BATCH_SIZE * BATCHES_SORTED_TOGETHER
-        pool = [encode(turns.sample(), tokenizer) for _ in range(count)]
+        pool = [encode(worthwhile_turn(), tokenizer) for _ in range(count)]
         pool.sort(key=lambda sample: len(sample.ids))
         groups = [pool[start : start + BATCH_SIZE] for start in range(0, count, BATCH_SIZE)]
         turns.random.shuffle(groups)

@@ -21,6 +21,8 @@ class Line:
     unjudged: tuple[str, ...] = ()
     last_question: str = ""
     last_answer: str = ""
+    # The written line that this is a variation of.
+    source: str = ""
 
 
 def rows(path: Path) -> Iterator[tuple[str, list[str]]]:
@@ -48,7 +50,7 @@ def labelled(text: str, labels: str, last_question: str = "", last_answer: str =
         unjudged += STATEMENTS
     elif required[0] in GROUPS and len(text.split()) > 7:
         unjudged += COURTESIES
-    return Line(text, required, tuple(unjudged), last_question, last_answer)
+    return Line(text, required, tuple(unjudged), last_question, last_answer, text)
 
 
 def read_listed(name: str) -> list[Line]:

@@ -11,6 +11,15 @@ MODEL = "sentence-transformers/all-MiniLM-L6-v2"
 RANK = 32
 
 
+def ranking_loss(scores: torch.Tensor, right: torch.Tensor, wrong: torch.Tensor) -> torch.Tensor:
+    """Pushes right labels above zero and wrong ones below, the worst offenders hardest."""
+
+    def excess(values: torch.Tensor, counted: torch.Tensor) -> torch.Tensor:
+        return nn.functional.softplus(values.masked_fill(~counted, -1e4).logsumexp(1))
+
+    return excess(-scores, right) + excess(scores, wrong)
+
+
 class Adapted(nn.Module):
     """A frozen linear layer plus the product of two thin matrices."""
 
@@ -60,15 +69,10 @@ class Network(nn.Module):
             self.head.bias.fill_(-8)
 
     def forward(self, batch: Batch) -> torch.Tensor:
-        """The loss. A label's score for a part of a turn is a soft maximum over its tokens."""
+        """Each part's loss. A label's score for a part is a soft maximum over its tokens."""
         states = self.bert(
             input_ids=batch.ids, token_type_ids=batch.segments, attention_mask=batch.ids != 0
         ).last_hidden_state
         by_token = self.head(states)[batch.turn_of_part]
         scores = by_token.masked_fill(~batch.in_part[..., None], -1e4).logsumexp(1)
-
-        # Right labels are pushed above zero and wrong ones below, the worst offenders hardest.
-        def excess(values: torch.Tensor, counted: torch.Tensor) -> torch.Tensor:
-            return nn.functional.softplus(values.masked_fill(~counted, -1e4).logsumexp(1))
-
-        return (excess(-scores, batch.right) + excess(scores, batch.wrong)).mean()
+        return ranking_loss(scores, batch.right, batch.wrong)

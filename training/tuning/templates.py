@@ -60,6 +60,9 @@ class Templates:
             text = SLOT.sub(word, text)
         return " ".join(text.split()), ",".join(labels)
 
+    def phrase(self, name: str) -> str:
+        return self.random.choice(self.random.choice(self.words[name])[1])
+
     def symptom_names(self) -> dict[str, list[str]]:
         """The phrases that name each symptom, by which the server finds a question's subject."""
         names: dict[str, list[str]] = defaultdict(list)

@@ -63,14 +63,15 @@ class Turns:
         template = self.templates.pick(section)
         text, labels = self.templates.fill(template)
         if not template.after:
-            return lines.labelled(text, labels)
+            return replace(lines.labelled(text, labels), source=template.text + labels)
         last = self.random.choice(self.about[self.random.choice(template.after)])
-        return lines.labelled(text, labels.replace("same", last.labels[0]), last.text)
+        labels = labels.replace("same", last.labels[0])
+        return replace(lines.labelled(text, labels, last.text), source=template.text + labels)
 
     def question(self) -> Line:
         return (
             self.random.choice(self.phrasings)
-            if self.chance(0.62)
+            if self.chance(0.55)
             else self.from_template("question")
         )
 
@@ -135,14 +136,30 @@ class Turns:
         text = " ".join(words)
         return text.replace("?", ".") if self.chance(0.06) else text
 
+    def padded(self, line: Line) -> Line:
+        """The question among the empty words that people put before and after one."""
+        text = line.text
+        if text.endswith("?") and self.chance(0.13):
+            text = f"{text[:-1]}{self.random.choice(('', ','))} {self.templates.phrase('tail')}?"
+        if self.chance(0.1):
+            text = f"{self.templates.phrase('lead-in')} {text}"
+        return replace(line, text=text)
+
+    def second_question(self, first: Line) -> Line:
+        """Another question, or the first one again in other words."""
+        again = self.chance(0.3)
+        line = self.random.choice(self.about[first.labels[0]]) if again else self.question()
+        return replace(line, text=f"{self.random.choice(JOINS)} {line.text}")
+
     def sample(self) -> Turn:
         main = self.main_line()
-        parts = [main]
         asks = bool(main.labels) and main.labels[0] in GROUPS
-        if asks and len(main.text) < 70:
-            if self.chance(0.12):
-                second = self.question()
-                parts.append(replace(second, text=f"{self.random.choice(JOINS)} {second.text}"))
+        if asks and len(main.text) < 80:
+            main = self.padded(main)
+        parts = [main]
+        if asks and len(main.text) < 80:
+            if self.chance(0.14):
+                parts.append(self.second_question(main))
             if self.chance(0.24):
                 parts.insert(0, self.remark())
             elif self.chance(0.03):
@@ -161,7 +178,7 @@ class Turns:
         if last_question and not last_answer and self.chance(0.5):
             last_answer = self.random.choice(self.answers)
 
-        third_person = asks and self.chance(0.07)
+        third_person = asks and self.chance(0.06)
         parts = [replace(part, text=self.vary(part.text, third_person)) for part in parts]
         if self.chance(0.42):
             parts = [replace(part, text=unpunctuated(part.text) or part.text) for part in parts]
