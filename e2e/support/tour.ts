@@ -35,6 +35,7 @@ export async function tour(
   await stop('briefing');
   await app.button('Start consultation').click();
   for (const question of [
+    'Hello, what has brought you in today?',
     QUESTIONS.medicines,
     QUESTIONS.pain,
     QUESTIONS.vomit,

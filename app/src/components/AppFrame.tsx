@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { size, themedStyles, useTheme } from '../constants/theme';
 
 /** Hands Paper our colours, and keeps the app to one centred column in a wide window. */
@@ -9,18 +9,21 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { dark, colors } = useTheme();
   const wide = useWindowDimensions().width > size.column;
-  const paperTheme = useMemo(() => {
-    const base = dark ? MD3DarkTheme : MD3LightTheme;
-    return {
+  // Paper's default, by hook: importing its themes by name would bundle the whole library.
+  const base = usePaperTheme();
+  const paperTheme = useMemo(
+    () => ({
       ...base,
+      dark,
       colors: {
         ...base.colors,
         primary: colors.accent,
         onSurface: colors.text,
         outlineVariant: colors.divider,
       },
-    };
-  }, [dark, colors]);
+    }),
+    [base, dark, colors],
+  );
 
   return (
     <ThemeProvider theme={paperTheme}>

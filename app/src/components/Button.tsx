@@ -6,6 +6,7 @@ import {
   size,
   space,
   themedStyles,
+  useNarrow,
   useTheme,
   type ColorName,
 } from '../constants/theme';
@@ -46,6 +47,7 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const color = LABEL_COLORS[kind];
+  const narrow = useNarrow();
   const small = compact || kind === 'link';
   return (
     <Touchable
@@ -69,7 +71,7 @@ export function Button({
       <View style={[layout.row, styles.content, busy && styles.hidden]}>
         {icon && <Icon name={icon} size={18} color={kind === 'secondary' ? 'accent' : color} />}
         <Text
-          variant={small ? 'body' : 'header'}
+          variant={small || narrow ? 'body' : 'header'}
           weight="600"
           color={color}
           align="center"

@@ -91,7 +91,12 @@ export function FormBody({ children }: { children: ReactNode }): ReactElement {
     <KeyboardAwareScrollView
       bottomOffset={FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.list, layout.looseStack, useBottomRoom()]}
+      contentContainerStyle={[
+        layout.list,
+        layout.looseStack,
+        { paddingTop: space.md },
+        useBottomRoom(),
+      ]}
     >
       {children}
     </KeyboardAwareScrollView>
@@ -103,6 +108,15 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>{children}</View>
+  );
+}
+
+/** Two buttons side by side, or one above the other where their labels need the room. */
+export function ButtonPair({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={layout.wrap}>
+      {Children.map(children, (button) => button && <View style={layout.grow}>{button}</View>)}
+    </View>
   );
 }
 

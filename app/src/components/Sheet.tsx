@@ -1,6 +1,10 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -20,6 +24,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** The library draws its footer as a component of its own, which takes no props from the sheet. */
+const CloseAction = createContext({ label: '', onPress: (): void => undefined });
+
 /** Open for as long as it is mounted. The modal gives it a focus trap, Escape and Android's Back. */
 export function Sheet({
   title,
@@ -32,7 +39,6 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -45,46 +51,62 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.column}>
-          <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose
-            maxDynamicContentSize={height * MAX_SHARE_OF_WINDOW}
-            animationConfigs={{ duration: motion.enter }}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: Math.max(bottom, space.lg) },
-              ]}
+          <CloseAction value={{ label: closeLabel ?? t('common.close'), onPress: onClose }}>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              enablePanDownToClose
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
+              maxDynamicContentSize={height * MAX_SHARE_OF_WINDOW}
+              animationConfigs={{ duration: motion.enter }}
+              backgroundComponent={Background}
+              handleComponent={Handle}
+              footerComponent={CloseFooter}
+              onClose={onClose}
             >
-              <View style={styles.heading}>
-                <View style={layout.spread}>
-                  <Text variant="headline" heading={2} style={layout.shrink}>
-                    {title}
-                  </Text>
-                  {aside}
+              <BottomSheetScrollView
+                enableFooterMarginAdjustment
+                tabIndex={0}
+                contentContainerStyle={styles.content}
+              >
+                <View style={styles.heading}>
+                  <View style={layout.spread}>
+                    <Text variant="headline" heading={2} style={layout.shrink}>
+                      {title}
+                    </Text>
+                    {aside}
+                  </View>
+                  {message !== undefined && <Text color="secondary">{message}</Text>}
                 </View>
-                {message !== undefined && <Text color="secondary">{message}</Text>}
-              </View>
-              {children}
-              <Button
-                kind="secondary"
-                label={closeLabel ?? t('common.close')}
-                onPress={onClose}
-                style={styles.close}
-              />
-            </BottomSheetScrollView>
-          </BottomSheet>
+                {children}
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </CloseAction>
         </View>
+        <Pressable
+          role="button"
+          aria-label={t('common.dismiss')}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+function CloseFooter(position: BottomSheetFooterProps): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...position}>
+      <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.lg) }]}>
+        <Button kind="secondary" {...use(CloseAction)} />
+      </View>
+    </BottomSheetFooter>
   );
 }
 
@@ -99,7 +121,7 @@ function Handle(): ReactElement {
 
 const useStyles = themedStyles(({ colors }) => ({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
-  column: { flex: 1, width: '100%', maxWidth: size.column, pointerEvents: 'box-none' },
+  column: { zIndex: 1, flex: 1, width: '100%', maxWidth: size.column, pointerEvents: 'box-none' },
   background: {
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.sheet,
@@ -116,5 +138,5 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   content: { paddingHorizontal: 20, gap: space.sm },
   heading: { gap: 6, marginBottom: space.sm },
-  close: { marginTop: space.sm },
+  footer: { paddingTop: space.md, paddingHorizontal: 20, backgroundColor: colors.card },
 }));

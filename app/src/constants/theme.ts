@@ -1,4 +1,10 @@
-import { Platform, StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  useColorScheme,
+  useWindowDimensions,
+  type TextStyle,
+} from 'react-native';
 
 const lightColors = {
   page: '#F8FAFC',
@@ -148,7 +154,7 @@ export const radius = {
   round: 999,
 } as const;
 
-export const size = { target: 44, control: 54, column: 560, narrowPhone: 360 } as const;
+export const size = { target: 44, control: 54, column: 560 } as const;
 
 export const motion = { quick: 200, enter: 300, pulse: 400 } as const;
 
@@ -172,6 +178,11 @@ export const layout = StyleSheet.create({
   gutter: { paddingHorizontal: space.lg },
   list: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.xl },
 });
+
+/** On the smallest phones, labels give way so that controls keep their size. */
+export function useNarrow(): boolean {
+  return useWindowDimensions().width < 360;
+}
 
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? dark : light;

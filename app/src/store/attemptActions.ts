@@ -105,7 +105,9 @@ export function useTakeHint(attemptId: string): Write<HintTierId> {
 
 export function useCommit(attemptId: string): Write<Decision> {
   return useRepeatableWrite(async (decision: Decision) => {
-    keepAttempt(await attempts.commitDecision(attemptId, decision));
+    const attempt = await attempts.commitDecision(attemptId, decision);
+    discardUnsent(attemptId);
+    keepAttempt(attempt);
     haptics.success();
     prefetchOnceScored(attemptId);
   }, attemptId);

@@ -1,14 +1,14 @@
 import type { Attempt } from '@bedside/contract';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { layout, motion, radius, size, themedStyles } from '../../constants/theme';
+import { layout, motion, radius, themedStyles, useNarrow } from '../../constants/theme';
 import { hintPointsLeft, isStuck } from '../../utils/attempt';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
@@ -25,7 +25,7 @@ export function HintButton({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const narrow = useWindowDimensions().width < size.narrowPhone;
+  const narrow = useNarrow();
   const [open, setOpen] = useState(false);
   const points = hintPointsLeft(attempt);
 

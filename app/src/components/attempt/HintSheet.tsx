@@ -106,7 +106,7 @@ function Tier({ offer, taken, busy, error, onReveal }: TierProps): ReactElement 
           solid={used}
         />
         <View style={layout.fill}>
-          <Text variant="cardTitle" color={dimmed ? 'secondary' : 'text'}>
+          <Text weight="600" color={dimmed ? 'secondary' : 'text'}>
             {offer.name}
           </Text>
           <View style={layout.tightRow}>

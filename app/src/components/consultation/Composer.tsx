@@ -1,8 +1,16 @@
 import { LIMITS, textLength } from '@bedside/contract/limits';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type TextInput } from 'react-native';
-import { inputText, layout, size, space, themedStyles, useTheme } from '../../constants/theme';
+import { View, type TextInput } from 'react-native';
+import {
+  inputText,
+  layout,
+  size,
+  space,
+  themedStyles,
+  useNarrow,
+  useTheme,
+} from '../../constants/theme';
 import { keepDraft, readDrafts, useDraft } from '../../store/drafts';
 import { ask } from '../../store/outbox';
 import { questionSchema } from '../../utils/validation';
@@ -27,7 +35,7 @@ export function Composer({ attemptId, name, turnsLeft }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const narrow = useWindowDimensions().width < size.narrowPhone;
+  const narrow = useNarrow();
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const { text = '', viaVoice = false } = useDraft(attemptId, 'question') ?? {};

@@ -87,7 +87,7 @@ const useStyles = themedStyles(({ colors, shadows, dark }) => ({
     boxShadow: dark ? `0 0 0 1px ${colors.weeklyBorder}` : shadows.primary,
   },
   heartbeat: { position: 'absolute', right: 0, top: 40, opacity: 0.3 },
-  title: { paddingRight: 52, minHeight: 48 },
+  title: { paddingRight: 60, minHeight: 48 },
   button: {
     minHeight: size.target,
     paddingHorizontal: space.lg,

@@ -59,6 +59,6 @@ const useStyles = themedStyles(({ colors }) => ({
     width: '100%',
     overflow: 'hidden',
     borderRadius: radius.card,
-    backgroundColor: colors.lightbox,
+    backgroundColor: colors.fill,
   },
 }));

@@ -1,12 +1,12 @@
 export const account = {
   paywall: {
     title: 'Standard',
-    headline: 'Every case, as often as you like',
+    headline: 'Every case,\nas often as you like',
     help: 'The free plan gives you one new case each week.',
     allCases: 'All {{count}} cases in the library',
     allCasesUncounted: 'Every case in the library',
     unlimited: 'Unlimited attempts at each',
-    compare: 'Replay a case and compare your attempts',
+    compare: 'Compare attempts as you improve',
     plans: 'Plans',
     plan: { 'standard-monthly': 'Monthly', 'standard-annual': 'Annual' },
     period: { 'standard-monthly': 'a month', 'standard-annual': 'a year' },

@@ -85,7 +85,7 @@ export const attempt = {
     results: 'Results',
     confirmTitle_one: 'Order 1 test?',
     confirmTitle_other: 'Order {{count}} tests?',
-    confirmBody: 'Tests that the patient does not need cost marks.',
+    confirmBody: 'Unnecessary tests cost marks.',
     confirm: 'Order',
   },
   results: {

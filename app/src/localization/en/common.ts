@@ -4,6 +4,7 @@ export const common = {
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
+    dismiss: 'Dismiss',
     done: 'Done',
     retry: 'Try again',
     loading: 'Loading',

@@ -12,7 +12,7 @@ import { Dialog } from '../../components/Dialog';
 import { EmptyState, Unloaded } from '../../components/EmptyState';
 import { SearchField } from '../../components/Field';
 import { Icon } from '../../components/Icon';
-import { Footer, Screen } from '../../components/Screen';
+import { ButtonPair, Footer, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { LIST_PROPS } from '../../constants/lists';
 import { layout } from '../../constants/theme';
@@ -149,7 +149,7 @@ function Investigations({ attempt }: { attempt: Attempt }): ReactElement {
         }
       />
       <Footer>
-        <View style={layout.row}>
+        <ButtonPair>
           <Button
             kind="secondary"
             label={t(hasResults ? 'investigations.results' : 'investigations.skip')}
@@ -166,9 +166,8 @@ function Investigations({ attempt }: { attempt: Attempt }): ReactElement {
               order.reset();
               setConfirming(selected);
             }}
-            style={layout.fill}
           />
-        </View>
+        </ButtonPair>
       </Footer>
       {confirming && (
         <Dialog

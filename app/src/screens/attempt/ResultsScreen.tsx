@@ -1,12 +1,12 @@
 import type { Attempt } from '@bedside/contract';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { OpenAttempt, StepHeader, useGoToStep } from '../../components/attempt/OpenAttempt';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { roundEntries, RoundRow } from '../../components/results/RoundRow';
-import { Footer, Screen } from '../../components/Screen';
+import { ButtonPair, Footer, Screen } from '../../components/Screen';
 import { LIST_PROPS } from '../../constants/lists';
 import { layout } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/routes';
@@ -59,15 +59,15 @@ function Results({ attempt }: { attempt: Attempt }): ReactElement {
         }
       />
       <Footer>
-        <View style={layout.row}>
+        <ButtonPair>
           <Button
             kind="secondary"
             label={t('results.consultation')}
             aria-label={t('results.consultationLabel')}
             onPress={() => goTo('consultation', 'back')}
           />
-          <Button label={t('results.next')} onPress={() => goTo('decision')} style={layout.fill} />
-        </View>
+          <Button label={t('results.next')} onPress={() => goTo('decision')} />
+        </ButtonPair>
       </Footer>
     </Screen>
   );

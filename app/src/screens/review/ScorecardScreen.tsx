@@ -8,9 +8,9 @@ import { EmptyState, Loaded } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Debrief } from '../../components/review/Debrief';
 import { Replay } from '../../components/review/Replay';
-import { Footer, Screen } from '../../components/Screen';
+import { ButtonPair, Footer, Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Toggles';
-import { layout, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
 import { STEP_SCREENS, type ReviewView, type ScreenProps } from '../../navigation/routes';
 import { queries } from '../../store/queries';
 import { dotted } from '../../utils/format';
@@ -61,12 +61,11 @@ export function ScorecardScreen({ navigation, route }: ScreenProps<'Scorecard'>)
             )}
             {view === 'transcript' ? <Replay attempt={loaded} /> : <Marks attempt={loaded} />}
             <Footer>
-              <View style={layout.row}>
+              <ButtonPair>
                 <Button
                   kind="secondary"
                   label={t('scorecard.backToLibrary')}
                   onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
-                  style={layout.grow}
                 />
                 {!abandoned && (
                   <Button
@@ -74,10 +73,9 @@ export function ScorecardScreen({ navigation, route }: ScreenProps<'Scorecard'>)
                     onPress={() =>
                       navigation.navigate('Compare', { caseId: loaded.caseId, second: attemptId })
                     }
-                    style={layout.grow}
                   />
                 )}
-              </View>
+              </ButtonPair>
             </Footer>
           </>
         )}
