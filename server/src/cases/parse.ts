@@ -1,4 +1,4 @@
-import { isMap, isNode, isScalar, LineCounter, parseDocument, type Document } from 'yaml';
+import { isMap, isNode, isScalar, LineCounter, parseDocument, visit, type Document } from 'yaml';
 import type { z } from 'zod';
 import { checkAnswers } from './checks/answers.ts';
 import { checkDebrief } from './checks/debrief.ts';
@@ -40,6 +40,19 @@ function problemsOf(issue: z.core.$ZodIssue): Problem[] {
   return [{ path, message: (issue.code === 'invalid_key' ? issue.issues[0]! : issue).message }];
 }
 
+/** Where ` #` follows unquoted prose. YAML would drop the rest of the line without a word. */
+function offsetOfCutText(document: Document, source: string): number | undefined {
+  let offset: number | undefined;
+  visit(document, {
+    Scalar(_, { type, value, range }) {
+      const [, end = 0] = range ?? [];
+      const isProse = type === 'PLAIN' && String(value).split(' ').length > 3;
+      if (isProse && /^[ \t]+#/.test(source.slice(end, end + 20))) offset ??= end;
+    },
+  });
+  return offset;
+}
+
 /** Reads the text of one case file and applies every check that needs no model. */
 export function parseCase(source: string): ParsedCase {
   const lineCounter = new LineCounter();
@@ -56,6 +69,11 @@ export function parseCase(source: string): ParsedCase {
       syntaxError.code === 'BLOCK_AS_IMPLICIT_KEY' ? ' Put text that holds ": " in quotes.' : '';
     const message = `${syntaxError.message}.${advice}`;
     return { problems: [{ line: lineAt(syntaxError.pos[0]), message }], locate };
+  }
+  const cutAt = offsetOfCutText(document, source);
+  if (cutAt) {
+    const message = 'Put text that holds " #", or that a comment follows, in quotes.';
+    return { problems: [{ line: lineAt(cutAt), message }], locate };
   }
   let contents: unknown;
   try {

@@ -2,48 +2,67 @@ import { findDiagnosisName } from '../cases/giveaways.ts';
 import type { CaseDiagnosis } from '../cases/schema.ts';
 import { splitWords, wordKey, wordKeys } from '../text/words.ts';
 
-/** Words that carry no clinical fact, and so may be added or dropped. */
+/** How much longer than the script a reply may be, in characters. */
+const MAX_PADDING = 80;
+
+/** Small words that may be added to a statement, or dropped from it, without changing it. */
 const FILLER = new Set(
-  wordKeys(`a about actually afraid ah am an and are as at be been being bit but did do doctor does
-    er erm fact feel felt for frankly get go goodness got had has have having he hed her him his hmm
-    honest honestly how i id im in is it ive just kind know like look me mean mind mm my noticed of
-    oh ok okay or our really right see she shed so sorry sort suppose take tell thank that the them
-    then there they theyve thing think this to too truth um us was we well were weve with yeah yes
-    you`),
+  wordKeys(`a actually am an and are be been did do does got had has have having he her him his i im
+    is it ive just me my noticed really she so that the there they theyve was were`),
 );
 
-/** Fillers that are facts after all when the case's own line holds them. */
-const AMBIGUOUS = new Set(wordKeys('right well'));
+/** Whole clauses that carry only tone. */
+const INTERJECTION =
+  /^(?:oh|ah|um+|erm?|hmm|well|so|okay|sorry|doctor|honestly|actually|really|goodness|oh dear|you know|you see|i mean|im afraid|i suppose|let me think|to be honest|if im honest)?$/;
 
-const NEGATION = /^(no|not|never|nothing|none|nobody|neither|nor|without|nope|cannot|\w+nt)$/i;
-const NOT_NEGATIONS = /[aeiou]u?nt$|rnt$/i;
-const CONTRACTIONS = /^(dont|wont|cant|arent|werent|aint)$/i;
+const NEGATION =
+  /^(?:no|not|never|nothing|none|nobody|neither|nor|without|cannot|(?:do|does|did|is|are|was|were|has|have|had|ca|could|wo|would|should|ai)nt)$/;
 
-const isNegation = (word: string): boolean =>
-  NEGATION.test(word) && (CONTRACTIONS.test(word) || !NOT_NEGATIONS.test(word));
+const ANSWER_WORDS: Record<string, 'yes' | 'no'> = {
+  yes: 'yes',
+  yeah: 'yes',
+  no: 'no',
+  nope: 'no',
+};
 
-/** A text's words of substance in order, each marked with whether its clause denies it. */
-function claimsOf(text: string): string[] {
-  return text.split(/[.!?;:,—–]|\bbut\b/i).flatMap((clause) => {
-    const words = splitWords(clause);
-    const denialAt = words.findIndex(isNegation);
-    return words.flatMap((word, at) => {
-      const key = wordKey(word);
-      const isInterjection = words.length <= 2 && AMBIGUOUS.has(key);
-      if (isNegation(word) || isInterjection || (FILLER.has(key) && !AMBIGUOUS.has(key))) return [];
-      return denialAt >= 0 && at > denialAt ? `not ${key}` : key;
-    });
-  });
+interface Reading {
+  /** The yes or no that it opens with, if any. */
+  opening?: 'yes' | 'no';
+  /** Its words of substance in order, each marked with the denials before it in its clause. */
+  claims: string[];
 }
 
-const opensWith = (text: string): string | undefined =>
-  /^(?:\w+, )?(yes|yeah|no|nope)[,.!]/i.exec(text)?.[1]?.charAt(0).toLowerCase();
+function claimsOf(clause: string[]): string[] {
+  const claims = clause.flatMap((word, at) => {
+    if (NEGATION.test(word) || FILLER.has(wordKey(word))) return [];
+    const denials = clause.slice(0, at).filter((earlier) => NEGATION.test(earlier));
+    return '-'.repeat(denials.length) + wordKey(word);
+  });
+  // "Actually I have" holds only small words, and can still undo what came before it.
+  const endsInDenial = NEGATION.test(clause.at(-1) ?? '');
+  return claims.length && !endsInDenial ? claims : [clause.join(' ')];
+}
 
-/** Who is being spoken of: a reply must not move a fact from the patient to someone else. */
-const peopleIn = (text: string): string[] =>
-  splitWords(text.toLowerCase()).flatMap((word) =>
-    /^(he|him|his)$/.test(word) ? 'he' : /^(she|her)$/.test(word) ? 'she' : [],
+function read(text: string): Reading {
+  const clauses = text
+    .toLowerCase()
+    .split(/[.!?;:,—–…]|\bbut\b/)
+    .map(splitWords)
+    .filter((words) => !INTERJECTION.test(words.join(' ')));
+  const first = clauses[0]?.join(' ') ?? '';
+  const opening = Object.hasOwn(ANSWER_WORDS, first) ? ANSWER_WORDS[first] : undefined;
+  return { opening, claims: clauses.slice(opening ? 1 : 0).flatMap(claimsOf) };
+}
+
+/** Marks and people that the script lacks: stage directions, questions, a fact moved to another. */
+function hasStrangers(reply: string, script: string): boolean {
+  const marks = reply.match(/[^\p{L}\p{N} .,!'’…—–-]/gu) ?? [];
+  const people = [/\b(he|him|his)\b/i, /\b(she|her)\b/i, /\bthey\b/i, /\b(I|my|me)\b/];
+  return (
+    marks.some((mark) => !script.includes(mark)) ||
+    people.some((person) => person.test(reply) && !person.test(script))
   );
+}
 
 export type Fault = 'names the diagnosis' | 'leaves the role' | 'changes the facts';
 
@@ -57,19 +76,14 @@ export function faultIn(
   diagnosis: CaseDiagnosis,
 ): Fault | undefined {
   if (findDiagnosisName(reply, diagnosis)) return 'names the diagnosis';
-
-  const allowedMarks = new RegExp(String.raw`[^\p{L}\p{N} .,!'’…—–-]`, 'gu');
-  const hasStrangeMarks = reply.match(allowedMarks)?.some((mark) => !script.includes(mark));
-  const isDoctorsVoice =
-    /\b(i['’]?m|i am|as)\b[\w ]{0,12}\bdoctor\b|\byou(['’]ve| have| had| are| take| feel| get| got| do)\b/i;
-  const strangers = peopleIn(reply).some((person) => !peopleIn(script).includes(person));
-  if (hasStrangeMarks || strangers || reply.length > script.length + 80) return 'leaves the role';
-  if (isDoctorsVoice.test(reply) && !isDoctorsVoice.test(script)) return 'leaves the role';
-
-  const [said, scripted] = [claimsOf(reply), claimsOf(script)];
-  const isDenial = scripted.some((claim) => claim.startsWith('not '));
-  const opening = opensWith(reply);
-  const expected = opensWith(script) ?? (isDenial ? 'n' : 'y');
-  const isFaithful = said.join() === scripted.join() && said.length > 0;
-  return isFaithful && (!opening || opening === expected) ? undefined : 'changes the facts';
+  if (hasStrangers(reply, script) || reply.length > script.length + MAX_PADDING) {
+    return 'leaves the role';
+  }
+  const [said, scripted] = [read(reply), read(script)];
+  // "No, only on Fridays" says something else without its "no".
+  const needsOpening = scripted.opening === 'no' && !scripted.claims[0]?.startsWith('-');
+  const keepsOpening = said.opening === scripted.opening || (!said.opening && !needsOpening);
+  return keepsOpening && said.claims.join() === scripted.claims.join()
+    ? undefined
+    : 'changes the facts';
 }

@@ -74,7 +74,10 @@ function* checkTests(record: Case): Generator<Problem> {
 export function* checkWorkUp(record: Case): Generator<Problem> {
   yield* checkExamination(record);
   yield* checkTests(record);
-  for (const id of Object.keys(record.values)) {
+  for (const [id, value] of Object.entries(record.values)) {
+    if (value < 0 && id !== 'base-excess') {
+      yield { path: ['values', id], message: 'This cannot be negative.' };
+    }
     if (!ANALYTES.has(id)) yield unknown(['values', id], id, 'analytes');
   }
 }
