@@ -24,7 +24,7 @@ test('signing up needs the disclaimer, and says what is wrong beside each field'
   ]);
 
   await app.signUp(learner.user.email);
-  await expect(page.getByRole('alert')).toContainText(/already/i);
+  await expect(page.getByRole('alert')).toContainText(/has an account/);
   await app.signIn(learner.user.email, 'not the password');
   await expect(page.getByRole('alert')).toContainText(/password/i);
   await app.signIn(` ${learner.user.email.toUpperCase()} `);

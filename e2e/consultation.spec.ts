@@ -84,6 +84,32 @@ test('replies are read aloud only while the switch is on', async ({ app, page, s
   await expect.poll(() => page.evaluate(() => window.spoken)).toEqual([reply]);
 });
 
+test('a question can be sent from a page served over plain HTTP', async ({
+  app,
+  page,
+  subscriber,
+}) => {
+  await page.addInitScript(() => delete Crypto.prototype.randomUUID);
+  await consult(subscriber, page);
+  await app.ask(QUESTIONS.stools);
+  await expect(app.button('Key findings: 1/9')).toBeVisible();
+});
+
+test('without speech recognition, the microphone explains and leaves the text box', async ({
+  app,
+  page,
+  subscriber,
+}) => {
+  await page.addInitScript(() => {
+    delete window.SpeechRecognition;
+    delete window.webkitSpeechRecognition;
+  });
+  await consult(subscriber, page);
+  await app.button('Hold to talk').click();
+  await expect(app.screen).toContainText('Type your question instead');
+  await expect(app.field('Your question')).toBeEditable();
+});
+
 test('a patient who does not reply gives a Retry bubble', async ({ app, page, subscriber }) => {
   const attemptId = await consult(subscriber, page);
   const json = { code: 'patient_unavailable', message: 'The patient did not answer.' };
@@ -120,8 +146,19 @@ test('the hint sheet follows the attempt to Decision, and stays readable offline
   const [hint] = (await subscriber.attempt(attemptId)).hints;
   await context.setOffline(true);
   await app.button('Hint, 2 points left').click();
-  await expect(app.group(hint.name)).toContainText(hint.text);
+  await expect(app.dialog('Hints')).toContainText(hint.text);
   await expect(app.button(/Needs a connection$/)).toHaveCount(5);
+});
+
+test('a double tap buys one hint', async ({ app, page, subscriber }) => {
+  const attemptId = await consult(subscriber, page);
+  await app.button('Hint, 3 points left').click();
+  await app
+    .button(/^Reveal: .*1 point$/)
+    .last()
+    .dblclick({ delay: 60 });
+  await expect(app.button(/^Reveal: .*2 points$/).first()).toBeEnabled();
+  expect((await subscriber.attempt(attemptId)).hints).toHaveLength(1);
 });
 
 test('a hint whose reply was lost is not paid for twice', async ({ app, page, subscriber }) => {

@@ -25,6 +25,8 @@ const LABEL_COLORS = {
 
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
+  /** Shown in place of the label on the smallest phones. */
+  shortLabel?: string;
   kind?: keyof typeof LABEL_COLORS;
   compact?: boolean;
   busy?: boolean;
@@ -34,6 +36,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 export function Button({
   label,
+  shortLabel = label,
   kind = 'primary',
   compact,
   busy,
@@ -77,7 +80,7 @@ export function Button({
           align="center"
           style={layout.shrink}
         >
-          {label}
+          {narrow ? shortLabel : label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
       </View>

@@ -2,9 +2,10 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -20,6 +21,8 @@ interface Props {
   message?: string;
   aside?: ReactNode;
   closeLabel?: string;
+  /** The sheet scrolls back to its top whenever this changes. */
+  rewindOn?: unknown;
   onClose(): void;
   children: ReactNode;
 }
@@ -33,13 +36,19 @@ export function Sheet({
   message,
   aside,
   closeLabel,
+  rewindOn,
   onClose,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const footerHeight = space.md + size.control + useFooterInset();
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [rewindOn]);
 
   return (
     <Modal
@@ -68,9 +77,9 @@ export function Sheet({
               onClose={onClose}
             >
               <BottomSheetScrollView
-                enableFooterMarginAdjustment
+                ref={scroller}
                 tabIndex={0}
-                contentContainerStyle={styles.content}
+                contentContainerStyle={[styles.content, { paddingBottom: footerHeight }]}
               >
                 <View style={styles.heading}>
                   <View style={layout.spread}>
@@ -98,12 +107,16 @@ export function Sheet({
   );
 }
 
+function useFooterInset(): number {
+  return Math.max(useSafeAreaInsets().bottom, space.lg);
+}
+
 function CloseFooter(position: BottomSheetFooterProps): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useFooterInset();
   return (
     <BottomSheetFooter {...position}>
-      <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.lg) }]}>
+      <View style={[styles.footer, { paddingBottom }]}>
         <Button kind="secondary" {...use(CloseAction)} />
       </View>
     </BottomSheetFooter>

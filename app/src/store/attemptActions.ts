@@ -1,10 +1,10 @@
 import type { Attempt, Decision, HintTierId, Step } from '@bedside/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import * as attempts from '../services/attempts';
 import { toFailure } from '../services/failure';
 import { haptics } from '../services/haptics';
+import { newRequestId } from '../services/requestId';
 import { withExam, withHint, withOrder } from '../utils/attempt';
 import { amendAttempt, refreshAttempt } from './attemptCache';
 import { isOnline } from './connection';
@@ -28,7 +28,7 @@ function useRepeatableWrite<Input, Reply>(
   return useMutation({
     async mutationFn(input: Input) {
       const request = JSON.stringify(input);
-      const id = ids.current.get(request) ?? randomUUID();
+      const id = ids.current.get(request) ?? newRequestId();
       ids.current.set(request, id);
       const reply = await write(input, id);
       ids.current.delete(request);

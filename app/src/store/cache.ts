@@ -14,6 +14,8 @@ let stopSaving: (() => void) | undefined;
 /** Loads the user's saved replies, and saves every later one. Another user's are discarded. */
 export async function openCache(userId: string): Promise<void> {
   stopSaving?.();
+  // A write that finished after the last user left must not be saved as this one's.
+  queryClient.removeQueries({ type: 'inactive' });
   let open = true;
   const [unsubscribe, restored] = persistQueryClient({
     queryClient,

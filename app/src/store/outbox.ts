@@ -1,7 +1,7 @@
 import type { TurnReply } from '@bedside/contract';
-import { randomUUID } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
 import { sendMessage } from '../services/attempts';
+import { newRequestId } from '../services/requestId';
 import { withTurn } from '../utils/attempt';
 import { amendAttempt } from './attemptCache';
 import { isOnline } from './connection';
@@ -22,7 +22,7 @@ export const outbox = createMessageQueue({
 
 export function ask(attemptId: string, text: string, viaVoice: boolean): void {
   const userId = currentUserId();
-  if (userId) outbox.add({ id: randomUUID(), userId, attemptId, text, viaVoice });
+  if (userId) outbox.add({ id: newRequestId(), userId, attemptId, text, viaVoice });
 }
 
 export function onReply(listener: ReplyListener): () => void {

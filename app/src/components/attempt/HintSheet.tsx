@@ -1,5 +1,5 @@
 import type { Attempt, HintOffer, HintTierId, TakenHint } from '@bedside/contract';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout, radius, space, themedStyles } from '../../constants/theme';
@@ -8,11 +8,16 @@ import { useTakeHint } from '../../store/attemptActions';
 import { refreshAttempt } from '../../store/attemptCache';
 import { useOnline } from '../../store/connection';
 import { hintPointsLeft } from '../../utils/attempt';
+import { useDebounced } from '../../utils/useDebounced';
+import { Badge } from '../Badge';
 import { Button } from '../Button';
-import { Icon, IconTile, type IconName } from '../Icon';
+import { IconTile, type IconName } from '../Icon';
 import { FailureNotice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const DOUBLE_TAP_MS = 500;
 
 const ICONS: Record<HintTierId, IconName> = {
   history: 'messagesSquare',
@@ -34,6 +39,9 @@ export function HintSheet({ attempt, closeLabel, onClose }: Props): ReactElement
   const take = useTakeHint(attempt.id);
   const left = hintPointsLeft(attempt);
   const pool = attempt.case.hintPool;
+  const taken = attempt.hints.length;
+  // The second half of a double tap must not buy a second hint.
+  const justRevealed = useDebounced(taken, DOUBLE_TAP_MS) !== taken;
   // What each tier can still offer depends on all that has happened since the attempt was loaded.
   useEffect(() => refreshAttempt(attempt.id), [attempt.id]);
 
@@ -54,18 +62,24 @@ export function HintSheet({ attempt, closeLabel, onClose }: Props): ReactElement
       message={t('hints.promise')}
       aside={points}
       closeLabel={closeLabel}
+      rewindOn={taken}
       onClose={onClose}
     >
+      <View aria-live="polite" style={layout.stack}>
+        {[...attempt.hints].reverse().map((hint) => (
+          <Taken key={hint.position} hint={hint} />
+        ))}
+      </View>
       {attempt.hintOffers.map((offer) => {
         const mine = take.variables === offer.id;
         return (
           <Tier
             key={offer.id}
             offer={offer}
-            taken={attempt.hints.filter(({ hintId }) => hintId === offer.id)}
             busy={mine && take.isPending}
+            held={justRevealed || (!mine && take.isPending)}
             error={mine ? take.error : null}
-            onReveal={() => take.isPending || take.mutate(offer.id, { onSuccess: haptics.choice })}
+            onReveal={() => take.mutate(offer.id, { onSuccess: haptics.choice })}
           />
         );
       })}
@@ -73,81 +87,93 @@ export function HintSheet({ attempt, closeLabel, onClose }: Props): ReactElement
   );
 }
 
+interface HeadProps {
+  name: string;
+  cost: number;
+  tile: ReactElement;
+  dimmed?: boolean;
+  children: ReactNode;
+}
+
+function Head({ name, cost, tile, dimmed, children }: HeadProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[layout.row, useStyles().head]}>
+      {tile}
+      <View style={layout.fill}>
+        <Text weight="600" color={dimmed ? 'secondary' : 'text'}>
+          {name}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {t('hints.cost', { count: cost })}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function Taken({ hint }: { hint: TakenHint }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.tier, styles.used]}>
+      <Head name={hint.name} cost={hint.cost} tile={<IconTile solid name={ICONS[hint.hintId]} />}>
+        <Badge tone="accent" icon="check" label={t('hints.used')} />
+      </Head>
+      <Text selectable>{hint.text}</Text>
+    </View>
+  );
+}
+
 interface TierProps {
   offer: HintOffer;
-  taken: TakenHint[];
   busy: boolean;
+  held: boolean;
   error: unknown;
   onReveal(): void;
 }
 
-function Tier({ offer, taken, busy, error, onReveal }: TierProps): ReactElement {
+function Tier({
+  offer: { id, name, cost, unavailable },
+  busy,
+  held,
+  error,
+  onReveal,
+}: TierProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const online = useOnline();
-  const used = taken.length > 0;
-  const cost = t('hints.cost', { count: offer.cost });
-  const reason = offer.unavailable
-    ? t(`hints.${offer.unavailable}`)
-    : online
-      ? null
-      : t('offline.needed');
-  const dimmed = reason !== null && !used;
-  return (
-    <View
-      role="group"
-      aria-label={offer.name}
-      style={[styles.tier, used && styles.used, dimmed && styles.dimmed]}
-    >
-      <View style={[layout.row, styles.tierHead]}>
-        <IconTile
-          name={dimmed ? 'lock' : ICONS[offer.id]}
-          tone={used ? 'accent' : dimmed ? 'secondary' : 'warning'}
-          solid={used}
-        />
-        <View style={layout.fill}>
-          <Text weight="600" color={dimmed ? 'secondary' : 'text'}>
-            {offer.name}
-          </Text>
-          <View style={layout.tightRow}>
-            <Text variant="caption" color="secondary">
-              {cost}
-            </Text>
-            {used && <Icon name="check" size={14} color="accent" />}
-            {used && (
-              <Text variant="caption" weight="600" color="accent">
-                {t('hints.used')}
-              </Text>
-            )}
-          </View>
-        </View>
-        {reason === null ? (
-          <Button
-            compact
-            label={t('hints.reveal')}
-            aria-label={t('hints.revealLabel', { name: offer.name, cost })}
-            busy={busy}
-            onPress={onReveal}
-          />
-        ) : (
-          <Text
-            role="button"
-            aria-disabled
-            aria-label={`${offer.name}, ${cost}: ${reason}`}
-            variant="caption"
-            color="secondary"
-            align="right"
-            style={styles.reason}
-          >
+  const price = t('hints.cost', { count: cost });
+  const reason = unavailable ? t(`hints.${unavailable}`) : online ? null : t('offline.needed');
+
+  if (reason !== null) {
+    return (
+      <Touchable
+        disabled
+        aria-label={`${name}, ${price}: ${reason}`}
+        style={[styles.tier, styles.dimmed]}
+      >
+        <Head dimmed name={name} cost={cost} tile={<IconTile name="lock" tone="secondary" />}>
+          <Text variant="caption" color="secondary" align="right" style={styles.reason}>
             {reason}
           </Text>
-        )}
-      </View>
-      {taken.map(({ position, text }) => (
-        <Text key={position} role="status">
-          {text}
-        </Text>
-      ))}
+        </Head>
+      </Touchable>
+    );
+  }
+  return (
+    <View style={styles.tier}>
+      <Head name={name} cost={cost} tile={<IconTile name={ICONS[id]} tone="warning" />}>
+        <Button
+          compact
+          label={t('hints.reveal')}
+          aria-label={t('hints.revealLabel', { name, cost: price })}
+          busy={busy}
+          disabled={held}
+          onPress={onReveal}
+        />
+      </Head>
       <FailureNotice error={error} />
     </View>
   );
@@ -170,7 +196,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  tierHead: { gap: space.md },
+  head: { gap: space.md },
   used: { borderColor: colors.brand, backgroundColor: colors.accentTint },
   dimmed: { borderColor: colors.divider, backgroundColor: colors.page },
   reason: { maxWidth: 84 },

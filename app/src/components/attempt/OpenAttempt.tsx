@@ -37,6 +37,8 @@ export function OpenAttempt({ attemptId, step, children }: Props): ReactElement 
     discardUnsent(attemptId);
     navigation.dispatch((state) =>
       CommonActions.reset({
+        // Keeping the stack's identity takes the steps out of the browser's history too.
+        ...state,
         index: 1,
         routes: [...state.routes.slice(0, 1), { name: 'Scorecard', params: { attemptId } }],
       } as never),

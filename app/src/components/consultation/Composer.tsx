@@ -129,6 +129,8 @@ export function Composer({ attemptId, name, turnsLeft }: Props): ReactElement {
             halo={listening}
             onPressIn={voice.hold}
             onPressOut={voice.release}
+            // Without a handler, a browser ignores a quick tap, which should get its explanation.
+            onPress={() => undefined}
           />
         ) : (
           <RoundButton

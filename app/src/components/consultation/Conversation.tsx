@@ -1,13 +1,15 @@
-import type { Attempt } from '@bedside/contract';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import type { Attempt, Briefing } from '@bedside/contract';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { LIST_PROPS } from '../../constants/lists';
 import { space } from '../../constants/theme';
 import { useOnline } from '../../store/connection';
 import { nextToSend, type QueuedQuestion } from '../../store/messageQueue';
 import { speakerName, timeline, type Moment } from '../../utils/attempt';
+import { PatientCard } from '../attempt/PatientCard';
 import { Text } from '../Text';
+import { Arrival } from './Arrival';
 import { ExamMoment, HintMoment, MessageMoment } from './Moments';
 import { UnsentBubble } from './UnsentBubble';
 
@@ -19,10 +21,25 @@ interface Props {
   onExamine(): void;
 }
 
+/** The briefing heads the conversation, so that the vitals are always a scroll away. */
+const Opening = memo(function Opening({ briefing }: { briefing: Briefing }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <PatientCard briefing={briefing} />
+      <Text variant="caption" color="secondary" align="center" style={styles.opening}>
+        {t('consultation.begin')}
+      </Text>
+    </View>
+  );
+});
+
 export function Conversation({ attempt, unsent, onExamine }: Props): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlatList<Entry>>(null);
   const online = useOnline();
+  const latestReply = attempt.messages.at(-1)?.id;
+  const [replyOnOpening] = useState(latestReply);
   const speaker = speakerName(attempt.case);
   const sendingId = online ? nextToSend(unsent)?.id : undefined;
 
@@ -43,8 +60,16 @@ export function Conversation({ attempt, unsent, onExamine }: Props): ReactElemen
 
   function draw(entry: Entry): ReactElement | null {
     switch (entry.kind) {
-      case 'message':
-        return <MessageMoment message={entry.message} speaker={speaker} onExamine={onExamine} />;
+      case 'message': {
+        const moment = (
+          <MessageMoment message={entry.message} speaker={speaker} onExamine={onExamine} />
+        );
+        return entry.key === latestReply && entry.key !== replyOnOpening ? (
+          <Arrival>{moment}</Arrival>
+        ) : (
+          moment
+        );
+      }
       case 'exam':
         return <ExamMoment exam={entry.exam} />;
       case 'hint':
@@ -75,11 +100,7 @@ export function Conversation({ attempt, unsent, onExamine }: Props): ReactElemen
       extraData={sendingId}
       renderItem={({ item }) => draw(item)}
       contentContainerStyle={styles.content}
-      ListFooterComponent={
-        <Text variant="caption" color="secondary" align="center" style={styles.opening}>
-          {`${attempt.case.setting}\n${t('consultation.begin')}`}
-        </Text>
-      }
+      ListFooterComponent={<Opening briefing={attempt.case} />}
     />
   );
 }
@@ -91,5 +112,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.lg,
   },
-  opening: { paddingBottom: space.xs },
+  opening: { paddingTop: space.lg, paddingBottom: space.xs },
 });

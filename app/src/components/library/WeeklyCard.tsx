@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { layout, radius, size, space, themedStyles, useTheme } from '../../constants/theme';
+import {
+  layout,
+  radius,
+  size,
+  space,
+  themedStyles,
+  useNarrow,
+  useTheme,
+} from '../../constants/theme';
 import { dotted, timeLeft } from '../../utils/format';
 import { Gradient } from '../Gradient';
 import { Icon } from '../Icon';
@@ -24,6 +32,7 @@ export function WeeklyCard({ summary, endsAt, free, onOpen }: Props): ReactEleme
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, dark } = useTheme();
+  const narrow = useNarrow();
   const buttonColor = dark ? 'onAccent' : 'accent';
   return (
     <Touchable onPress={() => onOpen(summary)} style={styles.card}>
@@ -69,7 +78,7 @@ export function WeeklyCard({ summary, endsAt, free, onOpen }: Props): ReactEleme
         <View style={[layout.row, styles.button]}>
           <Gradient name="weeklyButton" borderRadius={radius.card} />
           <Text weight="600" color={buttonColor}>
-            {t('library.open')}
+            {t(narrow ? 'library.openShort' : 'library.open')}
           </Text>
           <Icon name="arrowRight" size={18} color={buttonColor} />
         </View>

@@ -14,6 +14,8 @@ const MOST_GROUPED = 3;
 const MOST_IN_A_ROW = 12;
 const TOP_MARK = 10;
 const VALUE_ROOM = 16;
+const SCALE_ROOM = 18;
+const HEIGHT = { grouped: 140, row: 36 };
 
 interface Props {
   attempts: AttemptDigest[];
@@ -35,13 +37,7 @@ function Bars({ bars, width, height, widest }: BarsProps): ReactElement {
   const barWidth = Math.min(slot - 3, widest);
   const gap = slot - barWidth;
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.bars,
-        { width, height: height + VALUE_ROOM, borderBottomColor: colors.border },
-      ]}
-    >
+    <View aria-hidden style={[styles.bars, { width, height: height + VALUE_ROOM }]}>
       <BarChart
         data={bars.map(({ value, color }) => ({
           value,
@@ -78,6 +74,30 @@ function Bars({ bars, width, height, widest }: BarsProps): ReactElement {
         disableScroll
         disablePress
       />
+    </View>
+  );
+}
+
+/** The rules at 0, 5 and 10, behind the grouped bars. */
+function Scale(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.scale}>
+      {[TOP_MARK, TOP_MARK / 2, 0].map((mark) => (
+        <View key={mark} style={styles.step}>
+          <Text
+            variant="small"
+            color="secondary"
+            allowFontScaling={false}
+            style={[styles.groupName, { width: SCALE_ROOM }]}
+          >
+            {mark}
+          </Text>
+          <View
+            style={[styles.rule, { backgroundColor: mark === 0 ? colors.border : colors.divider }]}
+          />
+        </View>
+      ))}
     </View>
   );
 }
@@ -120,8 +140,9 @@ export function CompetencyChart({ attempts, before, after }: Props): ReactElemen
       </View>
       <View
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={grouped ? styles.groups : layout.stack}
+        style={grouped ? [styles.groups, { marginLeft: SCALE_ROOM }] : styles.rows}
       >
+        {grouped && <Scale />}
         {width > 0 &&
           competencies.map((competency) => (
             <View
@@ -139,14 +160,14 @@ export function CompetencyChart({ attempts, before, after }: Props): ReactElemen
               <Bars
                 bars={barsFor(competency)}
                 width={grouped ? groupWidth : width}
-                height={grouped ? 140 : 36}
+                height={grouped ? HEIGHT.grouped : HEIGHT.row}
                 widest={grouped ? 22 : 28}
               />
               {grouped && (
                 <Text
                   variant="small"
                   color="secondary"
-                  numberOfLines={1}
+
                   allowFontScaling={false}
                   style={styles.groupName}
                 >
@@ -205,8 +226,19 @@ export function CompetencyChart({ attempts, before, after }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  bars: { overflow: 'hidden', borderBottomWidth: 1, pointerEvents: 'none' },
+  bars: { overflow: 'hidden', pointerEvents: 'none' },
   groups: { flexDirection: 'row' },
+  scale: {
+    position: 'absolute',
+    top: VALUE_ROOM - 8,
+    left: -SCALE_ROOM,
+    right: 0,
+    height: HEIGHT.grouped + 16,
+    justifyContent: 'space-between',
+  },
+  step: { flexDirection: 'row', alignItems: 'center' },
+  rule: { flex: 1, height: 1 },
+  rows: { gap: space.md },
   group: { alignItems: 'center', gap: 6 },
-  groupName: { fontSize: 11, letterSpacing: -0.2 },
+  groupName: { fontSize: 11, letterSpacing: -0.4 },
 });

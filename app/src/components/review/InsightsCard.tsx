@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { layout, space, useTheme } from '../../constants/theme';
-import { Badge } from '../Badge';
+
 import { Panel } from '../Card';
 import { Text } from '../Text';
 
 const SPARK = { width: 46, height: 30, inset: 3, top: 10 };
-const TOPICS_SHOWN = 4;
+const TOPICS_SHOWN = 3;
 
 function Sparkline({ scores }: { scores: number[] }): ReactElement {
   const { colors } = useTheme();
@@ -83,11 +83,16 @@ export const InsightsCard = memo(function InsightsCard({
           <Text variant="label" color="secondary">
             {t('history.missedTopics')}
           </Text>
-          <View style={[layout.wrap, styles.topics]}>
-            {missedTopics.slice(0, TOPICS_SHOWN).map((topic) => (
-              <Badge key={topic.name} tone="warning" label={t('history.missedTopic', topic)} />
-            ))}
-          </View>
+          {missedTopics.slice(0, TOPICS_SHOWN).map((topic) => (
+            <View key={topic.name} style={layout.spread}>
+              <Text variant="control" style={layout.fill}>
+                {topic.name}
+              </Text>
+              <Text variant="caption" weight="500" color="warning">
+                {t('history.missedTopic', topic)}
+              </Text>
+            </View>
+          ))}
         </View>
       )}
     </Panel>
@@ -95,8 +100,7 @@ export const InsightsCard = memo(function InsightsCard({
 });
 
 const styles = StyleSheet.create({
-  panel: { marginBottom: space.md },
+  panel: { marginTop: space.sm },
   part: { gap: space.sm, paddingVertical: space.md },
   trends: { flexDirection: 'row', justifyContent: 'space-between' },
-  topics: { gap: 6 },
 });

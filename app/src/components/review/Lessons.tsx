@@ -74,18 +74,14 @@ function EvidenceColumn({
 }: {
   side: 'for' | 'against';
   evidence: ScoredScorecard['reasoning'][number]['for'];
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation();
+  if (evidence.length === 0) return null;
   return (
     <View style={[layout.fill, layout.stack]}>
       <Text variant="label" color={side === 'for' ? 'success' : 'error'}>
         {t(`scorecard.${side}`)}
       </Text>
-      {evidence.length === 0 && (
-        <Text variant="caption" color="secondary">
-          {t('scorecard.noEvidence')}
-        </Text>
-      )}
       {evidence.map(({ text, had }) => (
         <View key={text} style={styles.evidence}>
           <View
@@ -110,6 +106,16 @@ export function Reasoning({ card }: DebriefProps): ReactElement {
   return (
     <Section title={t('scorecard.reasoning')}>
       <Panel>
+        <View aria-hidden style={[layout.wrap, styles.legend]}>
+          {[true, false].map((had) => (
+            <View key={String(had)} style={layout.tightRow}>
+              <EvidenceMark had={had} />
+              <Text variant="small" color="secondary">
+                {t(had ? 'scorecard.had' : 'scorecard.hadNot')}
+              </Text>
+            </View>
+          ))}
+        </View>
         {card.reasoning.map((row, index) => (
           <View key={row.diagnosis} style={styles.rival}>
             <View style={layout.spread}>
@@ -124,16 +130,6 @@ export function Reasoning({ card }: DebriefProps): ReactElement {
             </View>
           </View>
         ))}
-        <View aria-hidden style={[layout.wrap, styles.legend]}>
-          {[true, false].map((had) => (
-            <View key={String(had)} style={layout.tightRow}>
-              <EvidenceMark had={had} />
-              <Text variant="small" color="secondary">
-                {t(had ? 'scorecard.had' : 'scorecard.hadNot')}
-              </Text>
-            </View>
-          ))}
-        </View>
       </Panel>
     </Section>
   );

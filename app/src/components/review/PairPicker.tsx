@@ -2,7 +2,7 @@ import type { AttemptDigest } from '@bedside/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { layout, radius, space, useTheme } from '../../constants/theme';
+import { layout, radius, space, useNarrow, useTheme } from '../../constants/theme';
 import { dotted, longDate, shortDate } from '../../utils/format';
 import { Badge } from '../Badge';
 import { ListCard } from '../Card';
@@ -23,6 +23,7 @@ interface Props {
 export function PairPicker({ attempts, before, after, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const narrow = useNarrow();
   const [replacing, setReplacing] = useState<AttemptDigest>();
   const kept = replacing === before ? after : before;
   const change = after.overall - before.overall;
@@ -45,10 +46,9 @@ export function PairPicker({ attempts, before, after, onChange }: Props): ReactE
             />
             <Text variant="caption" weight="600" numberOfLines={1} style={layout.fill}>
               {t('common.attempt', { number: attempt.number })}
-              <Text
-                variant="caption"
-                color="secondary"
-              >{`  ${shortDate(attempt.committedAt)}`}</Text>
+              <Text variant="caption" color="secondary">
+                {!narrow && `  ${shortDate(attempt.committedAt)}`}
+              </Text>
             </Text>
             <Icon name="chevronDown" size={14} />
           </View>

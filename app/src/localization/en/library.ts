@@ -10,6 +10,7 @@ export const library = {
     hoursLeft_other: '{{count}} hours left',
     ended: 'Week ended',
     open: 'Open case',
+    openShort: 'Open',
     search: 'Search cases',
     allCases: 'All cases',
     matching: 'Matching cases',

@@ -33,7 +33,7 @@ export const review = {
     reasoning: 'For and against',
     for: 'For',
     against: 'Against',
-    noEvidence: 'Nothing',
+
     had: 'You had this',
     hadNot: 'You did not have this',
     answer: 'The answer',
@@ -42,11 +42,12 @@ export const review = {
     hintPoints: '{{used}} of {{pool}} points',
     noScoreEffect: 'No score effect',
     followed: 'Led you to: {{target}}',
-    notFollowed: 'Pointed to, but not followed: {{target}}',
+    notFollowed: 'Not followed up: {{target}}',
     nextCase: 'Try a look-alike next',
     nextCaseHelp: 'Presents in the same way',
     backToLibrary: 'Back to Library',
     compare: 'Compare attempts',
+    compareShort: 'Compare',
   },
   replay: {
     abandoned: 'This attempt was abandoned, so it has no score and its answer stays hidden.',
@@ -74,7 +75,7 @@ export const review = {
     trendsOver_other: 'Last {{count}} attempts',
     trendLabel: '{{competency}}, oldest first: {{scores}}, out of 10',
     missedTopics: 'Topics you miss most',
-    missedTopic: '{{name}} · {{missed}} of {{of}}',
+    missedTopic: 'Missed {{missed}} of {{of}}',
   },
   compare: {
     title: 'Compare attempts',

@@ -17,7 +17,7 @@ import { Pill } from '../../components/Pill';
 import { Segments } from '../../components/Progress';
 import { Footer, Screen } from '../../components/Screen';
 import { IconButton } from '../../components/Touchable';
-import { layout, radius, themedStyles, useNarrow } from '../../constants/theme';
+import { layout, radius, themedStyles } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/routes';
 import { useUnsent } from '../../store/outbox';
 import { setReadAloud, usePreferences } from '../../store/preferences';
@@ -36,7 +36,7 @@ function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const goTo = useGoToStep(attempt.id);
-  const narrow = useNarrow();
+
   const readAloud = usePreferences((preferences) => preferences.readAloud);
   const [sheet, setSheet] = useState<'findings' | 'examine' | null>(null);
   const examine = useCallback(() => setSheet('examine'), []);
@@ -98,9 +98,8 @@ function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
           <Button
             compact
             kind="tinted"
-            trailingIcon={narrow ? 'arrowRight' : undefined}
-            label={t(narrow ? 'consultation.nextShort' : 'consultation.next')}
-            aria-label={t('consultation.next')}
+            label={t('consultation.next')}
+            shortLabel={t('consultation.nextShort')}
             onPress={() => goTo('investigations')}
             style={layout.fill}
           />

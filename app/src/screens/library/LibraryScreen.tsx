@@ -88,7 +88,8 @@ export function LibraryScreen(): ReactElement {
           )}
           ListHeaderComponent={
             <>
-              {weekly && weeklyCase && (
+              {/* A search takes the card's place, which keeps its results above the keyboard. */}
+              {weekly && weeklyCase && words === '' && (
                 <WeeklyCard summary={weeklyCase} endsAt={weekly.endsAt} free={free} onOpen={open} />
               )}
               <SearchField label={t('library.search')} value={words} onChangeText={setWords} />

@@ -58,6 +58,8 @@ export function HistoryScreen(): ReactElement {
     [navigation],
   );
 
+  const filtered = Boolean(q || specialty) || status === 'abandoned';
+
   function clearFilters(): void {
     setWords('');
     setSpecialty(undefined);
@@ -66,7 +68,7 @@ export function HistoryScreen(): ReactElement {
 
   function emptyState(): ReactElement {
     if (!history.data) return <Unloaded query={history} />;
-    return q || specialty || status === 'abandoned' ? (
+    return filtered ? (
       <EmptyState
         icon="searchX"
         title={t('history.noMatch')}
@@ -122,7 +124,6 @@ export function HistoryScreen(): ReactElement {
         }
         ListHeaderComponent={
           <>
-            {insights && <InsightsCard insights={insights} />}
             <SearchField label={t('history.search')} value={words} onChangeText={setWords} />
             <ChipRow
               options={[
@@ -139,6 +140,7 @@ export function HistoryScreen(): ReactElement {
                 />
               }
             />
+            {insights && !filtered && <InsightsCard insights={insights} />}
           </>
         }
         ListEmptyComponent={emptyState()}

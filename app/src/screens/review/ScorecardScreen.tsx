@@ -65,11 +65,13 @@ export function ScorecardScreen({ navigation, route }: ScreenProps<'Scorecard'>)
                 <Button
                   kind="secondary"
                   label={t('scorecard.backToLibrary')}
+                  shortLabel={t('library.title')}
                   onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
                 />
                 {!abandoned && (
                   <Button
                     label={t('scorecard.compare')}
+                    shortLabel={t('scorecard.compareShort')}
                     onPress={() =>
                       navigation.navigate('Compare', { caseId: loaded.caseId, second: attemptId })
                     }

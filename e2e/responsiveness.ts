@@ -1,0 +1,87 @@
+// Reports the longest main-thread task in each long list, with the CPU slowed four times.
+// Usage: npx tsx e2e/responsiveness.ts [ADDRESS]
+import { chromium, expect } from '@playwright/test';
+import { App } from './support/app.ts';
+import { chromiumPath, PHONE } from './support/environment.ts';
+import { Learner } from './support/learner.ts';
+import { QUESTIONS, STRONG, ULCER, WEAK } from './support/ulcer.ts';
+
+const SLOWDOWN = 4;
+const ATTEMPTS = 2000;
+const TURNS = 115;
+
+const browser = await chromium.launch({ executablePath: chromiumPath() });
+const page = await browser.newPage({
+  ...PHONE,
+  baseURL: process.argv[2] ?? 'http://127.0.0.1:3000',
+});
+const app = new App(page);
+
+async function measure(name: string, action: () => Promise<unknown>): Promise<void> {
+  const tasks = await page.evaluateHandle(() => {
+    const durations: number[] = [];
+    new PerformanceObserver((list) =>
+      durations.push(...list.getEntries().map(({ duration }) => duration)),
+    ).observe({ type: 'longtask' });
+    return durations;
+  });
+  await action();
+  await page.waitForTimeout(1500);
+  const durations = await tasks.jsonValue();
+  const over = durations.filter((duration) => duration > 100).length;
+  console.log(
+    `${name}: longest ${durations.length > 0 ? Math.max(...durations) : 'under 50'} ms, ${over} over 100 ms`,
+  );
+}
+
+async function scroll(steps: number, pixels: number): Promise<void> {
+  await page.mouse.move(195, 500);
+  for (let step = 0; step < steps; step += 1) {
+    await page.mouse.wheel(0, pixels);
+    await page.waitForTimeout(60);
+  }
+}
+
+/** Lets the app finish starting and fetching ahead, which are not what is measured. */
+async function open(learner: Learner, path: string): Promise<void> {
+  await learner.open(page, path);
+  await page.waitForTimeout(10_000);
+}
+
+try {
+  const learner = await Learner.signUp(page.request);
+  await learner.buyStandard();
+  for (let count = 1; count < ATTEMPTS; count += 1) {
+    await learner.post(`/attempts/${await learner.play(ULCER.id)}/decision`, WEAK.decision);
+  }
+  await learner.play(ULCER.id, STRONG);
+  const attemptId = await learner.play(ULCER.id, {
+    questions: Array<string>(TURNS).fill(QUESTIONS.medicines),
+  });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: SLOWDOWN });
+
+  await open(learner, '/');
+  await measure('Search the Library', () =>
+    page
+      .locator('input')
+      .first()
+      .click()
+      .then(() => page.keyboard.type('pain', { delay: 200 })),
+  );
+  await open(learner, '/');
+  await measure('Scroll the Library', () => scroll(100, 120));
+
+  await open(learner, `/attempts/${attemptId}/consultation`);
+  await page.locator('textarea').click();
+  await measure('Type and send at turn 116', () =>
+    page.keyboard.type('Any pain?\n', { delay: 150 }),
+  );
+  await measure('Scroll the conversation', () => scroll(150, -120));
+
+  await open(learner, '/history');
+  await expect(app.screen).toContainText(`${ATTEMPTS} finished attempts`);
+  await measure('Scroll History', () => scroll(600, 280));
+} finally {
+  await browser.close();
+}
