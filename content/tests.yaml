@@ -1,7 +1,7 @@
 # Every case offers these tests. A test has analytes, a normal report or both.
 # `routine` marks one that could be ordered for almost anyone. `purpose` completes "It is used to".
-# The first entry under `except` that fits the patient replaces the report. `picture` names the
-# kind of study that is drawn: see docs/studies.md.
+# The first entry under `except` that fits the patient replaces the report and the analytes.
+# `picture` names the kind of study that is drawn: see docs/studies.md.
 
 fbc:
   name: Full blood count
@@ -487,6 +487,9 @@ psa:
   aliases: [PSA]
   purpose: assess the risk of prostate cancer
   analytes: [psa]
+  except:
+    - sex: female
+      report: This test does not apply to this patient.
 
 ca-125:
   name: CA 125
@@ -1337,6 +1340,9 @@ peak-flow:
   aliases: [PEF, PEFR, peak flow]
   purpose: measure airflow obstruction in asthma
   analytes: [peak-flow]
+  except:
+    - under: 5
+      report: A child of this age cannot perform the test.
 
 spirometry:
   name: Spirometry
@@ -1344,6 +1350,9 @@ spirometry:
   aliases: [PFT, PFTs, lung function, FEV1, FVC, vital capacity, reversibility]
   purpose: tell obstructive from restrictive lung disease
   analytes: [fev1, fvc, fev1-fvc]
+  except:
+    - under: 5
+      report: A child of this age cannot perform the test.
 
 gas-transfer:
   name: Gas transfer
@@ -1358,6 +1367,9 @@ feno:
   aliases: [FeNO]
   purpose: look for airway inflammation in suspected asthma
   analytes: [feno]
+  except:
+    - under: 5
+      report: A child of this age cannot perform the test.
 
 sleep-study:
   name: Sleep study

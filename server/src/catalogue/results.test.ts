@@ -147,6 +147,11 @@ describe('reports and pictures', () => {
     expect(report(58, 48)).toMatch(/^Sinus bradycardia/);
   });
 
+  it('give no numbers for a test that the patient cannot do', () => {
+    const result = resultOf('spirometry', { ...man, ageYears: 2 }, { values: {} });
+    expect(result).toMatchObject({ values: [], report: expect.stringContaining('cannot') });
+  });
+
   it('show in the urine what the blood holds', () => {
     const { report } = resultOf('urinalysis', man, { values: { glucose: 28, ketones: 5 } });
     expect(report).toContain('Protein negative. Glucose +++. Ketones +++.');

@@ -3,7 +3,7 @@ import type { Known } from './derivation.ts';
 import { entryOf } from './load.ts';
 import { referenceRange } from './normal.ts';
 import { defaultReport } from './reports.ts';
-import type { Subject } from './subject.ts';
+import { exceptionFor, type Subject } from './subject.ts';
 import { ANALYTES, TESTS, type Test } from './tests.ts';
 import { knownValues } from './values.ts';
 
@@ -51,11 +51,10 @@ function pictureOf(test: Test, subject: Subject, { report, picture }: Overrides)
 
 export function resultOf(testId: string, subject: Subject, overrides: Overrides): Result {
   const test = entryOf(TESTS, testId);
+  const analytes = exceptionFor(test.except, subject) ? [] : test.analytes;
   const known = knownValues(subject, overrides.values);
   return {
-    values: test.analytes
-      .filter((id) => isReported(id, subject))
-      .map((id) => resultValue(id, known)),
+    values: analytes.filter((id) => isReported(id, subject)).map((id) => resultValue(id, known)),
     report: overrides.report ?? defaultReport(test, known),
     picture: pictureOf(test, subject, overrides),
   };

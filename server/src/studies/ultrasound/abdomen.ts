@@ -158,8 +158,6 @@ function bowelView(random: Random, bowel: NonNullable<Findings['bowel']>): View 
       random,
       'Right iliac fossa',
       ...layers.map(([width, tone]) => stroke(tube, tone, width)),
-      fill(oval(-130, 306, 26, 20), 96),
-      fill(box(-154, 326, 48, 260), 3, 0.75),
     );
   }
   const muscle = (y: number) =>

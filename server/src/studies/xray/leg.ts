@@ -80,7 +80,7 @@ export function drawLowerLegXray({ findings, ageYears }: PictureOf<'lower-leg-xr
   );
   const shin = {
     none: tibia + fibula,
-    tibia: broken(distal, 'translate(16 18)', tibia) + fibula,
+    tibia: broken(distal, 'translate(12 34)', tibia) + fibula,
     'tibia-and-fibula': broken(distal, 'translate(40 14) rotate(3 0 900)', tibia, fibula),
   }[findings.fracture ?? 'none'];
   const leg = stack(soft(18, fill(flesh, 21)), thigh(), shin, growthPlates(ageYears));
