@@ -1,29 +1,17 @@
 import { answerKey, answersOf, mainSymptomOf } from '../cases/facts.ts';
 import type { Case } from '../cases/schema.ts';
 import type { Memory } from './memory.ts';
-import { inVoiceOf, misfitOf, TOPIC_LINES } from './stock-lines.ts';
-import { hasSymptom, symptomDescribed } from './subject.ts';
+import { TOPIC_LINES } from './stock-lines.ts';
+import { hasSymptom, whatIsDescribed } from './subject.ts';
 import { TOPICS } from './topics.ts';
 import type { Ask } from './understand/types.ts';
+import { INTRODUCTIONS, wordFact, type Fact } from './wording.ts';
 
-export const MAX_ANSWERS = 4;
-
-/** Given as well as the four answers. */
-const INTRODUCTIONS = ['name', 'age'];
+/** A name and an age are given on top of these. */
+const MAX_ANSWERS = 4;
 
 /** What "tell me more" may add, in order, if it holds no key finding. */
 const COLOUR = ['character', 'timing', 'progression', 'onset'];
-
-export interface Fact {
-  key: string;
-  /** The wording to use this time. */
-  text: string;
-  isRepeat: boolean;
-  /** For a symptom that the case leaves to its default denial: its lay name. */
-  deniedNoun?: string;
-  /** For an answer about another symptom than the one last spoken of: that symptom's lay name. */
-  aboutNoun?: string;
-}
 
 export interface Disclosure {
   facts: Fact[];
@@ -40,45 +28,6 @@ const symptomOfKey = (key: string): string => key.split('.')[0] ?? key;
 
 function findingsToldBy(record: Case, key: string): string[] {
   return Object.keys(record.findings).filter((id) => record.findings[id]?.topics.includes(key));
-}
-
-function introduction({ name, age, speaker }: Case['patient'], topic: string): string[] {
-  if (topic === 'age')
-    return [`{I'm|He's} ${age}${typeof age === 'string' ? ' old' : ''}.`, `{I'm|He's} ${age}.`];
-  return speaker
-    ? [
-        `This is ${name}. I'm {|his} ${speaker.relation}, ${speaker.name}.`,
-        `{|His} name's ${name}.`,
-      ]
-    : [`I'm ${name}.`, `My name's ${name}.`];
-}
-
-/** What any patient like this one would say where the case is silent. */
-function stockWordings({ patient }: Case, key: string): string[] {
-  const topic = key.split('.').at(-1) ?? key;
-  const lines = TOPIC_LINES.get(topic);
-  const misfit = misfitOf(topic, patient);
-  const instead = misfit && lines?.otherwise[misfit];
-  if (INTRODUCTIONS.includes(topic)) return introduction(patient, topic);
-  return instead ? [instead] : (lines?.default ?? []);
-}
-
-function factOf(record: Case, memory: Memory, { key, aboutNoun }: Choice): Fact {
-  const own = answersOf(record).get(key);
-  const wordings = own ?? stockWordings(record, key).map((line) => inVoiceOf(record.patient, line));
-  const times = memory.told[key] ?? 0;
-  const text = wordings[times % wordings.length] ?? '';
-  const isOpenInvitation = /(^|\.)(tell-more|anything-else)$/.test(key) && !own;
-  return {
-    key,
-    text,
-    isRepeat: times > 0 && !isOpenInvitation,
-    deniedNoun:
-      !own && !misfitOf(key, record.patient) && /^No\b/.test(text)
-        ? TOPIC_LINES.get(key)?.noun
-        : undefined,
-    aboutNoun,
-  };
 }
 
 /** Picks the answers for one turn, following the subject as it moves from ask to ask. */
@@ -118,20 +67,20 @@ class Chooser {
   /** A symptom is owned up to, or denied, before anything is said of it. False if it is denied. */
   private raise(symptom: string): boolean {
     const isPresent = hasSymptom(this.record, symptom);
-    if (!isPresent || (symptom !== this.main && !this.isTold(symptom))) this.add(symptom);
+    if (!isPresent || this.isNew(symptom)) this.add(symptom);
     this.subject = symptom;
     return isPresent;
   }
 
-  private describe(attribute: string, named: string | undefined): void {
+  private describe(asked: string, named: string | undefined): void {
     const { record, question, subject } = this;
     const mentioned = [...Object.keys(this.memory.told), ...this.chosen.map(({ key }) => key)]
       .filter((key) => hasSymptom(record, key))
       .reverse();
-    const symptom = symptomDescribed(record, attribute, named, { question, mentioned, subject });
-    const hasMovedOn = !named && symptom !== (hasSymptom(record, subject) ? subject : this.main);
+    const context = { question, mentioned, subject };
+    const { symptom, attribute, isUnclear } = whatIsDescribed(record, asked, named, context);
     const aboutNoun =
-      hasMovedOn && !this.isNew(symptom) ? TOPIC_LINES.get(symptom)?.noun : undefined;
+      isUnclear && !this.isNew(symptom) ? TOPIC_LINES.get(symptom)?.noun : undefined;
     if (this.raise(symptom)) this.add(answerKey(symptom, attribute), aboutNoun);
   }
 
@@ -144,7 +93,7 @@ class Chooser {
       if (!this.isTold('complaint') && !this.isTold(topic)) this.add('complaint');
       return this.state('tell-more');
     }
-    if (!this.isTold(topic) && topic !== this.main && !this.raise(topic)) return;
+    if (this.isNew(topic) && !this.raise(topic)) return;
     const colour = COLOUR.map((attribute) => answerKey(topic, attribute)).find(
       (key) =>
         answersOf(this.record).has(key) &&
@@ -178,7 +127,10 @@ export function disclose(record: Case, memory: Memory, asks: Ask[], question: st
     }
   }
 
-  const facts = chooser.chosen.map((choice) => factOf(record, memory, choice));
+  const facts = chooser.chosen.map((choice) => ({
+    ...wordFact(record, memory, choice.key, question),
+    ...choice,
+  }));
   // A second wording may be too brief to tell a finding, but by then the first has told it.
   const findingIds = [...new Set(facts.flatMap(({ key }) => findingsToldBy(record, key)))];
   // After a list, "since when?" is about the item that got a yes.

@@ -1,4 +1,4 @@
-import type { Fact } from './disclose.ts';
+import type { Fact } from './wording.ts';
 
 const YES_OR_NO = /^(?:Oh,? )?(?:yes|no|yeah)[,.] (?=\S+ \S+ \S)/i;
 

@@ -59,7 +59,7 @@ export function speak(cue: Cue, memory: Memory): Speech {
   }
 
   function withoutFacts(): string {
-    if (act === 'say-again' && memory.lastAnswer) return memory.lastAnswer;
+    if (act === 'say-again' && memory.lastReply) return memory.lastReply;
     if (act === 'no' && memory.pending) return stock('misunderstood');
     return stock(act ? REPLY_TO[act] : 'unintelligible');
   }
@@ -82,7 +82,9 @@ export function speak(cue: Cue, memory: Memory): Speech {
   const told = joinFacts(facts);
   return {
     before: greeting || (act === 'empathy' ? stock('lead') : ''),
-    facts: facts.every(({ isRepeat }) => isRepeat) ? afterLeadIn(stock('again'), told) : told,
+    facts: facts.every(({ isRepeat, aboutNoun }) => isRepeat && !aboutNoun)
+      ? afterLeadIn(stock('again'), told)
+      : told,
     after: question || afterFacts(),
     stockUsed,
   };

@@ -4,7 +4,7 @@ import type { ChatModel } from '../models/chat.ts';
 import { disclose } from './disclose.ts';
 import { faultIn } from './guard.ts';
 import { settleDoubt, voiceLine } from './language-model.ts';
-import type { Memory } from './memory.ts';
+import { remember, type Memory } from './memory.ts';
 import { asksAboutPainAnywhere, isPainful, NO_PAIN } from './pain.ts';
 import { speak } from './speak.ts';
 import type {
@@ -93,36 +93,27 @@ export function createPatient(understander: Understander, chat?: ChatModel): Pat
       const understanding = inContext(record, memory, question, heard);
       const { asks, act, unsure } = understanding;
 
-      const { facts, findingIds, isCutShort, subject } = disclose(record, memory, asks, question);
+      const disclosure = disclose(record, memory, asks, question);
+      const { facts, findingIds, isCutShort } = disclosure;
       const isGreeted = asks.some(({ topic }) => topic === 'greeting');
       const cue = { persona: record.patient, facts, isCutShort, isGreeted, act, askBack: unsure };
       const speech = speak(cue, memory);
       const told = await voice(record, question, speech.facts, deadline);
       const reply = [speech.before, told, speech.after].filter(Boolean).join(' ');
 
-      const answerKeys = facts.map(({ key }) => key);
-      const timesTold = answerKeys.map((key) => [key, (memory.told[key] ?? 0) + 1]);
-      // A follow-up refers to the last real exchange, not to an "okay" or a "yes" in between.
-      const exchange =
-        facts.length || unsure
-          ? {
-              lastQuestion: act === 'yes' && memory.pending ? lastQuestion : question,
-              lastAnswer: reply,
-            }
-          : { lastQuestion, lastAnswer };
       return {
         reply,
         understanding,
-        answerKeys,
+        answerKeys: facts.map(({ key }) => key),
         findingIds,
         invitesExamination: act === 'examine',
-        memory: {
-          ...exchange,
-          told: { ...memory.told, ...Object.fromEntries(timesTold) },
+        memory: remember(memory, {
+          question,
+          reply,
+          understanding,
+          disclosure,
           stockUsed: speech.stockUsed,
-          subject,
-          pending: isCutShort ? undefined : unsure,
-        },
+        }),
       };
     },
   };
