@@ -181,6 +181,7 @@ tests:
   ct-abdomen-pelvis: {reasonable: It shows the lesion though a urogram is better., report: A 3 cm enhancing mass on the left bladder wall. No spread.}
   ct-kub: {inappropriate: She has no colic and an unenhanced scan can miss tumours., report: No stone or hydronephrosis. Possible thickening of the left bladder wall., picture: normal}
   ct-staging: {inappropriate: Staging follows resection and is needed only for invasive disease., report: A 3 cm bladder wall mass. No nodes or metastases.}
+  mri-pelvis: {inappropriate: It is for staging after cystoscopy., report: A 3 cm growth on the left bladder wall. The muscle layer looks intact.}
 reasonableTests: [urine-acr, ferritin, bladder-scan, chest-xray]
 diagnosis:
   title: Bladder cancer

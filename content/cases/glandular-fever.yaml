@@ -209,6 +209,7 @@ tests:
   ultrasound-neck: {inappropriate: Tender nodes in an acute infection need no imaging., report: Many enlarged oval nodes with preserved hila. No collection.}
   ct-neck: {inappropriate: There is no sign of a deep infection., report: Symmetrically large tonsils and cervical nodes. No collection. The airway is patent.}
   lymph-node-biopsy: {inappropriate: It is invasive and the result can be mistaken for lymphoma., report: Reactive paracortical expansion.}
+  ct-abdomen-pelvis: {inappropriate: It is needed only if rupture is suspected., report: An enlarged and intact spleen. No free fluid.}
 reasonableTests: [throat-swab, cmv-serology, respiratory-virus-swab, asot, ferritin, ast, ggt, hepatitis-serology]
 diagnosis:
   title: Glandular fever

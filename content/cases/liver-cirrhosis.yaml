@@ -244,6 +244,8 @@ tests:
   blood-film: {reasonable: His count is abnormal., report: Round macrocytes and target cells. Platelets reduced.}
   liver-biopsy: {inappropriate: It risks bleeding and the answer is already clear., report: Regenerative nodules ringed by fibrous bands with some fat.}
   abdominal-xray: {inappropriate: It says little about fluid and he is not obstructed., report: A hazy abdomen with central loops of normal calibre., picture: none}
+  ct-staging: {inappropriate: Ultrasound and the fluid give the answer., report: A nodular liver with a large spleen and ascites. No mass or metastases.}
+  mrcp: {inappropriate: The ducts are not dilated on ultrasound., report: Normal ducts within a nodular liver. Ascites.}
 reasonableTests: [ggt, ast, afp, hepatitis-serology, liver-autoantibodies, immunoglobulins, ana, ferritin, iron-studies, caeruloplasmin, alpha-1-antitrypsin, b12-folate, blood-cultures, urine-culture, chest-xray, bnp, echocardiogram, group-and-save, ammonia, ethanol-level, split-bilirubin, urine-pcr, urine-electrolytes, amylase]
 diagnosis:
   title: Liver cirrhosis

@@ -217,6 +217,7 @@ tests:
   thyroid-antibodies: {reasonable: She has had Graves' disease., report: Peroxidase antibodies weakly positive. TSH receptor antibodies negative.}
   lumbar-puncture: {inappropriate: Nothing suggests disease of the roots or central nervous system.}
   mri-spine: {inappropriate: A cord lesion cannot cause ptosis.}
+  ct-staging: {reasonable: It shows the thymus though the chest alone would do., report: A smooth 4 cm anterior mediastinal mass. Nothing elsewhere.}
 reasonableTests: [spirometry, creatine-kinase, mri-head, b12-folate, ana, neuronal-antibodies, vitamin-d, ferritin]
 diagnosis:
   title: Myasthenia gravis

@@ -211,6 +211,8 @@ tests:
   urine-culture: {reasonable: Microscopy looks for an active sediment., report: Fatty casts and oval fat bodies. No red cell casts. No growth.}
   d-dimer: {inappropriate: It is often raised in this condition and he has no sign of a clot.}
   ct-abdomen-pelvis: {inappropriate: Urine and blood tests answer the question without contrast., report: A little ascites and small pleural effusions. The renal veins are patent. No mass.}
+  ctpa: {inappropriate: He is not breathless and has no chest pain., report: No embolus. Small effusions on both sides., picture: {effusion: {side: both, size: small}}}
+  ct-chest: {reasonable: It may be part of a later search for an underlying tumour., report: Small effusions on both sides. No mass., picture: {effusion: {side: both, size: small}}}
 reasonableTests: [lipids, bnp, echocardiogram, ultrasound-renal, ana, anti-dsdna, complement, anca, hepatitis-serology, syphilis-serology, free-light-chains, immunoglobulins, bence-jones, vitamin-d, ggt]
 diagnosis:
   title: Nephrotic syndrome

@@ -203,6 +203,9 @@ tests:
   ascitic-tap: {inappropriate: Sampling is for the specialist team after imaging., report: Albumin gradient 6 g/L. Clusters of adenocarcinoma cells.}
   abdominal-xray: {inappropriate: She is not obstructed and it cannot characterise a mass., report: A hazy pelvis with bowel loops displaced upwards. No dilatation., picture: none}
   mri-pelvis: {inappropriate: It is for masses that remain indeterminate after ultrasound., report: A large solid and cystic right adnexal mass with enhancing peritoneal deposits.}
+  fast-scan: {reasonable: It confirms fluid quickly., report: Free fluid in the pelvis and both flanks.}
+  laparoscopy: {inappropriate: Surgery is planned by the specialist team after staging., report: A right adnexal tumour with peritoneal and omental deposits.}
+  pet-ct: {inappropriate: CT is the staging test., report: Intense uptake in a right pelvic mass and the omentum.}
 reasonableTests: [fit, coeliac-serology, ferritin, urine-culture, cea, ca-19-9, chest-xray, faecal-calprotectin]
 diagnosis:
   title: Ovarian cancer

@@ -14,7 +14,7 @@ symptoms:
     answer: I've been throwing up. That's all. | I keep being sick.
     onset: Since about one this morning. | It started in the night.
     onset-speed: I felt sick for an hour or so first. | Fairly quickly.
-    trigger: It was a bad night. I took something I shouldn't have. You can ask me about it. | I'd taken something. It was a bad night.
+    trigger: It was a bad night. I'd rather not say, unless you ask me straight. | I just had a bad night.
     character: Just liquid now. Yellow. | Watery stuff.
     severity: I can't keep much down. | Pretty bad.
     timing: Seven or eight times. | Every couple of hours.
@@ -31,9 +31,9 @@ symptoms:
     severity: Four out of ten. | About four.
     radiation: It stays there. | Doesn't spread.
   self-harm:
-    answer: Yes. I took a lot of paracetamol, all at once, at nine last night. I wanted to die then. I'm not sure now, and I won't do anything here. | I took paracetamol at nine last night, a lot. I wanted to die. Now I don't know.
+    answer: Yes. I took about sixteen grams of paracetamol, all at once, at nine last night. I wanted to die then. I'm not sure now, and I won't do anything here. | I took paracetamol at nine last night, a lot. I wanted to die. Now I don't know.
     onset: I took them at nine last night. The thoughts have been there a few weeks. | Nine last night.
-    severity: Far more than the packet says, about sixteen grams. Nothing else, apart from two beers. | About sixteen grams, and no other tablets.
+    severity: Far more than the packet says, about sixteen grams. No other tablets. | About sixteen grams, and no other tablets.
     trigger: I hadn't planned it. I saw a message and it all got too much. I didn't leave a note. | It was on impulse. No note.
     timing: All in one go, within a few minutes. None since. | Just the once.
     previous-episodes: I've never done anything like it before. | It's the first time.
@@ -88,9 +88,9 @@ answers:
   medical-history: Nothing. No liver problems or anything. | I've no conditions.
   mental-health-history: I've never seen anyone about how I feel. | No. I never asked for help.
   surgery: No operations. | None.
-  medication: Nothing prescribed. I did take a lot of paracetamol, at nine last night. | Nothing regular. Just all that paracetamol at nine last night.
-  supplements: I took a lot of paracetamol at nine last night. All at once. Not for pain. | Paracetamol, at nine last night. Too many.
-  anti-inflammatories: No ibuprofen or aspirin. It was something else I took. | Not those.
+  medication: Nothing prescribed. I did take a lot of paracetamol at nine last night, about sixteen grams. | Nothing regular. Just all that paracetamol at nine last night.
+  supplements: I took about sixteen grams of paracetamol at nine last night. All at once, and not for pain. | Paracetamol, at nine last night. Too many.
+  anti-inflammatories: No ibuprofen or aspirin. | Not those.
   blood-thinners: No aspirin or blood thinners. | None.
   allergies: No allergies. | None.
   family-history: Nothing in the family that I know of. | They're all fine.
@@ -124,15 +124,6 @@ findings:
     question: Have you had any thoughts of harming yourself?
     nudge: In private, ask directly about his safety.
     direction: People often answer a kind, direct question that they could never raise themselves.
-  dose:
-    label: The amount was well above the toxic threshold
-    weight: 2
-    topics: [self-harm.severity]
-    tells: [sixteen grams]
-    why: The amount for his weight, and whether anything else was taken, guide treatment.
-    question: How severe was the self-harm?
-    nudge: If he has come to any harm by his own hand, ask how much was involved.
-    direction: Quantity decides the danger.
   mood:
     label: Weeks of hopelessness
     weight: 2
@@ -172,7 +163,7 @@ findings:
   alcohol:
     label: Little alcohol
     weight: 1
-    topics: [alcohol, self-harm.severity]
+    topics: [alcohol]
     tells: [two beers]
     why: Alcohol does not explain the vomiting or the liver tests.
     question: How much alcohol have you had?

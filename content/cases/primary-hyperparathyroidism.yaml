@@ -223,6 +223,9 @@ tests:
   phq-9: {reasonable: Her mood is flat., report: PHQ-9 score 8.}
   ct-staging: {inappropriate: The hormone level makes a search for cancer unnecessary., report: A small left renal stone. No mass or nodes or metastases.}
   ct-head: {inappropriate: Her fogginess has a metabolic cause.}
+  ct-abdomen-pelvis: {inappropriate: Her abdominal symptoms are metabolic., report: A 4 mm left renal stone and a loaded colon. No mass.}
+  abdominal-xray: {inappropriate: Constipation needs no X-ray., report: Faecal loading and a small opacity over the left kidney., picture: {faecalLoading: true, stone: {side: left, site: kidney}}}
+  hand-xray: {inappropriate: It adds nothing to the biochemistry., report: Thin cortices and a healed fracture of the left distal radius.}
 reasonableTests: [vitamin-d, protein-electrophoresis, free-light-chains, chest-xray, ferritin, b12-folate, coeliac-serology, ace, fit, serum-osmolality, urine-electrolytes, cognitive-test]
 diagnosis:
   title: Primary hyperparathyroidism

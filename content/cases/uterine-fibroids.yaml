@@ -200,6 +200,7 @@ tests:
   blood-film: {reasonable: She is anaemic., report: Small and pale red cells with pencil forms.}
   ct-abdomen-pelvis: {inappropriate: Ultrasound shows the uterus better without radiation., report: A bulky and lobulated uterus. No hydronephrosis or ascites.}
   laparoscopy: {inappropriate: Imaging gives the answer without an operation., report: An enlarged uterus with several smooth and rounded swellings.}
+  ultrasound-abdomen: {reasonable: It shows where the mass arises and checks the kidneys., report: A lobulated solid mass arises from the uterus. Liver and kidneys normal. No free fluid., picture: none}
 reasonableTests: [ferritin, iron-studies, group-and-save, ca-125, sti-screen, ultrasound-renal, urine-culture, serum-hcg, b12-folate]
 diagnosis:
   title: Uterine fibroids
