@@ -274,7 +274,7 @@ management:
       penalty: 3
       why: He is hypoxic and taking under half of his feeds.
       wordings: [send home, discharge home today, manage at home]
-  modelPlan: Admit to a side room. Give oxygen by nasal cannulae to keep saturations at 90% or more. Supportive care with minimal handling, and saline drops before feeds. Small frequent feeds by nasogastric tube, with a fluid chart. Watch for apnoea and exhaustion, and escalate if he tires. Reassure his parents that it peaks at three to five days, and advise a smoke-free home.
+  modelPlan: Admit to a side room. Give oxygen by nasal cannulae to keep saturations at 90% or more. Supportive care with minimal handling, and saline drops before feeds. Small frequent feeds by nasogastric tube, with a fluid chart. Watch for apnoea and exhaustion, and escalate if he tires. Reassure his parents that it peaks at three to five days, and offer his father smoking cessation support.
 
 hints:
   thinking:

@@ -254,7 +254,7 @@ management:
     review:
       label: Reduce his blood pressure treatment
       weight: 3
-      wordings: [stop bendroflumethiazide, stop diuretic, stop amlodipine, reduce antihypertensives, review antihypertensives, medication review, deprescribe]
+      wordings: [stop bendroflumethiazide, stop diuretic, stop amlodipine, reduce antihypertensives, review antihypertensives, medication review, stop antihypertensives]
     fluids:
       label: Increase his fluids, earlier in the day
       weight: 2
