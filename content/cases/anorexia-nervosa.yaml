@@ -124,7 +124,7 @@ findings:
     topics: [weight-change.trigger, weight-change.character]
     tells: [on purpose]
     why: Intention is the first fork in any history of weight loss.
-    question: What do you think set off the weight loss?
+    question: Did anything trigger the weight loss?
     nudge: Ask how the weight loss began.
     direction: Whether it was wanted divides the causes.
   restriction:
@@ -257,7 +257,7 @@ management:
     risk: {label: Assess medical risk and discuss it with paediatrics today, weight: 2, wordings: [MEED, MARSIPAN, paediatrics, medical risk, admit if]}
     nutrition: {label: Restore nutrition with supervision, weight: 2, wordings: [dietitian, meal plan, weight restoration, refeeding, nutritional rehabilitation]}
     monitor: {label: "Check weight, pulse and bloods weekly", weight: 1, wordings: [weekly weights, monitor electrolytes, monitor weight, weekly review, monitor phosphate]}
-    exercise: {label: Stop exercise for now, weight: 1, wordings: [stop exercise, stop running, avoid exercise, restrict exercise]}
+    exercise: {label: Stop exercise for now, weight: 1, wordings: [stop exercise, stop sport, avoid exercise, restrict exercise]}
     family: {label: Involve her parents and explain confidentiality, weight: 1, wordings: [involve parents, involve family, involve mother, confidentiality, Beat]}
   harmful:
     wait: {label: Watching and waiting, penalty: 3, why: Early treatment gives the best chance of recovery and she is already at medical risk., wordings: [watch and wait, watchful waiting, review in 3 months]}

@@ -219,12 +219,12 @@ management:
     doxycycline: {label: Give doxycycline for 10 to 14 days, weight: 3, wordings: [doxycycline, doxy, ofloxacin, tetracycline]}
     partners: {label: Notify and treat partners, weight: 3, wordings: [partner notification, contact tracing, treat partner, notify partners, inform partner]}
     clinic: {label: Refer to sexual health for a full screen, weight: 2, wordings: [sexual health clinic, GUM, STI screen, HIV test]}
-    abstain: {label: Advise no sex until both are treated, weight: 1, wordings: [abstain, avoid sex, abstinence, avoid intercourse]}
+    abstain: {label: Advise no sex until both are treated, weight: 1, wordings: [abstain from sex, avoid sex, sexual abstinence, avoid intercourse]}
     comfort: {label: Advise pain relief and scrotal support, weight: 1, wordings: [analgesia, scrotal support, ibuprofen, paracetamol, supportive underwear]}
     review: {label: Review in three days if no better and again at two weeks, weight: 1, wordings: [follow up, safety net, return if worse, review in 2 weeks]}
   harmful:
     wrong-antibiotic: {label: Treating it as simple cystitis, penalty: 2, why: These drugs do not treat chlamydia and nitrofurantoin does not reach the epididymis., wordings: [nitrofurantoin, trimethoprim]}
-  modelPlan: Ceftriaxone 1 g IM now and doxycycline 100 mg twice daily for 14 days. Analgesia, rest and scrotal support. Refer to the sexual health clinic for a full screen and partner notification. Abstain until both have finished treatment. Return if worse or no better in three days, and follow up at two weeks, with a scan if any swelling persists.
+  modelPlan: Ceftriaxone 1 g IM now and doxycycline 100 mg twice daily for 14 days. Analgesia, rest and scrotal support. Refer to the sexual health clinic for a full screen and partner notification. Avoid sex until both have finished treatment. Return if worse or no better in three days, and follow up at two weeks, with a scan if any swelling persists.
 hints:
   thinking:
     - {needs: [], leadsTo: finding.gradual, text: Your first job is to decide whether this testis has lost its blood supply. Start with the speed of onset.}

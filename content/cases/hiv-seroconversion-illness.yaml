@@ -246,13 +246,13 @@ management:
     art: {label: Start antiretroviral therapy promptly, weight: 3, wordings: [antiretroviral, ART, HAART, ARVs, dolutegravir, Biktarvy]}
     confirm: {label: Confirm on a second sample with viral load and CD4 count, weight: 2, wordings: [viral load, CD4, confirmatory test, second sample, repeat HIV test]}
     partners: {label: Arrange partner notification, weight: 2, wordings: [partner notification, contact tracing, notify partners, inform partners]}
-    transmission: {label: Explain that he is very infectious until treated, weight: 2, wordings: [condoms, safe sex, safer sex, abstain, avoid sex]}
+    transmission: {label: Explain that he is very infectious until treated, weight: 2, wordings: [condoms, safe sex, safer sex, abstain from sex, avoid sex]}
     screen: {label: Screen for other infections and vaccinate, weight: 1, wordings: [STI screen, syphilis, hepatitis B, hepatitis screen]}
     support: {label: Break the news with care and offer support, weight: 1, wordings: [counselling, peer support, psychological support, confidentiality, normal life expectancy]}
   harmful:
     prophylaxis: {label: Prescribing pre-exposure prophylaxis, penalty: 2, why: Two drugs in established infection select for resistance., wordings: [start PrEP, prescribe PrEP, give PrEP]}
     amoxicillin: {label: Treating it as bacterial tonsillitis, penalty: 1, why: It cannot help and confuses the rash., wordings: [amoxicillin, phenoxymethylpenicillin, penicillin V]}
-  modelPlan: Tell him in person, stressing confidentiality and a normal life expectancy on treatment, and offer peer support. Telephone the HIV clinic today so that antiretroviral therapy starts within days. Send a second sample with viral load, CD4 count and resistance testing. Full STI screen and hepatitis B vaccination. Abstain or use condoms until undetectable. Partner notification through the clinic.
+  modelPlan: Tell him in person, stressing confidentiality and a normal life expectancy on treatment, and offer peer support. Telephone the HIV clinic today so that antiretroviral therapy starts within days. Send a second sample with viral load, CD4 count and resistance testing. Full STI screen and hepatitis B vaccination. Advise safer sex with condoms until undetectable. Partner notification through the clinic.
 hints:
   thinking:
     - {needs: [], leadsTo: finding.rash, text: Decide whether this is a throat illness or a whole-body one. The skin is a good place to start.}

@@ -232,7 +232,7 @@ rivals:
 management:
   actions:
     replace: {label: Start levothyroxine, weight: 3, wordings: [levothyroxine, thyroxine, T4 replacement, thyroid hormone replacement]}
-    recheck: {label: Recheck TSH in two to three months and adjust the dose, weight: 3, wordings: [repeat TFTs, recheck TSH, repeat TSH, monitor TFTs, titrate, recheck TFTs]}
+    recheck: {label: Recheck TSH in two to three months and adjust the dose, weight: 3, wordings: [repeat TFTs, recheck TSH, repeat TSH, monitor TFTs, titrate to TSH, recheck TFTs]}
     absorption: {label: Take it fasting and apart from iron, weight: 2, wordings: [empty stomach, before breakfast, separate from iron, before food]}
     lifelong: {label: Explain that treatment is lifelong, weight: 1, wordings: [lifelong, for life, long-term treatment, prescription exemption]}
     antibodies: {label: Check peroxidase antibodies once, weight: 1, wordings: [TPO, thyroid antibodies, peroxidase antibodies, anti-TPO]}

@@ -270,7 +270,7 @@ rivals:
 management:
   actions:
     diuretic: {label: Start spironolactone, weight: 3, wordings: [spironolactone, aldosterone antagonist, diuretics, MRA]}
-    alcohol: {label: Support lasting abstinence, weight: 3, wordings: [abstinence, stop alcohol, stop drinking, alcohol liaison, alcohol team, alcohol cessation]}
+    alcohol: {label: Support lasting abstinence, weight: 3, wordings: [alcohol abstinence, stop alcohol, stop drinking, alcohol liaison, alcohol team, alcohol cessation]}
     withdrawal: {label: Monitor for and treat withdrawal, weight: 2, wordings: [CIWA, lorazepam, oxazepam, chlordiazepoxide, withdrawal regimen]}
     thiamine: {label: Give parenteral thiamine, weight: 2, wordings: [thiamine, Pabrinex, vitamin B1, B vitamins]}
     diet: {label: Limit salt and improve nutrition, weight: 2, wordings: [salt restriction, low salt, dietitian, sodium restriction, high protein diet]}

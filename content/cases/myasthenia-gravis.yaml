@@ -250,7 +250,7 @@ management:
     driving: {label: Advise on driving with diplopia, weight: 1, wordings: [DVLA, stop driving, driving advice, avoid driving]}
   harmful:
     blockers: {label: Giving a drug that impairs transmission, penalty: 2, why: It can provoke a crisis., wordings: [propranolol, gentamicin, magnesium sulfate, ciprofloxacin, diazepam]}
-  modelPlan: Start pyridostigmine 30 mg four times a day and titrate. Discuss with the consultant today, as bulbar symptoms may warrant admission while low-dose prednisolone is introduced. Swallow assessment and baseline FVC. Refer for thymectomy once stable. Give an alert card and a list of drugs to avoid, and tell her to call 999 for breathlessness or choking. Stop driving and tell the DVLA.
+  modelPlan: Start pyridostigmine 30 mg four times a day and titrate. Discuss with the consultant today, as bulbar symptoms may warrant admission. Start low-dose prednisolone and increase it slowly. Swallow assessment and baseline FVC. Refer for thymectomy once stable. Give an alert card and a list of drugs to avoid, and tell her to call 999 for breathlessness or choking. Stop driving and tell the DVLA.
 hints:
   thinking:
     - {needs: [], leadsTo: finding.fatigable, text: A normal examination may only mean that the weakness was not there at the time. Ask what brings it out.}

@@ -10,8 +10,8 @@ setting: GP surgery, 12:00
 briefing: She arrived twenty minutes early and has an app open on her phone, ready to show you.
 vitals: {heartRate: 80, bloodPressure: 126/80, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.7}
 symptoms:
-  periods:
-    answer: My periods are all over the place. I never know when one's coming. That's not normal, is it? | They're really unpredictable.
+  vaginal-bleeding:
+    answer: I never know when I'm going to bleed. It's only ever a proper period, though, never in between or after sex. | Only with an actual period, but I can't predict them.
     onset: They've never been regular, right from when I started at thirteen. The pill just hid it for a few years. | Since I was thirteen, really.
     onset-speed: It wasn't sudden. They've just drifted further apart. | Gradually.
     trigger: I noticed it more after I came off the pill, eighteen months ago. | It showed up again off the pill.
@@ -23,6 +23,12 @@ symptoms:
     relieving: They were regular on the pill. | Only the pill.
     treatments-tried: Just spearmint tea, from a video. It did nothing. | Only herbal tea.
     previous-episodes: They were like this at school too, from thirteen. | It's been this way since thirteen.
+  periods:
+    answer: My periods come months apart, and they're heavy when they do. I only had four last year. That's not normal, is it? | They're really unpredictable. Only four last year.
+    onset: They've been irregular since I started, at thirteen. The pill just hid it for a while. | Ever since I was thirteen.
+    timing: Anything from two to four months apart, and they last a week. | Every few months.
+    progression: The gaps have been stretching out. | They're getting rarer.
+    severity: Quite heavy for a few days, but not very painful. | Heavy, when one comes.
   hair-nails:
     answer: I get dark hairs on my chin and tummy. I pluck every day, it's mortifying. | Coarse hairs on my chin and stomach.
     onset: Since my late teens. | About six years.
@@ -51,7 +57,6 @@ answers:
   pregnancy: I don't think I'm pregnant. A test was negative a month ago, and we're not trying. | Not that I know of, and I don't want to be yet.
   contraception: We use condoms. I came off the pill eighteen months ago, just for a break. | Condoms, every time.
   obstetric-history: I've never been pregnant. | No pregnancies.
-  vaginal-bleeding: I don't bleed in between, or after sex. | Only with an actual period.
   abdominal-pain: No pelvic pain, just mild cramps with a period. | No real pain.
   sexual-function: Sex isn't painful or dry. | No problems there.
   genital-symptoms: No unusual discharge, and nothing's changed down there. | Nothing like that.
@@ -92,7 +97,7 @@ findings:
   oligomenorrhoea:
     label: Only four periods a year
     weight: 3
-    topics: [periods.timing, periods.severity]
+    topics: [periods, vaginal-bleeding.timing, vaginal-bleeding.severity]
     tells: [four last year]
     why: Infrequent ovulation is one of three diagnostic criteria, and leaves the endometrium unprotected.
     question: How often do your periods come?
@@ -101,7 +106,7 @@ findings:
   lifelong:
     label: Irregular since menarche
     weight: 1
-    topics: [periods.onset, periods.previous-episodes]
+    topics: [periods.onset, vaginal-bleeding.onset, vaginal-bleeding.previous-episodes]
     tells: [thirteen]
     why: Onset at puberty is typical. A new change would suggest another cause.
     question: When did the problem with your periods start?

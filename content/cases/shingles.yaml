@@ -212,7 +212,7 @@ management:
     analgesia: {label: Give regular pain relief, weight: 1, wordings: [analgesia, paracetamol, codeine, co-codamol, pain relief]}
     neuropathic: {label: Add a neuropathic agent if pain is not controlled, weight: 2, wordings: [amitriptyline, gabapentin, pregabalin, duloxetine, neuropathic agent]}
     contacts: {label: Keep away from vulnerable people until the rash crusts, weight: 3, wordings: [avoid pregnant, avoid immunocompromised, avoid contact, until crusted, avoid daughter]}
-    skin-care: {label: Keep the rash clean and covered, weight: 1, wordings: [cover rash, keep covered, clean and dry, loose clothing, non-adherent dressing]}
+    skin-care: {label: Keep the rash clean and covered, weight: 1, wordings: [cover rash, cover blisters, clean and dry, loose clothing, non-adherent dressing]}
     safety-net: {label: Warn about lasting pain and spread, weight: 1, wordings: [post-herpetic neuralgia, safety net, return if worse, PHN]}
     vaccine: {label: Offer vaccination after recovery, weight: 1, wordings: [Shingrix, vaccine, vaccination, immunisation]}
   harmful:

@@ -10,8 +10,8 @@ setting: Outpatient clinic, 14:00
 briefing: Referred to the gynaecology clinic with a two-line letter. She has come in her work clothes and hopes to be back by three.
 vitals: {heartRate: 86, bloodPressure: 122/74, respiratoryRate: 15, oxygenSaturation: 99, temperature: 36.6}
 symptoms:
-  periods:
-    answer: My periods are not what they used to be. There is more of them. | They have changed, for the worse.
+  vaginal-bleeding:
+    answer: I bleed more than I used to, but only with my periods. There is nothing in between, and nothing after sex. | More than before, but never between periods.
     onset: About two years ago. | Two years now.
     onset-speed: Slowly. Each one a little more than the last. | It was gradual.
     trigger: Nothing changed. No new medicine, nothing. | I know of no reason.
@@ -23,9 +23,11 @@ symptoms:
     relieving: Nothing. I wait for it to finish. | Only time.
     treatments-tried: Ibuprofen on the first days. It helps a little. | Only ibuprofen.
     previous-episodes: No. They were ordinary until I was forty. | Never before.
-  vaginal-bleeding:
-    answer: Only with my periods. There is nothing in between, and nothing after sex. | Nothing in between periods.
-    onset: The periods changed two years ago. | Two years.
+  periods:
+    answer: My periods come every twenty-eight days, but they last nine days and are very heavy. I pass clots, and I flood. | Every twenty-eight days, for nine days, with clots and flooding.
+    onset: They began to change two years ago. | About two years.
+    severity: On the worst days I need a new pad every hour. | Hourly changes, at worst.
+    progression: Each year they are worse. | Steadily heavier.
   bloating:
     answer: My lower belly is firm and sticks out. Someone offered me a seat on the bus. | My lower belly sticks out.
     onset: About a year. | One year, perhaps.
@@ -101,7 +103,7 @@ findings:
   heavy:
     label: Heavy periods with clots and flooding
     weight: 3
-    topics: [periods.character, periods.severity, impact]
+    topics: [periods, vaginal-bleeding.character, vaginal-bleeding.severity, impact]
     tells: [flood]
     why: Flooding and clots indicate heavy loss, and its effect on her life is the reason to treat.
     question: How bad are your periods?
@@ -110,21 +112,12 @@ findings:
   regular:
     label: Regular but prolonged periods
     weight: 2
-    topics: [periods.timing]
+    topics: [periods, vaginal-bleeding.timing]
     tells: [twenty-eight days]
     why: A regular cycle means that she ovulates, so the cause is structural rather than hormonal.
     question: How often do your periods come, and how long do they last?
     nudge: Map out her cycle.
     direction: Regularity separates hormonal causes from structural ones.
-  no-imb:
-    label: No intermenstrual or postcoital bleeding
-    weight: 2
-    topics: [vaginal-bleeding]
-    tells: [in between]
-    why: Either would raise concern about the cervix or endometrium.
-    question: Do you have any bleeding between periods or after sex?
-    nudge: Ask about bleeding at other times.
-    direction: Some patterns are red flags.
   bulk:
     label: Firm lower abdominal swelling
     weight: 3
@@ -218,7 +211,7 @@ rivals:
     against: {answer.abdominal-pain: Little pain, exam.pelvic: Irregular and not tender}
   - title: Endometrial cancer
     for: {finding.heavy: A change in bleeding}
-    against: {finding.regular: Regular cycle, finding.no-imb: No intermenstrual bleeding}
+    against: {finding.regular: Regular cycle, answer.vaginal-bleeding: No intermenstrual bleeding}
   - title: Ovarian cancer
     for: {finding.bulk: A pelvic mass}
     against: {exam.pelvic: Moves with the cervix, test.ultrasound-pelvis: Normal ovaries}
