@@ -23,7 +23,7 @@ type Area = 'history' | 'examination' | 'investigations';
 const NOTHING_MISSING: Record<Area, string> = {
   history: 'You have uncovered every key finding.',
   examination: 'You have examined everything that matters.',
-  investigations: 'You have ordered every essential test.',
+  investigations: 'No essential test is missing.',
 };
 
 /** A nudge towards each thing that earns marks in an area, the weightiest first. */

@@ -1,7 +1,7 @@
 import { EXAMINATIONS } from '../../catalogue/examinations.ts';
 import { ANALYTES, TESTS } from '../../catalogue/tests.ts';
 import { pictureSchemaFor } from '../../studies/picture-schema.ts';
-import { essentialTests, requiredSystems } from '../facts.ts';
+import { requiredSystems } from '../facts.ts';
 import type { Path, Problem } from '../problem.ts';
 import type { Case } from '../schema.ts';
 
@@ -64,9 +64,6 @@ function* checkTests(record: Case): Generator<Problem> {
     }
     yield* checkTestIds([...path, 'alternatives'], test.alternatives);
     yield* checkPicture(id, test);
-  }
-  if (!essentialTests(record).length) {
-    yield { path: ['tests'], message: 'Mark at least one test as essential.' };
   }
   yield* checkTestIds(['reasonableTests'], record.reasonableTests);
 }
