@@ -1,4 +1,4 @@
-// Reports the longest main-thread task in each long list, with the CPU slowed four times.
+// Reports the longest main-thread task in each long list and large screen, with the CPU slowed four times.
 // Usage: npx tsx e2e/responsiveness.ts [ADDRESS]
 import { chromium, expect } from '@playwright/test';
 import { App } from './support/app.ts';
@@ -79,9 +79,15 @@ try {
   );
   await measure('Scroll the conversation', () => scroll(150, -120));
 
+  await measure('Open Examine', () => page.click('[aria-label=Examine]'));
+  await page.keyboard.press('Escape');
+  await measure('Open Investigations', () => page.click('[aria-label^="Next:"]'));
+
   await open(learner, '/history');
   await expect(app.screen).toContainText(`${ATTEMPTS} finished attempts`);
   await measure('Scroll History', () => scroll(600, 280));
+  await measure('Open a scorecard', () => page.mouse.click(195, 500));
+  await measure('Open Compare', () => page.click('[aria-label="Compare attempts"]'));
 } finally {
   await browser.close();
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIST_PROPS } from '../constants/lists';
 import { layout, space, themedStyles, useTheme } from '../constants/theme';
 import { OfflineBanner } from './Notice';
+import { useDeferredMount } from './useDeferredMount';
 
 /** Leaves room under a focused field for its error or its suggestions. */
 const FIELD_CLEARANCE = 140;
@@ -28,6 +29,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const content = useDeferredMount() && children;
   return (
     <View
       role="main"
@@ -48,10 +50,10 @@ export function Screen({
           keyboardVerticalOffset={-Math.max(bottom - space.md, 0)}
           style={layout.fill}
         >
-          {children}
+          {content}
         </KeyboardAvoidingView>
       ) : (
-        children
+        content
       )}
     </View>
   );

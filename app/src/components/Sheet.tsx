@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, motion, radius, size, space, themedStyles } from '../constants/theme';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useDeferredMount } from './useDeferredMount';
 
 const MAX_SHARE_OF_WINDOW = 0.88;
 
@@ -43,6 +44,8 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const focused = useIsFocused();
+  const mounted = useDeferredMount();
   const footerHeight = space.md + size.control + useFooterInset();
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   useEffect(() => Keyboard.dismiss(), []);
@@ -55,7 +58,7 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={useIsFocused()}
+      visible={focused && mounted}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -15,8 +15,9 @@ import { UnsentBubble } from './UnsentBubble';
 
 type Entry = Moment | { kind: 'unsent'; key: string; question: QueuedQuestion };
 
-interface Props {
-  attempt: Attempt;
+/** The attempt's parts, so that a change to any other part does not redraw the list. */
+interface Props extends Pick<Attempt, 'messages' | 'exams' | 'hints'> {
+  briefing: Briefing;
   unsent: QueuedQuestion[];
   onExamine(): void;
 }
@@ -34,23 +35,30 @@ const Opening = memo(function Opening({ briefing }: { briefing: Briefing }): Rea
   );
 });
 
-export function Conversation({ attempt, unsent, onExamine }: Props): ReactElement {
+export const Conversation = memo(function Conversation({
+  briefing,
+  messages,
+  exams,
+  hints,
+  unsent,
+  onExamine,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlatList<Entry>>(null);
   const online = useOnline();
-  const latestReply = attempt.messages.at(-1)?.id;
+  const latestReply = messages.at(-1)?.id;
   const [replyOnOpening] = useState(latestReply);
-  const speaker = speakerName(attempt.case);
+  const speaker = speakerName(briefing);
   const sendingId = online ? nextToSend(unsent)?.id : undefined;
 
   // Newest first, since an inverted list stays at its newest entry as the keyboard comes and goes.
   const entries = useMemo(
     () =>
       [
-        ...timeline(attempt).filter(({ kind }) => kind !== 'order'),
+        ...timeline({ messages, exams, hints, orders: [] }),
         ...unsent.map((question): Entry => ({ kind: 'unsent', key: question.id, question })),
       ].reverse(),
-    [attempt, unsent],
+    [messages, exams, hints, unsent],
   );
 
   const newestKey = entries[0]?.key;
@@ -100,10 +108,10 @@ export function Conversation({ attempt, unsent, onExamine }: Props): ReactElemen
       extraData={sendingId}
       renderItem={({ item }) => draw(item)}
       contentContainerStyle={styles.content}
-      ListFooterComponent={<Opening briefing={attempt.case} />}
+      ListFooterComponent={<Opening briefing={briefing} />}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {

@@ -1,19 +1,17 @@
 import type { AttemptDigest, Competency } from '@bedside/contract';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
-import { layout, space, useTheme, type ColorName } from '../../constants/theme';
+import { layout, space, useTheme } from '../../constants/theme';
 import { scoreOf } from '../../utils/comparison';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { IconButton } from '../Touchable';
+import { Bars, TOP_MARK, VALUE_ROOM, type BarsProps } from './Bars';
 
 /** Up to this many attempts stand side by side. More get a row of bars for each competency. */
 const MOST_GROUPED = 3;
 const MOST_IN_A_ROW = 12;
-const TOP_MARK = 10;
-const VALUE_ROOM = 16;
 const SCALE_ROOM = 18;
 const HEIGHT = { grouped: 140, row: 36 };
 
@@ -21,61 +19,6 @@ interface Props {
   attempts: AttemptDigest[];
   before: AttemptDigest;
   after: AttemptDigest;
-}
-
-interface BarsProps {
-  bars: { value: number; color: ColorName }[];
-  width: number;
-  height: number;
-  widest: number;
-}
-
-/** Bars in equal slots across the width, each with its mark above it. */
-function Bars({ bars, width, height, widest }: BarsProps): ReactElement {
-  const { colors } = useTheme();
-  const slot = width / bars.length;
-  const barWidth = Math.min(slot - 3, widest);
-  const gap = slot - barWidth;
-  return (
-    <View aria-hidden style={[styles.bars, { width, height: height + VALUE_ROOM }]}>
-      <BarChart
-        data={bars.map(({ value, color }) => ({
-          value,
-          frontColor: colors[color],
-          topLabelComponent: () => (
-            <Text
-              variant="small"
-              weight={color === 'accent' ? '600' : '400'}
-              color={color === 'accent' ? 'text' : 'secondary'}
-              allowFontScaling={false}
-            >
-              {value}
-            </Text>
-          ),
-        }))}
-        width={width}
-        height={height}
-        maxValue={TOP_MARK}
-        noOfSections={1}
-        barWidth={barWidth}
-        spacing={gap}
-        initialSpacing={gap / 2}
-        endSpacing={0}
-        minHeight={2}
-        barBorderTopLeftRadius={3}
-        barBorderTopRightRadius={3}
-        yAxisExtraHeight={VALUE_ROOM}
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        xAxisThickness={0}
-        xAxisLabelsHeight={0}
-        hideAxesAndRules
-        hideYAxisText
-        disableScroll
-        disablePress
-      />
-    </View>
-  );
 }
 
 /** The rules at 0, 5 and 10, behind the grouped bars. */
@@ -102,7 +45,11 @@ function Scale(): ReactElement {
   );
 }
 
-export function CompetencyChart({ attempts, before, after }: Props): ReactElement {
+export const CompetencyChart = memo(function CompetencyChart({
+  attempts,
+  before,
+  after,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const [end, setEnd] = useState(Math.max(attempts.indexOf(after) + 1, MOST_IN_A_ROW));
@@ -144,7 +91,7 @@ export function CompetencyChart({ attempts, before, after }: Props): ReactElemen
       >
         {grouped && <Scale />}
         {width > 0 &&
-          competencies.map((competency) => (
+          competencies.map((competency, order) => (
             <View
               key={competency}
               accessible
@@ -158,6 +105,8 @@ export function CompetencyChart({ attempts, before, after }: Props): ReactElemen
                 </Text>
               )}
               <Bars
+                key={end}
+                order={order}
                 bars={barsFor(competency)}
                 width={grouped ? groupWidth : width}
                 height={grouped ? HEIGHT.grouped : HEIGHT.row}
@@ -223,10 +172,9 @@ export function CompetencyChart({ attempts, before, after }: Props): ReactElemen
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  bars: { overflow: 'hidden', pointerEvents: 'none' },
   groups: { flexDirection: 'row' },
   scale: {
     position: 'absolute',

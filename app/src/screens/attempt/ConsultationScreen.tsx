@@ -1,6 +1,6 @@
 import type { Attempt } from '@bedside/contract';
 import { LIMITS } from '@bedside/contract/limits';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -53,9 +53,18 @@ function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
     questionCount(attempt) -
     unsent.filter(({ state }) => state !== 'refused').length;
 
-  const { patient, findingCount: total } = attempt.case;
+  // Redrawn in short slices, so that a long conversation never holds up the next keystroke.
+  const { case: briefing, messages, exams, hints } = attempt;
+  const conversation = useDeferredValue(
+    useMemo(
+      () => ({ briefing, messages, exams, hints, unsent }),
+      [briefing, messages, exams, hints, unsent],
+    ),
+  );
+
+  const { patient, findingCount: total } = briefing;
   const uncovered = attempt.uncoveredFindingIds.length;
-  const name = familiarName(speakerName(attempt.case));
+  const name = familiarName(speakerName(briefing));
 
   const header = (
     <>
@@ -75,7 +84,7 @@ function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
   return (
     <Screen plain aboveKeyboard header={header} offlineMessage={t('offline.chatBanner')}>
       <Divider />
-      <Conversation attempt={attempt} unsent={unsent} onExamine={examine} />
+      <Conversation {...conversation} onExamine={examine} />
       <Footer>
         <View style={layout.row}>
           <IconButton

@@ -61,7 +61,11 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
               })}
             />
           )}
-          <CompetencyChart key={`${after.id}-${attempts.length}`} attempts={attempts} {...both} />
+          <CompetencyChart
+            key={`${before.id}-${after.id}-${attempts.length}`}
+            attempts={attempts}
+            {...both}
+          />
           {total > attempts.length && (
             <Notice message={t('compare.latestOnly', { shown: attempts.length, total })} />
           )}
