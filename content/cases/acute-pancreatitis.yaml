@@ -297,7 +297,7 @@ management:
     abstain:
       label: Help him to stop drinking
       weight: 2
-      wordings: [alcohol liaison, alcohol team, abstinence, stop drinking, alcohol cessation, alcohol advice]
+      wordings: [alcohol liaison, alcohol team, alcohol abstinence, stop drinking, alcohol cessation, alcohol advice]
     clots:
       label: Prevent venous thrombosis
       weight: 1

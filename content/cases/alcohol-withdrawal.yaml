@@ -173,7 +173,7 @@ findings:
     topics: [psychosis, itch]
     tells: [insects]
     why: Visual and tactile disturbances suggest an organic cause, and warn of delirium tremens.
-    question: Have you seen or heard anything unusual?
+    question: Have you been seeing or hearing things that aren't there?
     nudge: Ask gently whether her senses are playing tricks.
     direction: The sense that is involved helps to separate physical from psychiatric causes.
   earlier-fit:

@@ -132,7 +132,7 @@ findings:
     weight: 1
     topics: [bowel-habit.character, bowel-habit.relieving]
     tells: [more to come]
-    why: The rectum cannot tell a mass from a stool.
+    why: A narrowing low in the bowel leaves a sense that stool remains.
     question: What is it like when you open your bowels?
     nudge: Ask him to describe what going is like now.
     direction: The sensation can locate the problem.
@@ -155,7 +155,7 @@ findings:
     nudge: Ask about his energy.
     direction: A slow loss shows itself in what he can do.
   father:
-    label: Father died of a bowel tumour
+    label: Father died of a growth in the bowel
     weight: 2
     topics: [family-history]
     tells: [growth]
@@ -184,11 +184,11 @@ findings:
 
 examination:
   rectal:
-    finding: With a chaperone. No piles or fissure. A hard, irregular edge is just reached with the fingertip, at about 8 cm. Smooth prostate. Dark blood and mucus on the glove.
+    finding: With a chaperone. No piles or fissure. No mass within reach. Smooth prostate. The stool on the glove is mixed with dark blood and mucus.
     required: Many rectal tumours can be felt, and piles must never be assumed.
     nudge: Do not accept his own diagnosis without a rectal examination.
   abdominal:
-    finding: Soft and not distended, with loose skin. No mass, liver enlargement or ascites. Normal bowel sounds.
+    finding: Soft and not distended, with loose skin. A firm, painless mass about 4 cm across lies deep in the left iliac fossa, and does not indent. No liver enlargement or ascites. Normal bowel sounds.
     required: It looks for a mass, obstruction and an enlarged liver.
     nudge: Feel his abdomen, including the liver edge.
   general:
@@ -203,32 +203,32 @@ tests:
     essential: It shows the anaemia of chronic blood loss.
     nudge: Check whether he is anaemic.
   fit:
-    essential: A result of 10 µg/g or more triggers urgent referral. With a rectal mass, referral need not wait for it.
+    essential: A result of 10 µg/g or more triggers urgent referral. With a palpable mass, do not let it delay referral.
     alternatives: [colonoscopy, sigmoidoscopy, ct-colonography]
     nudge: Test the stool for blood, or have the bowel looked at directly.
   ferritin:
     reasonable: It confirms iron deficiency.
   colonoscopy:
     reasonable: It gives tissue and checks the rest of the colon.
-    report: An ulcerated, bleeding mass occupies half the circumference of the rectum from 8 to 12 cm. The scope passes, and the rest is normal. Biopsies show moderately differentiated adenocarcinoma.
+    report: An ulcerated, bleeding mass occupies two thirds of the circumference of the lower sigmoid colon, 22 cm from the anus. The scope passes, and the rest is normal. Biopsies show moderately differentiated adenocarcinoma.
   sigmoidoscopy:
     reasonable: It reaches the lesion, though the whole colon must be seen too.
-    report: An ulcerated mass from 8 to 12 cm. Biopsies show adenocarcinoma.
+    report: An ulcerated mass in the sigmoid colon, at 22 cm. Biopsies show adenocarcinoma.
   ct-colonography:
     reasonable: It is an alternative to colonoscopy.
-    report: An irregular 4 cm mass in the rectum. No other lesion.
+    report: An irregular 4 cm mass that narrows the sigmoid colon. No other lesion.
   ct-staging:
     reasonable: It looks for spread.
-    report: Irregular thickening of the rectal wall, with two small nearby nodes. The liver and lungs are clear.
+    report: Irregular thickening of the sigmoid colon, with two small nearby nodes. The liver and lungs are clear.
   ct-abdomen-pelvis:
     reasonable: It forms part of staging.
-    report: Irregular thickening of the rectal wall. No obstruction or liver lesion.
+    report: Irregular thickening of the sigmoid colon. No obstruction or liver lesion.
   mri-pelvis:
-    reasonable: Local staging decides whether treatment is needed before surgery.
-    report: A 4 cm rectal mass extends 3 mm through the muscle, with two suspicious nodes. The mesorectal fascia is clear.
+    reasonable: It helps if the tumour may involve the rectum.
+    report: A 4 cm sigmoid mass extends just through the muscle, with two suspicious nodes. The rectum is clear.
   pet-ct:
     inappropriate: It is not part of routine diagnosis or staging.
-    report: Intense uptake in the rectum and two adjacent nodes.
+    report: Intense uptake in the sigmoid colon and two adjacent nodes.
   ca-19-9:
     inappropriate: Tumour markers can neither make nor exclude this diagnosis.
 reasonableTests: [iron-studies, cea, coeliac-serology, stool-culture, b12-folate, faecal-calprotectin, chest-xray]
@@ -236,13 +236,13 @@ reasonableTests: [iron-studies, cea, coeliac-serology, stool-culture, b12-folate
 diagnosis:
   title: Colorectal cancer
   code: C18
-  synonyms: [bowel cancer, colon cancer, rectal cancer, CRC, colorectal carcinoma, rectal carcinoma, colorectal adenocarcinoma, rectal adenocarcinoma, rectosigmoid cancer, sigmoid cancer, colorectal malignancy, rectal tumour]
+  synonyms: [bowel cancer, colon cancer, colonic cancer, CRC, colorectal carcinoma, colon carcinoma, colorectal adenocarcinoma, colonic adenocarcinoma, rectosigmoid cancer, sigmoid cancer, colorectal malignancy, bowel tumour]
   giveaways: [cancer, tumour, malignancy]
   for:
     finding.persistent: A persistent change at 68
     finding.bleeding: Blood mixed with stool
     finding.weight: Weight loss
-    exam.rectal: A hard rectal mass
+    exam.abdominal: A mass in the left iliac fossa
 
 rivals:
   - title: Haemorrhoids
@@ -250,7 +250,7 @@ rivals:
     against: {finding.weight: Weight loss, exam.rectal: No piles}
   - title: Ulcerative colitis
     for: {finding.tenesmus: Tenesmus with blood and mucus}
-    against: {exam.rectal: A discrete mass}
+    against: {exam.abdominal: A discrete mass}
   - title: Diverticular disease
     for: {answer.abdominal-pain: Left-sided gripes at his age}
     against: {finding.weight: Weight loss, test.fbc: Iron deficiency anaemia}
@@ -268,7 +268,7 @@ management:
     stage:
       label: Stage the disease
       weight: 2
-      wordings: [staging, CT CAP, CT chest abdomen pelvis, pelvic MRI, CT TAP]
+      wordings: [staging, CT CAP, CT chest abdomen pelvis, staging CT, CT TAP]
     treat:
       label: Plan treatment through the multidisciplinary team
       weight: 1
@@ -296,7 +296,7 @@ management:
       penalty: 1
       why: It may precipitate obstruction above a narrowing.
       wordings: [loperamide, Imodium, codeine]
-  modelPlan: Explain the concern about cancer honestly, offer to involve his daughter, and refer today on the suspected cancer pathway. He needs colonoscopy and biopsy, then staging with CT and pelvic MRI, and an MDT plan for resection. Start oral iron. He should return if he has vomiting, distension, no bowel movement or heavy bleeding. Check that the appointment arrives.
+  modelPlan: Explain the concern about cancer honestly, offer to involve his daughter, and refer today on the suspected cancer pathway. He needs colonoscopy and biopsy, then staging with CT, and an MDT plan for resection. Start oral iron. He should return if he has vomiting, distension, no bowel movement or heavy bleeding. Check that the appointment arrives.
 
 hints:
   thinking:
@@ -308,9 +308,9 @@ hints:
       text: He has a local explanation for that. Check whether the rest of him agrees.
     - needs: [finding.bleeding]
       leadsTo: exam.rectal
-      text: The source may be within reach. One short examination can test his theory today.
+      text: He blames piles. One short examination can test his theory today.
   historyDone: A lifelong habit has changed for good, with bleeding from above the anal canal and a shrinking waist. Piles explain none of it.
-  examinationDone: He is pale and thinner, and what you felt was hard and irregular. That alone decides the speed of referral.
+  examinationDone: He is pale and thinner, there are no piles, and something firm lies over the left colon. That decides the speed of referral.
   investigationsDone: Small, pale red cells mean that he has been losing blood for months, and you know from where.
 
 teaching: A persistent change in bowel habit in an older adult needs a blood count, a rectal examination and a faecal immunochemical test. Blood mixed with stool, tenesmus, weight loss and iron deficiency all point to colorectal cancer. Never attribute bleeding to piles without looking. Refer urgently for a FIT of 10 µg/g or more, or for a rectal mass whatever the FIT, and tell the patient why.

@@ -307,7 +307,7 @@ management:
       penalty: 2
       why: She is bleeding and about to have surgery.
       wordings: [therapeutic heparin, treatment dose LMWH]
-  modelPlan: Call the senior obstetrician, anaesthetist and neonatal team. Left lateral tilt, oxygen, two large-bore cannulae and warmed fluid. Activate the major haemorrhage protocol and transfuse red cells, with FFP and cryoprecipitate to keep fibrinogen above 2 g/L. Category 1 caesarean section, with continuous CTG until theatre. Withhold labetalol and aspirin. Expect postpartum haemorrhage and give oxytocin after the birth.
+  modelPlan: Call the senior obstetrician, anaesthetist and neonatal team. Left lateral tilt, oxygen, two large-bore cannulae and warmed fluid. Activate the major haemorrhage protocol and transfuse red cells, with FFP and cryoprecipitate to keep fibrinogen above 2 g/L. Category 1 caesarean section, with continuous CTG until theatre. Withhold labetalol and aspirin. Prepare for postpartum haemorrhage and give oxytocin after the birth.
 
 hints:
   thinking:

@@ -263,7 +263,7 @@ management:
     target:
       label: Review disease activity and escalate to a target
       weight: 2
-      wordings: [DAS28, treat to target, disease activity, biologics, aim for remission]
+      wordings: [DAS28, escalate treatment, disease activity, biologics, aim for remission]
     therapy:
       label: Involve hand therapy and physiotherapy
       weight: 1

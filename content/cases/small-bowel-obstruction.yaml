@@ -183,7 +183,7 @@ findings:
     topics: [urine-flow, urinary]
     tells: [passed water only, less water]
     why: Litres are lost into the bowel, and her ramipril adds to the risk of kidney injury.
-    question: Have you had any trouble passing urine?
+    question: How are your waterworks?
     nudge: Ask about her waterworks today.
     direction: It is a bedside measure of how depleted she is.
 
@@ -311,7 +311,7 @@ management:
       penalty: 2
       why: Driving the bowel against a complete blockage worsens colic and risks perforation.
       wordings: [metoclopramide, senna, laxatives, bowel prep]
-  modelPlan: Admit, nil by mouth, with a wide-bore nasogastric tube on free drainage. Give IV fluids, replace potassium and chart urine output. Hold ramipril. Give morphine and cyclizine. Re-examine often and give a Gastrografin challenge. She needs laparotomy and adhesiolysis at once for signs of strangulation, or if she has not settled within 72 hours.
+  modelPlan: Admit and keep nil by mouth. Insert a nasogastric tube to decompress the stomach. Give IV fluids, replace potassium and chart urine output. Hold ramipril. Give morphine and cyclizine. Re-examine often and give a Gastrografin challenge. She needs laparotomy and adhesiolysis at once for signs of strangulation, or if she has not settled within 72 hours.
 
 hints:
   thinking:
