@@ -2,7 +2,7 @@
 
 same:
   # How and when
-  - IV, intravenous, intravenously, parenteral
+  - IV, intravenous, intravenously, parenteral, into a vein, through a vein, through the vein, into the vein
   - oral, orally, PO, by mouth
   - IM, intramuscular, intramuscularly
   - subcutaneous, subcut, SC, s/c, SQ, subq
@@ -17,31 +17,31 @@ same:
   - wait, await, delay, defer, postpone, put off, wait for
 
   # Verbs
-  - refer, referral, ref, discuss with, d/w, dw, consult, involve, input, opinion, liaise, contact, call, bleep, page, speak to, speak with, talk to, phone, alert, seek, under the care of
+  - refer, referral, ref, discuss with, d/w, dw, consult, involve, input, opinion, liaise, contact, call, bleep, page, speak to, speak with, talk to, phone, alert, seek, under the care of, ring, seen by, reviewed by, let know, in touch with, signpost
   - review, r/v, rv, reassess, reassessment, re-assess, reconsider, rationalise
   - check, test, measure, screen, screening, assess, assessment, evaluate, investigate, investigation, look for, work-up, workup, w/u
   - monitor, watch, watch for, keep an eye on, serial, surveillance, track, trend
-  - repeat, recheck, re-check, retest, rpt
-  - advise, advice, counsel, educate, education, explain, explanation, inform, information, tell, told, teach, warn, warning, discuss, discussion, leaflet, instruct
+  - repeat, recheck, re-check, retest, rpt, re-test
+  - advise, advice, counsel, educate, education, explain, explanation, inform, information, tell, told, teach, warn, warning, discuss, discussion, leaflet, instruct, talk
   - reassure, reassurance
   - reduce, reduction, decrease, lower, cut down, cut back, limit, restrict, restriction, minimise, less, lessen
   - increase, raise, boost, uptitrate, up-titrate, step up
   - taper, wean, reducing course, reducing regimen, reducing regime, reducing dose, tail off
-  - replace, replacement, supplement, supplementation, replete, repletion, top up
-  - correct, correction, normalise
-  - remove, removal, take out, retrieve, retrieval, extract, extraction
+  - replace, replacement, supplement, supplementation, replete, repletion, top up, correct, correction, normalise
+  - remove, removal, take out, retrieve, retrieval, extract, extraction, come out, taken out
   - notify, notification, notifiable, report
-  - isolate, isolation, side room, single room, barrier nursing, barrier nurse, contact precautions, cubicle
+  - isolate, isolation, side room, single room, barrier nursing, barrier nurse, contact precautions, cubicle, neutropenic precautions, reverse barrier
   - elevate, elevation
   - prophylaxis, prophylactic, ppx, prevention, preventive, preventative, prevent
   - caution, careful, cautious, beware, care with
 
   # Where and who
-  - admit, admission, inpatient, keep in, keep him in, keep her in
-  - discharge, send home, send him home, send her home, send them home, sent home, go home, d/c home, dc home, let him go, let her go, allow home
+  - admit, admission, inpatient, keep in, keep him in, keep her in, stay in hospital, keep in hospital, bring in
+  - discharge, send home, send him home, send her home, send them home, sent home, go home, d/c home, dc home, let him go, let her go, allow home, discharge home, discharge him home, discharge her home, send him back home, let him home, let her home
   - outpatient, out-patient, OPD, OPA, clinic
-  - follow-up, followup, f/u, FU, see again, see him again, see her again, bring back
-  - safety-net, safety netting, safetynet, return precautions, worsening advice, red flag advice, when to return, when to come back, when to seek help, return if, come back if, seek help if, re-attend if, return advice
+  - follow-up, followup, f/u, FU, see again, see him again, see her again, follow him up, follow her up
+  - safety-net, safety netting, safetynet, return precautions, worsening advice, red flag advice, when to return, when to come back, when to seek help, return advice, red flags, seek medical advice, seek medical attention
+  - return, come back, bring back, bring him back, bring her back, straight back, re-attend, reattend, re-present, seek help, seek advice, seek urgent, get in touch
   - critical care, ICU, ITU, HDU, intensive care, high dependency, PICU, intensivist, level 2 care, critical care outreach
   - CCU, coronary care
   - emergency department, ED, A&E, A and E, ER, emergency room, accident and emergency, casualty
@@ -51,9 +51,9 @@ same:
   - MDT, multidisciplinary, multi-disciplinary, tumour board
   - suspected cancer, 2WW, 2 week wait, two week wait, USC, cancer pathway, fast track, 2 week rule, two week rule, 2 week referral, two week referral, urgent cancer
   - surgeon, surgical team, surgical, surgeons, general surgery, gen surg, surg, surgical registrar
-  - cardiology, cardiologist, cardio, cards
+  - cardiology, cardiologist, cardio, cards, heart doctor, heart specialist, heart team
   - cardiothoracic, cardiac surgery, cardiac surgeon, CT surgery, heart surgeon
-  - respiratory, pulmonology, pulmonologist, chest physician, resp, chest clinic
+  - respiratory, pulmonology, pulmonologist, chest physician, resp, chest clinic, lung doctor, lung specialist, chest specialist, pulm
   - gastroenterology, gastroenterologist, gastro, GI team
   - hepatology, hepatologist, liver team, liver unit, liver specialist, liver centre
   - neurology, neurologist, neuro
@@ -61,8 +61,8 @@ same:
   - rheumatology, rheumatologist, rheum
   - endocrinology, endocrinologist, endocrine, endo
   - haematology, haematologist, haem, heme
-  - oncology, oncologist
-  - nephrology, nephrologist, renal team, renal physician, kidney specialist
+  - oncology, oncologist, cancer doctor, cancer team, cancer centre, cancer specialist
+  - nephrology, nephrologist, renal team, renal physician, kidney specialist, kidney doctor, kidney team, renal clinic, renal doctor, nephro
   - urology, urologist, urological, uro
   - gynaecology, gynaecologist, gynae, gyn, gynaecological, O&G, OBGYN, OB/GYN, obs and gynae
   - obstetrics, obstetrician, OB
@@ -71,7 +71,7 @@ same:
   - orthogeriatrics, orthogeriatrician, orthogeris, ortho-geriatric
   - ophthalmology, ophthalmologist, ophthalmic, ophthal, ophtho, opthalmology, eye casualty, eye clinic, eye specialist, eye doctor, eye unit, eye team
   - ENT, otolaryngology, otolaryngologist, ear nose and throat
-  - dermatology, dermatologist, derm
+  - dermatology, dermatologist, derm, skin specialist
   - psychiatry, psychiatrist, psychiatric, psych, mental health team, mental health services, CMHT
   - anaesthetist, anaesthetics, anaesthesia, anaesthesiologist, anaesthesiology
   - microbiology, microbiologist, micro
@@ -94,11 +94,11 @@ same:
   # Ward care and tests
   - nil by mouth, NBM, NPO, nil orally, nothing by mouth, nil per os, nothing to eat or drink, bowel rest, keep fasted, starve
   - cannula, cannulae, cannulate, IV access, intravenous access, venous access, venflon, IV line, IVs
-  - large-bore, wide-bore, widebore
+  - large-bore, wide-bore, widebore, grey, 14G, 16G, large
   - catheter, catheterise, Foley, urinary catheter, IDC
   - nasogastric, NG, NGT, NG tube, nasogastric tube, Ryles, Ryle's tube
   - fluid balance, urine output, input/output, input output, input and output, I/O, I&O, ins and outs, fluid chart, UO, UOP
-  - fluid restriction, fluid restrict, restrict fluids, restrict fluid intake, limit fluids, water restriction
+  - electrolytes, lytes
   - observations, obs, vitals, vital signs, NEWS, observe
   - neuro obs, neurological observations, neuro observations, neuro checks, neurological checks
   - cardiac monitoring, cardiac monitor, telemetry, ECG monitoring, continuous ECG, heart monitor, tele
@@ -113,7 +113,7 @@ same:
   - saturations, sats, SpO2, oxygen saturations, O2 sats, oximetry
   - crossmatch, cross-match, xmatch, x-match, XM, type and cross, crossmatching
   - group and save, G&S, G+S, group & save, type and screen, T&S, group and screen
-  - major haemorrhage protocol, MHP, massive haemorrhage protocol, massive transfusion, MTP, major haemorrhage, massive haemorrhage
+  - major haemorrhage protocol, MHP, massive haemorrhage protocol, massive transfusion, MTP, major haemorrhage, massive haemorrhage, MOH, major obstetric haemorrhage
   - FBC, CBC, full blood count, complete blood count, blood count
   - U&E, U&Es, U+E, U+Es, UEs, renal function, kidney function, urea and electrolytes, BMP, renal profile, eGFR, creatinine
   - LFT, liver function, liver tests, liver enzymes
@@ -141,7 +141,7 @@ same:
   - sepsis six, sepsis 6, sepsis bundle, sepsis protocol, sepsis pathway
 
   # Procedures
-  - surgery, operation, operate, operative, theatre, operating room, surgically, surgical management, surgical intervention, surgical treatment
+  - surgery, operation, operate, operative, theatre, operating room, surgically, surgical management, surgical intervention, surgical treatment, to the OR
   - endoscopy, endoscopic, scope
   - gastroscopy, OGD, EGD, upper GI endoscopy, upper endoscopy, oesophagogastroduodenoscopy
   - PCI, PPCI, angioplasty, percutaneous coronary intervention, cath lab, catheter lab, cardiac catheterisation, cardiac cath, coronary stent
@@ -158,12 +158,12 @@ same:
   - CPAP, continuous positive airway pressure
   - dialysis, haemodialysis, haemofiltration, RRT, renal replacement
   - plasma exchange, plasmapheresis, PLEX
-  - caesarean, caesarean section, C-section, LSCS, CS, caesarian
+  - caesarean, caesarean section, C-section, LSCS, CS, caesarian, cat 1 section, category 1 section, crash section, emergency section
   - deliver, delivery, birth
   - vaginal examination, VE, PV, PV exam, PV examination, vaginal exam, digital vaginal examination, bimanual
   - CTG, cardiotocography, fetal monitoring, fetal heart monitoring
   - appendicectomy, appendectomy, appy, remove the appendix
-  - cholecystectomy, chole, remove the gallbladder, gallbladder removal
+  - cholecystectomy, chole, remove the gallbladder, gallbladder removal, gallbladder out
   - laparoscopy, laparoscopic, lap, keyhole
   - laparotomy, ex lap
   - explore, exploration, exploratory
@@ -182,8 +182,15 @@ same:
   - drive, driving
   - exercise, physical activity, stay active, keep active, staying active, keeping active
   - weight loss, lose weight, losing weight, weight reduction, reduce weight, weight management, lose some weight
-  - diet, dietary, eating, nutrition, nutritional
+  - diet, dietary, healthy eating, eat healthily, nutrition, nutritional
   - caffeine, coffee
+  - fibre, roughage, wholegrain, whole grain
+  - sport, athletics
+  - rest, take it easy
+  - sunscreen, sunblock, sun cream, suncream, SPF, sun protection, photoprotection
+  - counter-pressure, counterpressure
+  - carbohydrate, carb
+  - lesion, rash, blister, vesicle
   - sex, intercourse, sexual intercourse, sexual activity, sexual contact
   - weight-bearing, weightbearing, weight bear, bear weight, WB
   - mobilise, mobilisation, ambulate, ambulation
@@ -211,22 +218,33 @@ kinds:
   any timing: urgent, routine
   any manner:
     - high, low, dose = dosage, regular = regularly, early, short, lifelong, broad-spectrum, empirical = empiric, aggressive, generous, adequate, strict, close = closely, continuous, daily = OD = once daily = once a day, BD = BID = twice daily, TDS = TID, QDS = QID
-    - hourly, weekly, annual = annually = yearly, slow = slowly, gradual = gradually, full, therapeutic = treatment dose, loading dose, bolus, single, simple, formal, local, definitive, large-bore, good, plenty, lots, gentle, written, frequent, first, one, two, three, four, five, six, twelve
-  any unit: mg = milligram, g = gram, mcg = microgram = ug = μg, ml = millilitre = cc, l = litre, mmol, unit = u = iu, kg, mmHg, min = minute, hour = h = hr = hrs, any period
-  any period: day = d, week = wk, month = mth, year = yr, tomorrow, next, follow-up visit
+    - hourly, weekly, annual = annually = yearly, slow = slowly, gradual = gradually, full, therapeutic = treatment dose, loading dose, bolus, single, simple, formal, local, definitive, large-bore, good, plenty, lots, gentle, written, frequent, first
+  any number: one, two, three, four, five, six, eight, ten, twelve, few, couple, several
+  any unit: mg = milligram, g = gram, mcg = microgram = ug = μg, ml = millilitre = cc, l = litre, mmol, unit = u = iu, kg, mmHg, min = minute, any hours, any period
+  any hours: hour = h = hr = hrs
+  any period: day = d, week = wk, month = mth, year = yr, fortnight, tomorrow
   any order: before, after
   any wait: wait, forget, miss, hesitate
   any check: check, monitor, repeat, review
-  any caution: reduce, caution, taper, reversal
-  any vague word: refer, advise, any check, team = service = department = centre = specialist = doctor, medication, replace, appointment, pathway, protocol, programme = program, regimen = regime, support, scan, intake, measures, technique, score, injection = inject = shot
-  any verb: refer, advise, any check, any caution, admit, discharge, reassure, increase, replace, correct, remove, notify, isolate, elevate, safety-net, follow-up, resuscitate, senior, nil by mouth, crossmatch
+  any caution: reduce, caution, reversal
+  any taper: taper
+  any swap: replace, switch = swap = change = convert = substitute
+  any telling: advise, ask, reassure
+  any way back: return, emergency department, ambulance, GP, 111, sooner
+  any visit: review, return, see, outpatient, GP, appointment
+  any specialty:
+    - surgeon, cardiology, respiratory, gastroenterology, hepatology, neurology, rheumatology, endocrinology, haematology, oncology, nephrology, urology, gynaecology, obstetrics, paediatrics
+    - orthopaedics, orthogeriatrics, ophthalmology, ENT, dermatology, psychiatry, anaesthetist, microbiology, infectious diseases, sexual health, physiotherapy, occupational therapy, dietitian, speech therapy, critical care, palliative
+  any test: imaging, FBC, U&E, LFT, TFT, clotting, lipids, HbA1c, hCG, ECG, echo, DEXA, biopsy, spirometry, blood gas, blood cultures, CRP, ESR, troponin, EEG
+  any vague word: care, refer, advise, any check, team = service = department = centre = specialist = doctor, medication, replace, appointment, pathway, protocol, programme = program, regimen = regime, support, scan, intake, measures, technique, score, injection = inject = shot
+  any verb: any swap, any taper, return, refer, advise, any check, any caution, admit, discharge, reassure, increase, replace, remove, notify, isolate, elevate, safety-net, follow-up, resuscitate, senior, nil by mouth, crossmatch
   any routine care:
-    - admit, discharge, analgesia, antiemetic, antipyretic, fluids, oxygen, cannula, observations, ABCDE, resuscitate, bloods, senior, reassure, safety-net, follow-up, VTE prophylaxis
+    - admit, discharge, return, analgesia, antiemetic, antipyretic, fluids, oxygen, cannula, observations, ABCDE, resuscitate, bloods, senior, reassure, safety-net, follow-up, VTE prophylaxis
     - lifestyle, conservative, rest, hospital, ward, GP, family, fluid balance, MDT, imaging, worse, diagnosis, condition, symptom, consent, document, comfortable, care, home, outpatient, medical, cause, underlying, guideline, result
   any procedure: surgery, endoscopy, PCI, pacing, cardioversion, ablation, chest drain, intubate, NIV, CPAP, dialysis, plasma exchange, radiotherapy, lumbar puncture, thrombectomy = clot retrieval, paracentesis, phototherapy, ECT, CPR, defibrillation
 
   surgery:
-    - laparotomy, laparoscopy, appendicectomy, cholecystectomy, resection = resect, colectomy = hemicolectomy, hysterectomy = TAH, myomectomy, salpingectomy, salpingotomy, oophorectomy, orchidectomy = orchiectomy, orchidopexy = orchiopexy
+    - laparotomy, laparoscopy, appendicectomy, cholecystectomy, resection = resect, colectomy = hemicolectomy = Hartmann's procedure = Hartmann's operation, hysterectomy = TAH, myomectomy, salpingectomy, salpingotomy, oophorectomy, orchidectomy = orchiectomy, orchidopexy = orchiopexy
     - thyroidectomy, parathyroidectomy, adrenalectomy, thymectomy, tonsillectomy, fasciotomy, pyloromyotomy = Ramstedt, craniotomy, burr hole = burrhole, laminectomy, discectomy, arthroplasty, vitrectomy, Whipple = pancreaticoduodenectomy
     - oesophagectomy, lobectomy, TURP, TURBT, CABG = bypass, valve replacement, endarterectomy, embolectomy, amputation, caesarean, repair, fixation, washout, explore, shunt
   resection: colectomy, lobectomy, oesophagectomy, Whipple, TURBT, TURP
@@ -243,6 +261,7 @@ kinds:
   monitor: observations, cardiac monitoring, neuro obs
   observations: neuro obs
   lifestyle: exercise, weight loss, diet
+  sport: football, rugby, soccer, gym
   surgeon: neurosurgery, cardiothoracic
 
 shorthand:

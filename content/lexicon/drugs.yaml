@@ -2,7 +2,7 @@
 # shorthand. A drug meets a wording that names its class, but not one that names its sibling.
 
 same:
-  - analgesia, analgesic, painkiller, pain killer, pain relief, pain control, pain management, pain medication, pain meds, pain ladder, analgesic ladder, WHO ladder, control pain, treat pain, manage pain
+  - analgesia, analgesic, painkiller, pain killer, pain relief, pain control, pain management, pain medication, pain meds, pain ladder, analgesic ladder, WHO ladder, control pain, treat pain, manage pain, something for pain, something for the pain, relieve pain, ease pain, relieve the pain, treat the pain, control the pain, pain tablets
   - NSAID, anti-inflammatory, antiinflammatory, non-steroidal, nonsteroidal, non-steroidal anti-inflammatory, nonsteroidal anti-inflammatory, non-steroidal anti-inflammatory drug, anti-inflammatory drug
   - opioid, opiate, narcotic, strong analgesia, strong painkiller, strong pain relief
   - antiemetic, anti-emetic, antisickness, anti-sickness, anti-nausea, antinausea
@@ -18,7 +18,7 @@ same:
   - LMWH, low molecular weight heparin
   - antiplatelet, anti-platelet
   - thrombolysis, thrombolyse, thrombolytic, fibrinolysis, fibrinolytic, lysis, lyse, lytic, clot buster, clot busting
-  - VTE prophylaxis, thromboprophylaxis, DVT prophylaxis, VTE ppx, DVT ppx, VTE assessment, VTE risk assessment, prophylactic LMWH, prophylactic heparin, prophylactic enoxaparin, prophylactic dalteparin, LMWH prophylaxis, prophylactic dose LMWH, prophylactic anticoagulation, prophylactic low molecular weight heparin
+  - VTE prophylaxis, thromboprophylaxis, DVT prophylaxis, VTE ppx, DVT ppx, VTE assessment, VTE risk assessment, prophylactic LMWH, prophylactic heparin, prophylactic enoxaparin, prophylactic dalteparin, LMWH prophylaxis, prophylactic dose LMWH, prophylactic anticoagulation, prophylactic low molecular weight heparin, VTE proph, DVT proph, clot prevention
   - beta blocker, betablocker, beta blockade, b blocker, β blocker, BB, beta block
   - alpha blocker, alphablocker, alpha blockade, a-blocker, α blocker, alpha block, alpha antagonist, alpha 1 blocker
   - calcium channel blocker, CCB, calcium antagonist, calcium blocker
@@ -77,7 +77,7 @@ kinds:
     - mood stabiliser, antiepileptic, cholinesterase inhibitor, anticholinergic, antihistamine, antithyroid, immunosuppressant, disease-modifying, bone protection, urate lowering, laxative
     - antidiarrhoeal, antispasmodic, contraception, oestrogen, progestogen, diabetes medication, fluids, oxygen, transfusion, emollient, vaccination, nephrotoxic, chemotherapy, cycloplegic
     - triptan, dopaminergic, neuropathic agent, vestibular sedative, glaucoma drops, scabicide, smoking aid, 5-alpha reductase inhibitor = 5-ARI, aminosalicylate = 5-ASA, GnRH analogue = GnRH agonist, reversal = reverse, antipyretic, uterotonic
-    - adenosine, atropine, isoprenaline = isoproterenol, colchicine, acetylcysteine = NAC = N-acetylcysteine = Parvolex, charcoal = activated charcoal, naloxone = Narcan, flumazenil
+    - electrolytes, phosphate, adenosine, atropine, isoprenaline = isoproterenol, colchicine, acetylcysteine = NAC = N-acetylcysteine = Parvolex, charcoal = activated charcoal, naloxone = Narcan, flumazenil
     - thiamine = Pabrinex = vitamin B1 = B1 = B vitamins = vitamin B complex, B12 = vitamin B12 = vit B12 = hydroxocobalamin = cyanocobalamin = cobalamin, folic acid = folate, pyridoxine = vitamin B6 = B6
     - iron, vitamin D = vit D = colecalciferol = cholecalciferol, calcium, potassium = KCl = potassium chloride = K = Sando-K, magnesium = magnesium sulfate = MgSO4 = mag sulfate = mag, bicarbonate = bicarb = sodium bicarbonate = NaHCO3
     - glucose = dextrose = D10 = D50 = sugar, glucagon = GlucaGen, levothyroxine = thyroxine = Synthroid = Eltroxin = thyroid hormone = thyroid replacement = LT4, radioiodine = radioactive iodine = RAI
@@ -116,7 +116,7 @@ kinds:
     - prednisolone = pred = prednisone, hydrocortisone = Solu-Cortef = hydrocort, dexamethasone = dex = Decadron, methylprednisolone = methylpred = Solu-Medrol = IVMP
     - betamethasone = Betnovate, clobetasol = Dermovate, mometasone, triamcinolone, inhaled steroid, budesonide
   inhaled steroid: beclometasone = beclomethasone = Clenil = Qvar, fluticasone, budesonide = Pulmicort, MART, Symbicort, Fostair, Seretide = Advair
-  immunosuppressant: DMARD, biologic = biological, azathioprine, mercaptopurine, mycophenolate = MMF, ciclosporin = cyclosporine, cyclophosphamide, tacrolimus
+  immunosuppressant: methotrexate, leflunomide, biologic = biological, azathioprine, mercaptopurine, mycophenolate = MMF, ciclosporin = cyclosporine, cyclophosphamide, tacrolimus
   DMARD: methotrexate = MTX, sulfasalazine, leflunomide, hydroxychloroquine = HCQ = Plaquenil
   disease-modifying: DMARD, interferon, natalizumab, ocrelizumab
   biologic: anti-TNF = TNF inhibitor = TNF blocker, rituximab, tocilizumab, ustekinumab, secukinumab
@@ -137,15 +137,15 @@ kinds:
   thrombolysis: alteplase = tPA = rtPA, tenecteplase = TNK, streptokinase
   reversal: vitamin K = vit K = phytomenadione, PCC = prothrombin complex = prothrombin complex concentrate = Beriplex = Octaplex = Kcentra, andexanet, idarucizumab, protamine
   transfusion: red cells = red blood cells = packed cells = packed red cells = RBC = PRBC = O negative = O neg, FFP = fresh frozen plasma, cryoprecipitate = cryo
-  fluids: crystalloid, colloid, fluid bolus = fluid challenge, oral rehydration = ORS = Dioralyte
-  crystalloid: saline = normal saline = NaCl = sodium chloride = NS = N saline, Hartmann's = Hartmanns = Ringer's = lactated Ringer's = Ringer's lactate = LR = CSL, Plasma-Lyte = Plasmalyte
+  fluids: crystalloid, colloid, fluid bolus = fluid challenge
+  crystalloid: saline = normal saline = NaCl = sodium chloride = NS = N saline, Hartmann's = Ringer's = lactated Ringer's = Ringer's lactate = LR = CSL, Plasma-Lyte = Plasmalyte
   oxygen: non-rebreathe = non-rebreather = NRB = NRBM = nonrebreather = reservoir mask, nasal cannula = nasal cannulae = nasal specs = nasal prongs, Venturi, hyperbaric oxygen = hyperbaric = HBOT
 
   antihypertensive: ACE inhibitor, ARB, calcium channel blocker, beta blocker, alpha blocker, thiazide, hydralazine, methyldopa, nitroprusside
   ACE inhibitor: ramipril, lisinopril, enalapril, perindopril, captopril
   ARB: losartan, candesartan, valsartan, irbesartan, sacubitril = Entresto = ARNI
   calcium channel blocker: amlodipine = Norvasc, nifedipine, felodipine, nicardipine, diltiazem = Cardizem, verapamil
-  beta blocker: bisoprolol, atenolol, metoprolol = Lopressor, propranolol = Inderal, carvedilol, labetalol, esmolol, nebivolol, sotalol
+  beta blocker: bisoprolol, atenolol, metoprolol = Lopressor = Toprol, propranolol = Inderal, carvedilol, labetalol, esmolol, nebivolol, sotalol
   alpha blocker: doxazosin, tamsulosin = Flomax, alfuzosin, prazosin, phenoxybenzamine, phentolamine
   diuretic: loop diuretic, thiazide = thiazide diuretic, MRA
   loop diuretic: furosemide = frusemide = Lasix, bumetanide, torasemide = torsemide
@@ -164,7 +164,7 @@ kinds:
   acid suppression: PPI, H2 blocker = H2 antagonist = H2RA = famotidine = ranitidine
   PPI: omeprazole = Losec = Prilosec, lansoprazole = Prevacid, pantoprazole = Protonix, esomeprazole = Nexium, rabeprazole
   antacid: alginate = Gaviscon = Peptac, Rennie = Tums
-  laxative: senna, lactulose, macrogol = Movicol = Laxido = MiraLAX, docusate, bisacodyl, ispaghula = Fybogel = psyllium, enema, stool softener
+  laxative: senna, lactulose, macrogol = Movicol = Laxido = MiraLAX, docusate, bisacodyl, ispaghula = Fybogel = psyllium, stool softener
   antidiarrhoeal: loperamide = Imodium
   antispasmodic: mebeverine, hyoscine = Buscopan, peppermint oil, dicycloverine = dicyclomine, alverine
 
@@ -213,6 +213,10 @@ shorthand:
   IVF, IVT: IV fluids
   IVAB, IVABx: IV antibiotics
   IVIG: IV immunoglobulin
+  ORS, Dioralyte, oral rehydration: oral fluids
+  ml/kg bolus, ml bolus, cc bolus, cc/kg bolus: ml IV fluid bolus
+  drink plenty, drink more, drink lots, drink water, push fluids, plenty to drink: increase oral fluids
+  racemic epi, racemic epinephrine: nebulised adrenaline
   DAPT, dual antiplatelet: aspirin and P2Y12 inhibitor
   FRIII, FRII: fixed rate IV insulin
   RIPE, RHZE, HRZE: rifampicin isoniazid pyrazinamide ethambutol

@@ -35,7 +35,8 @@ export function splitSentences(items: Item[]): Clause[][] {
         joiner = joiner === 'comma' && next === 'and' ? joiner : next;
       clause = undefined;
     } else {
-      if (!clause) sentence.push((clause = { joiner, items: [] }));
+      if (!clause)
+        sentence.push((clause = { joiner: sentence.length ? joiner : undefined, items: [] }));
       joiner = undefined;
       clause.items.push(item);
     }

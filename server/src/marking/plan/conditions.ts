@@ -1,33 +1,45 @@
 import type { Clause } from './clauses.ts';
 import type { Item } from './items.ts';
-import { isIn, isNumber, isTreatment } from './lexicon.ts';
+import { isNumber, isTreatment } from './lexicon.ts';
+import { isA, isVerb } from './scope.ts';
 
 /** "In six weeks" and "after endoscopy" put a step off, as "once stable" does. */
 function setsCondition(item: Item, at: number, items: Item[]): boolean {
-  if (item.role === 'condition' || item.word === 'after') return true;
-  const [first, ...rest] = items.slice(at + 1, at + 5);
-  const period = [first, ...rest].find((each) => !isNumber(each?.concept ?? '') && !each?.role);
-  return (item.word === 'in' || item.word === 'at') && isIn(period?.concept ?? '', 'any period');
+  if (item.role === 'condition' || /^(after|following|post|tomorrow|next)$/.test(item.word))
+    return true;
+  const period = items.slice(at + 1).find(({ concept }) => concept && !isNumber(concept));
+  return (item.word === 'in' || item.word === 'at') && isA(period, 'any period', 'any hours');
 }
 
-const startsGroup = ({ joiner }: Clause): boolean => joiner !== 'and' && joiner !== 'or';
+/** "Steroids are best avoided" and "NSAIDs can harm kidneys" are remarks, not orders. */
+function isRemark({ items }: Clause): boolean {
+  const verb = items.findIndex(({ role }) => role === 'be');
+  const hasSubject = items
+    .slice(0, Math.max(verb, 0))
+    .some(({ concept }) => isTreatment(concept ?? ''));
+  return hasSubject && !items.slice(verb).some(({ role }) => role === 'do' || role === 'stop');
+}
+
+function startsGroup({ joiner, items }: Clause): boolean {
+  const lead = items.find(({ role }) => role !== 'filler');
+  return joiner !== 'or' && (joiner !== 'and' || (lead !== undefined && isVerb(lead)));
+}
 
 /** The clauses of a sentence that hang on a condition, are only considered, or come later. */
 export function tentativeClauses(sentence: Clause[]): Set<Clause> {
-  const tentative = new Set<Clause>();
-  sentence.forEach((clause, at) => {
-    const { items } = clause;
+  const tentative = new Set(sentence.filter(isRemark));
+  sentence.forEach(({ items, joiner }, at) => {
     const marker = items.findIndex(setsCondition);
-    const isHedged = items.some(({ role }) => role === 'hedge');
-    if (marker < 0 && !isHedged) return;
+    if (marker < 0 && !items.some(({ role }) => role === 'hedge')) return;
 
     const leads = marker >= 0 && !items.slice(0, marker).some(({ concept }) => concept);
-    const next = sentence.findIndex((later, index) => index > at && startsGroup(later));
+    const next = sentence.findIndex(
+      (later, index) => index > at && later.joiner !== 'and' && later.joiner !== 'or',
+    );
     const end = leads || next < 0 ? sentence.length : next;
     // "Thrombolysis, but only if shocked" holds a condition and nothing else.
     const qualifiesLast =
-      leads &&
-      (clause.joiner !== 'comma' || !items.some(({ concept }) => isTreatment(concept ?? '')));
+      leads && (joiner !== 'comma' || !items.some(({ concept }) => isTreatment(concept ?? '')));
     const from = qualifiesLast ? at - 1 : at;
     const start = marker < 0 ? at : sentence.slice(0, from + 1).findLastIndex(startsGroup);
     for (const reached of sentence.slice(Math.max(start, 0), end)) tentative.add(reached);

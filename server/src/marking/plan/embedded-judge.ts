@@ -2,6 +2,7 @@ import type { Encoder } from '../../models/encoder.ts';
 import { flawOf } from './flaws.ts';
 import type { PlanJudge } from './judgement.ts';
 import type { Match } from './matches.ts';
+import { createParaphraseFinder } from './paraphrase.ts';
 import { quoteOf } from './reading.ts';
 import { readByRules } from './rules.ts';
 
@@ -14,13 +15,20 @@ function quotes(plan: string, matches: Match[]): Record<string, string> {
 }
 
 export function createEmbeddedJudge(encoder: Encoder): PlanJudge {
-  void encoder;
+  const findParaphrases = createParaphraseFinder(encoder);
   return {
     async judge(management, plan) {
-      const { actions, harms, heap } = readByRules(management, plan);
-      const credited = actions.flatMap(({ terms }) => terms);
+      const reading = readByRules(management, plan);
+      const { actions, harms, heap } = reading;
+      const paraphrases = [...(await findParaphrases(plan, reading))];
+      const credited = [...actions, ...paraphrases.map(([, phrase]) => phrase)].flatMap(
+        ({ terms }) => terms,
+      );
       return {
-        actions: quotes(plan, actions),
+        actions: {
+          ...quotes(plan, actions),
+          ...Object.fromEntries(paraphrases.map(([id, { text }]) => [id, text])),
+        },
         harms: quotes(plan, harms),
         ...flawOf(heap, credited),
       };

@@ -1,5 +1,5 @@
 import { correctTypo } from '../typos.ts';
-import { lexicon, type Role } from './lexicon.ts';
+import { conceptOf, isIn, lexicon, type Role } from './lexicon.ts';
 import { keyOf, tokenise, type Token } from './tokens.ts';
 
 /** A phrase of a plan: either a word of grammar, or something that the plan is about. */
@@ -7,6 +7,16 @@ export type Item = Token & ({ role: Role; concept?: never } | { role?: never; co
 
 /** Shorter words are too often one letter from another real word. */
 const SHORTEST_CORRECTED = 6;
+const SHORTEST_CLIPPED = 4;
+
+/** A word of the rubric is a drug or specialty that learners clip: "clopi", "nephro". */
+function clippedFrom(word: string, rubricWords: ReadonlySet<string>): string | undefined {
+  if (word.length < SHORTEST_CLIPPED) return undefined;
+  const whole = [...rubricWords].filter(
+    (each) => each.startsWith(word) && isIn(conceptOf(each), 'any drug', 'any specialty'),
+  );
+  return new Set(whole.map(conceptOf)).size === 1 ? whole[0] : undefined;
+}
 
 function correct(tokens: Token[], rubricWords: ReadonlySet<string>): Token[] {
   const { spellings, keys } = lexicon();
@@ -14,9 +24,11 @@ function correct(tokens: Token[], rubricWords: ReadonlySet<string>): Token[] {
   const candidates = [...spellings, ...rubricWords];
   return tokens.map((token) => {
     const key = keyOf(token.word);
-    if (token.word.length < SHORTEST_CORRECTED || keys.has(key) || rubricKeys.has(key))
-      return token;
-    return { ...token, word: correctTypo(token.word, candidates, keyOf) ?? token.word };
+    if (keys.has(key) || rubricKeys.has(key)) return token;
+    const { word } = token;
+    const corrected =
+      word.length >= SHORTEST_CORRECTED ? correctTypo(word, candidates, keyOf) : undefined;
+    return { ...token, word: corrected ?? clippedFrom(word, rubricWords) ?? word };
   });
 }
 

@@ -129,12 +129,21 @@ export type Group =
   | 'any route'
   | 'any timing'
   | 'any manner'
+  | 'any number'
   | 'any unit'
   | 'any period'
   | 'any order'
   | 'any wait'
   | 'any check'
   | 'any caution'
+  | 'any taper'
+  | 'any swap'
+  | 'any telling'
+  | 'any hours'
+  | 'any way back'
+  | 'any visit'
+  | 'any specialty'
+  | 'any test'
   | 'any verb'
   | 'any vague word'
   | 'any routine care';
@@ -153,7 +162,10 @@ export function classesOf(concept: string): string[] {
   return (lexicon().parents.get(concept) ?? []).filter((id) => !id.startsWith(`${idOf('any')} `));
 }
 
-export const isNumber = (concept: string): boolean => /^[\d.]+$/.test(concept);
+export const conceptOf = (phrase: string): string => lexicon().conceptOf(phrase);
+
+export const isNumber = (concept: string): boolean =>
+  /^[\d.]+$/.test(concept) || isIn(concept, 'any number');
 
 /** A route, dose or timing: it says how a thing is done, and not what. */
 export function isModifier(concept: string): boolean {

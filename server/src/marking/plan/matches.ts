@@ -5,6 +5,7 @@ import type { Criterion, Wording } from './rubric.ts';
 /** Where a plan says one wording of an action or a harm. */
 export interface Match {
   id: string;
+  isCore: boolean;
   wording: Wording;
   sentence: Sentence;
   terms: Term[];
@@ -57,20 +58,25 @@ function keepsOrder(terms: Term[]): boolean {
 }
 
 /** "Oral antibiotics" are not "IV antibiotics", nor a routine referral an urgent one. */
-function contradicts({ optional }: Wording, sentence: Sentence, terms: Term[]): boolean {
-  const nearby = sentence.terms.filter(({ clause }) => terms.some((t) => t.clause === clause));
+export function contradicts(wanted: Term[], said: Term[]): boolean {
+  const agree = (a: Term, b: Term): boolean =>
+    isKindOf(a.concept, b.concept) || isKindOf(b.concept, a.concept);
   return (['any route', 'any timing'] as const).some((group) => {
-    const [wanted, said] = [optional, nearby].map((some) =>
-      some.filter(({ concept }) => isIn(concept, group)),
+    const [ours, theirs] = [wanted, said].map((some) =>
+      some.filter((t) => isIn(t.concept, group)),
+    ) as [Term[], Term[]];
+    return (
+      ours.length > 0 && theirs.length > 0 && !ours.some((a) => theirs.some((b) => agree(a, b)))
     );
-    const agree = (a: Term, b: Term) =>
-      isKindOf(a.concept, b.concept) || isKindOf(b.concept, a.concept);
-    return wanted!.length && said!.length && !wanted!.some((a) => said!.some((b) => agree(a, b)));
   });
 }
 
+function inSameClauses({ sentence, terms }: Match): Term[] {
+  return sentence.terms.filter(({ clause }) => terms.some((term) => term.clause === clause));
+}
+
 /** Items of a list do not combine, though a verb or a heading reaches along it. */
-function hangsTogether({ clauses }: Sentence, terms: Term[]): boolean {
+function hangsTogether({ sentence: { clauses }, terms }: Match): boolean {
   const [first, ...rest] = terms.toSorted((a, b) => a.item.start - b.item.start);
   const crossed = clauses.slice(
     clauses.indexOf(first!.clause) + 1,
@@ -87,11 +93,11 @@ function find(
   holds: (match: Match) => boolean,
 ): Match[] {
   const matches: Match[] = [];
-  for (const { id, wordings } of criteria) {
+  for (const { id, isCore, wordings } of criteria) {
     for (const sentence of sentences) {
       for (const wording of wordings) {
         for (const terms of placings(sentence, wording.required, meets)) {
-          const match = { id, wording, sentence, terms };
+          const match = { id, isCore, wording, sentence, terms };
           if (!keepsOrder(terms) || !holds(match)) continue;
           matches.push(match);
           break;
@@ -107,14 +113,21 @@ export function findActions(actions: Criterion[], sentences: Sentence[]): Match[
     actions,
     sentences,
     meetsAction,
-    ({ wording, sentence, terms }) =>
-      hangsTogether(sentence, terms) && !contradicts(wording, sentence, terms),
+    (match) => hangsTogether(match) && !contradicts(match.wording.optional, inSameClauses(match)),
   );
 }
 
 /** Words that do a wanted action are not also a harm: "topical steroid" against "steroids". */
-function isPartOfAction({ terms }: Match, actions: Match[]): boolean {
-  return actions.some((action) => terms.every((term) => action.terms.includes(term)));
+function isPartOfAction({ wording, terms }: Match, actions: Match[]): boolean {
+  const isAsExact = (action: Match, term: Term, at: number): boolean => {
+    const wanted = action.wording.required[action.terms.indexOf(term)];
+    return wanted !== undefined && isKindOf(wanted.concept, wording.required[at]!.concept);
+  };
+  return actions.some(
+    (action) =>
+      terms.every((term, at) => isAsExact(action, term, at)) ||
+      (action.terms.length > terms.length && terms.every((term) => action.terms.includes(term))),
+  );
 }
 
 /** "Alpha blocker, then beta blocker" puts a step after the one that makes it safe. */
@@ -127,7 +140,7 @@ function followsAction({ sentence, terms }: Match, actions: Match[]): boolean {
     clauses.slice(0, Math.max(then, 0)).includes(clause) &&
     isTreatment(concept) &&
     !isIn(concept, 'any routine care');
-  return actions.some((action) => action.terms.some(isEarlierTreatment));
+  return actions.some(({ isCore, terms }) => isCore && terms.some(isEarlierTreatment));
 }
 
 export function findHarms(harms: Criterion[], sentences: Sentence[], actions: Match[]): Match[] {

@@ -1,7 +1,9 @@
 import { splitSentences, type Clause } from './clauses.ts';
 import { tentativeClauses } from './conditions.ts';
+import { impliedBy, resolveSenses } from './implied.ts';
 import type { Item } from './items.ts';
-import { readStances, type Stance } from './stance.ts';
+import type { Stance } from './scope.ts';
+import { readStances } from './stance.ts';
 
 /** Something that a plan or a wording speaks of, and what it says of it. */
 export interface Term {
@@ -19,18 +21,27 @@ export interface Sentence {
 }
 
 export function readSentences(items: Item[]): Sentence[] {
-  return splitSentences(items).map((clauses) => {
+  return splitSentences(items).map((unresolved) => {
+    const clauses = unresolved.map(resolveSenses);
     const stances = readStances(clauses);
     const tentative = tentativeClauses(clauses);
     const terms = clauses.flatMap((clause) =>
       clause.items.flatMap((item) => {
-        const { concept } = item;
-        const stance = stances.get(item) ?? 'given';
-        return concept ? { concept, stance, tentative: tentative.has(clause), item, clause } : [];
+        if (!item.concept) return [];
+        const said = { stance: stances.get(item)!, tentative: tentative.has(clause), item, clause };
+        const concepts = new Set([item.concept, ...impliedBy(item, clause, clauses)]);
+        return [...concepts].map((concept) => ({ ...said, concept }));
       }),
     );
     return { clauses, terms };
   });
+}
+
+export const isImplied = ({ concept, item }: Term): boolean => concept !== item.concept;
+
+/** A run of clauses as the learner wrote it. */
+export function wordsOf(plan: string, clauses: Clause[]): string {
+  return plan.slice(clauses[0]!.items[0]!.start, clauses.at(-1)!.items.at(-1)!.end);
 }
 
 const LONGEST_QUOTE = 200;
@@ -47,7 +58,7 @@ export function quoteOf(plan: string, { clauses }: Sentence, terms: Term[]): str
     if (before >= 0) first = before;
     else last = Math.max(last, clauses.findIndex(hasCue));
   }
-  const whole = plan.slice(clauses[first]!.items[0]!.start, clauses[last]!.items.at(-1)!.end);
+  const whole = wordsOf(plan, clauses.slice(first, last + 1));
   if (whole.length <= LONGEST_QUOTE) return whole;
   const starts = terms.map(({ item }) => item.start);
   return plan.slice(Math.min(...starts), Math.max(...terms.map(({ item }) => item.end)));

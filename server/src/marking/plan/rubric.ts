@@ -1,11 +1,13 @@
 import type { Management } from '../../cases/schema.ts';
+import { CORE_WEIGHT } from '../scores.ts';
 import { itemsOfRubric } from './items.ts';
-import { isIn, isModifier, isNumber } from './lexicon.ts';
-import { readSentences, type Term } from './reading.ts';
+import { conceptOf, isIn, isModifier, isNumber } from './lexicon.ts';
+import { isImplied, readSentences, type Term } from './reading.ts';
 import { tokenise } from './tokens.ts';
 
 /** One way of saying an action, as the terms that a plan must hold. */
 export interface Wording {
+  text: string;
   required: Term[];
   /** A plan may leave these out, but not say otherwise: the "IV" of "IV antibiotics". */
   optional: Term[];
@@ -13,6 +15,8 @@ export interface Wording {
 
 export interface Criterion {
   id: string;
+  label: string;
+  isCore: boolean;
   wordings: Wording[];
 }
 
@@ -28,41 +32,51 @@ export interface Rubric {
 export const termsOf = (text: string): Term[] =>
   readSentences(itemsOfRubric(text)).flatMap(({ terms }) => terms);
 
-function actionWording(text: string): Wording {
-  const terms = termsOf(text);
-  const hasDrug = terms.some(({ concept }) => isIn(concept, 'any drug'));
-  const followsCondition = ({ item, clause }: Term): boolean =>
-    clause.items.slice(0, clause.items.indexOf(item)).some(({ role }) => role === 'condition');
-  // The numbers of "88-92%" are the point of it, and those of "for 5 days" are not.
-  const isTarget = (at: number): boolean =>
-    isNumber(terms[at]!.concept) &&
-    !isIn(terms.slice(at).find(({ concept }) => !isNumber(concept))?.concept ?? '', 'any unit');
-  const isOptional = (term: Term, at: number): boolean =>
-    (isModifier(term.concept) && !isTarget(at)) ||
-    followsCondition(term) ||
-    // "Lipids" will do for "check lipids", but "aspirin" not for "review aspirin".
-    (isIn(term.concept, 'any vague word') && !(hasDrug && isIn(term.concept, 'any check')));
-  const required = terms.filter((term, at) => !isOptional(term, at));
-  const standsWithout = required.some(
-    ({ concept }) =>
-      !isIn(concept, 'any vague word') &&
-      (!isIn(concept, 'any routine care') || isIn(concept, 'any drug')),
-  );
-  return standsWithout
-    ? { required, optional: terms.filter((term) => !required.includes(term)) }
-    : { required: terms, optional: [] };
+function isOptional(term: Term, terms: Term[]): boolean {
+  const { concept, item, clause } = term;
+  const before = clause.items.slice(0, clause.items.indexOf(item));
+  if (before.some(({ role }) => role === 'condition')) return true;
+  if (isNumber(concept)) {
+    // The numbers of "88-92%" are the point of it, and those of "for 5 days" are not.
+    const counted = terms.slice(terms.indexOf(term)).find((each) => !isNumber(each.concept));
+    return isIn(counted?.concept ?? '', 'any unit');
+  }
+  // "Lipids" will do for "check lipids", but "aspirin" not for "review aspirin".
+  const checksDrug =
+    isIn(concept, 'any check') && terms.some((each) => isIn(each.concept, 'any drug'));
+  return isModifier(concept) || (isIn(concept, 'any vague word') && !checksDrug);
+}
+
+function actionWordings(text: string): Wording[] {
+  const all = termsOf(text);
+  const terms = all.filter((term) => !isImplied(term));
+  const needed = terms.filter((term) => !isOptional(term, terms));
+  const required = needed.length ? needed : terms;
+  const wording = { text, required, optional: terms.filter((term) => !required.includes(term)) };
+  // Giving a thing up does what cutting it down would.
+  const [verb, ...rest] = required;
+  const givenUp =
+    verb?.concept === conceptOf('reduce') && rest.length > 0
+      ? [{ ...wording, required: rest.map((term) => ({ ...term, stance: 'withheld' as const })) }]
+      : [];
+  const implied = all.filter(isImplied).map((term) => ({ text, required: [term], optional: [] }));
+  return [wording, ...givenUp, ...implied];
 }
 
 /** Nobody is accused of a harm on part of its wording. */
-const harmWording = (text: string): Wording => ({ required: termsOf(text), optional: [] });
+const harmWordings = (text: string): Wording[] => [
+  { text, required: termsOf(text).filter((term) => !isImplied(term)), optional: [] },
+];
 
 function criteria(
-  entries: Record<string, { label: string; wordings: string[] }>,
-  read: (text: string) => Wording,
+  entries: Record<string, { label: string; weight?: number; wordings: string[] }>,
+  read: (text: string) => Wording[],
 ): Criterion[] {
-  return Object.entries(entries).map(([id, { label, wordings }]) => ({
+  return Object.entries(entries).map(([id, { label, weight, wordings }]) => ({
     id,
-    wordings: [...wordings, label].map(read).filter(({ required }) => required.length),
+    label,
+    isCore: weight === CORE_WEIGHT,
+    wordings: [...wordings, label].flatMap(read).filter(({ required }) => required.length),
   }));
 }
 
@@ -77,8 +91,8 @@ export function rubricOf(management: Management): Rubric {
   const wanted = [modelPlan, ...textsOf(Object.values(actions))];
   const texts = [...wanted, ...textsOf(Object.values(harmful))];
   const rubric = {
-    actions: criteria(actions, actionWording),
-    harms: criteria(harmful, harmWording),
+    actions: criteria(actions, actionWordings),
+    harms: criteria(harmful, harmWordings),
     words: new Set(texts.flatMap(tokenise).map(({ word }) => word)),
     concepts: new Set(wanted.flatMap(termsOf).map(({ concept }) => concept)),
   };

@@ -9,8 +9,10 @@ export interface Token {
 
 const PATTERNS = [
   // The number of a list item
-  String.raw`(?<item>(?<=^|[\n.;:]\s*|\s)\(?\d{1,2}\)|(?<=^\s*|\n\s*|[.;:]\s+)\d{1,2}\.(?!\d)|(?<=\s)[2-9]\.(?=\s+\p{L}))`,
+  String.raw`(?<item>(?<=^|[\n.;:]\s*|\s)\(?\d{1,2}\)|(?<=^\s*|\n\s*|[.;:]\s+)\d{1,2}\.(?!\d))`,
   String.raw`(?<word>\b(?:\p{L}\.)+\p{L}\b\.?|\b[dwr]/[cwvo]\b|\bf/u\b|\p{L}[\p{L}\p{M}\p{Cf}]*(?:['’‘]\p{L}+)?)`,
+  // Ward shorthand for time: 3/7, 2/52 and 6/12
+  String.raw`(?<period>(?<=\d)/(?:7|52|12)\b)`,
   // The dot of "H. pylori" and "Dr. Lee" ends no sentence.
   String.raw`(?<skip>(?<=(?<!vitamin|vit|hepatitis|hep)(?:^|\W)[hcepsn]|\b(?:dr|st|vs|approx|incl?|eg|ie))\.|(?<=\d),(?=\d{3})|(?<=\d):(?=\d)|(?<=\d)/)`,
   String.raw`(?<number>\d+(?:\.\d+)?)`,
@@ -30,8 +32,11 @@ const MARKS: Record<string, string> = {
   '±': '+/-',
 };
 
+const PERIODS: Record<string, string> = { '/7': 'days', '/52': 'weeks', '/12': 'months' };
+
 function wordOf(match: RegExpExecArray, text: string): string | undefined {
-  const { item, word, number, dash, mark } = match.groups!;
+  const { item, word, period, number, dash, mark } = match.groups!;
+  if (period) return PERIODS[period];
   if (word) return foldSpelling(splitWords(word).join(''));
   if (item) return '\n';
   if (dash) return /(^|\n)\s*$/.test(text.slice(0, match.index)) ? undefined : ':';
@@ -50,13 +55,16 @@ export function tokenise(text: string): Token[] {
 
 /** Words that the stemmer would confuse with another: "withdrawal" is not "withdraw". */
 const UNSTEMMED = new Set(
-  `ambulance avoidant consultant continuous contraindication definitive depending general initial
-  initially internal medical once positive preventer surgically withdrawal`.split(/\s+/),
+  `ambulance avoidant causes consultant continuous contraindication definitive depending general initial
+  initially internal makes medical once positive preventer surgically withdrawal worsens`.split(
+    /\s+/,
+  ),
 );
 
 /** What the inflections of a word share. Very short stems clash, as "one" and "on" would. */
 export function keyOf(word: string): string {
-  const singular = word.replace(/(?<!u)s$/, '');
+  if (UNSTEMMED.has(word)) return word;
+  const singular = word.replace(/s$/, '');
   if (UNSTEMMED.has(singular)) return singular;
   const stem = wordKey(word);
   return stem.length < 3 || word.endsWith('itis') ? word : stem;

@@ -1,0 +1,47 @@
+import type { Clause } from './clauses.ts';
+import type { Item } from './items.ts';
+import { conceptOf, isModifier, isNumber } from './lexicon.ts';
+import { isA } from './scope.ts';
+
+type Context = (before: Item[], after: Item[]) => boolean;
+
+/** Words whose sense depends on their neighbours: the sense, and when they take it. */
+const SENSES = new Map<string, [string, Context]>([
+  // "Correct Mg", not "40 mg"
+  ['mg', ['magnesium', (before) => !isNumber(before.at(-1)?.concept ?? '')]],
+  // "Refer to PT", not "reassure pt"
+  ['pt', ['physiotherapy', (before, after) => !after.length && !before.at(-1)?.concept]],
+  // "Home with advice", not "rest at home" or "home oxygen"
+  [
+    'home',
+    [
+      'discharge',
+      (before, [next]) =>
+        before.every(({ role }) => role === 'do' || role === 'be' || role === 'not') &&
+        (!next?.concept || isModifier(next.concept)),
+    ],
+  ],
+]);
+
+export function resolveSenses(clause: Clause): Clause {
+  const items = clause.items.map((item, at, all): Item => {
+    const [sense, applies] = SENSES.get(item.word) ?? [];
+    const { word, start, end } = item;
+    return sense && applies?.(all.slice(0, at), all.slice(at + 1))
+      ? { word, start, end, concept: conceptOf(sense) }
+      : item;
+  });
+  return { ...clause, items };
+}
+
+/** What an item amounts to in its place, without its being named. */
+export function impliedBy(item: Item, clause: Clause, sentence: Clause[]): string[] {
+  const isConditional = sentence.some(({ items }) => items.some(({ word }) => word === 'if'));
+  const isTimed = clause.items.some((each) => isA(each, 'any period', 'any hours'));
+  return [
+    // "Bring him back if he gets a fever", "If it spreads, go to A&E"
+    ...(isA(item, 'any way back') && isConditional ? ['safety-net'] : []),
+    // "R/v 1/52", "see him in two days"
+    ...(isA(item, 'any visit') && isTimed ? ['follow-up'] : []),
+  ].map(conceptOf);
+}
