@@ -75,7 +75,7 @@ answers:
   medication: I have chemotherapy every three weeks, the last ten days ago, and sickness tablets when I need them. | Chemotherapy ten days ago, and sickness tablets.
   medication-changes: Nothing's changed. I had my usual chemotherapy ten days ago. | Only the chemotherapy, ten days back.
   steroids: I get three days of steroids with each chemotherapy, the last ten days ago. They did say it lowers my resistance. | Only with my chemotherapy, ten days ago.
-  previous-care: I was at the unit for chemotherapy ten days ago. They gave me a number to ring, but I didn't like to bother them. | Nobody since my chemotherapy ten days ago.
+  previous-care: I was at the unit for chemotherapy ten days ago. They gave me a number to ring, but I didn't like to bother them. | No doctor since my chemotherapy ten days ago.
   surgery: I had a lump taken from my left breast four months ago. Then they put a PICC line in my right arm, which is still there. | A breast operation, and the PICC line in my arm.
   blood-exposure: No tattoos or transfusions. I do have a PICC line in my right arm, which was flushed this morning. | Only my PICC line, flushed this morning.
   local-swelling: The skin round the PICC line in my right arm has been a bit pink since yesterday. | It's a little pink by my PICC line.

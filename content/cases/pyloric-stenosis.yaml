@@ -272,7 +272,7 @@ management:
       penalty: 2
       why: It cannot open a fixed obstruction and has serious effects in infants.
       wordings: [domperidone, metoclopramide, erythromycin]
-  modelPlan: Admit, nil by mouth, with a nasogastric tube on free drainage. IV fluids with saline and glucose, adding potassium once he passes urine. Repeat gas and glucose until the chloride and bicarbonate are normal, on an apnoea monitor. Refer to paediatric surgery for pyloromyotomy once corrected. Tell his mother that it is not her fault and that the operation cures it.
+  modelPlan: Admit and keep nil by mouth. Pass a nasogastric tube for free drainage. IV fluids with saline and glucose, adding potassium once he passes urine. Repeat gas and glucose until the chloride and bicarbonate are normal, on an apnoea monitor. Refer to paediatric surgery for pyloromyotomy once corrected. Tell his mother that it is not her fault and that the operation cures it.
 
 hints:
   thinking:
