@@ -38,11 +38,15 @@ async function ensure({ label, output, inputs, settings = '' }, make) {
 
 /**
  * Output goes to standard error, which leaves standard output to the `bedside` command.
- * @param {string} command @param {string} [folder]
+ * @param {string} command
+ * @param {{ folder?: string, env?: NodeJS.ProcessEnv }} [options]
  */
-export function run(command, folder = '.') {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  execSync(command, { cwd: join(root, folder), env, stdio: ['ignore', 2, 2] });
+export function run(command, { folder = '.', env } = {}) {
+  execSync(command, {
+    cwd: join(root, folder),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    stdio: ['ignore', 2, 2],
+  });
 }
 
 export async function install() {
@@ -84,7 +88,7 @@ export async function buildWebApp() {
   };
   await ensure(step, () => {
     // Without --clear, Metro keeps the old value of a changed setting.
-    run('npx expo export --platform web --clear', 'app');
+    run('npx expo export --platform web --clear', { folder: 'app' });
     for (const file of filesUnder(join(root, 'app/dist'))) {
       if (!/\.(js|css|html|json|ttf|svg)$/.test(file)) continue;
       const contents = readFileSync(file);
