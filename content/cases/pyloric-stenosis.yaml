@@ -244,7 +244,7 @@ management:
     tube:
       label: Pass a nasogastric tube
       weight: 1
-      wordings: [nasogastric, NG tube, NGT, gastric decompression]
+      wordings: [nasogastric tube, NG tube, NGT, gastric decompression]
     fluids:
       label: Rehydrate intravenously
       weight: 2
@@ -272,7 +272,7 @@ management:
       penalty: 2
       why: It cannot open a fixed obstruction and has serious effects in infants.
       wordings: [domperidone, metoclopramide, erythromycin]
-  modelPlan: Admit and keep nil by mouth. Pass a nasogastric tube for free drainage. IV fluids with saline and glucose, adding potassium once he passes urine. Repeat gas and glucose until the chloride and bicarbonate are normal, on an apnoea monitor. Refer to paediatric surgery for pyloromyotomy once corrected. Tell his mother that it is not her fault and that the operation cures it.
+  modelPlan: Admit and keep nil by mouth. Insert an NG tube. IV fluids with saline and glucose, adding potassium once he passes urine. Repeat gas and glucose until the chloride and bicarbonate are normal, on an apnoea monitor. Refer to paediatric surgery for pyloromyotomy once corrected. Tell his mother that it is not her fault and that the operation cures it.
 
 hints:
   thinking:
