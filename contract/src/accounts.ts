@@ -21,6 +21,7 @@ const Email = z
   .string()
   .trim()
   .toLowerCase()
+  .normalize()
   .max(LIMITS.emailLength, { error: 'That email address is too long.', abort: true })
   .regex(z.regexes.unicodeEmail, 'Enter a valid email address.');
 
@@ -61,6 +62,24 @@ export const DeleteAccountBody = z.object({
 
 export const Provider = z.enum(['apple', 'google']);
 export type Provider = z.infer<typeof Provider>;
+
+/** An OAuth authorisation request with PKCE, in OAuth's own names. */
+export const ProviderStartQuery = z.object({
+  redirect_uri: z.string().max(500),
+  state: z.string().min(1).max(200),
+  code_challenge: z.base64url().length(43),
+});
+export type ProviderStartQuery = z.input<typeof ProviderStartQuery>;
+
+export const ProviderCallback = z.object({
+  state: z.string(),
+  code: z.string().optional(),
+  error: z.string().optional(),
+});
+export type ProviderCallback = z.input<typeof ProviderCallback>;
+
+export const ProviderCodeBody = z.object({ code: z.string(), codeVerifier: z.string() });
+export type ProviderCodeBody = z.input<typeof ProviderCodeBody>;
 
 export const PurchaseBody = z.discriminatedUnion('store', [
   z.object({ store: z.literal('sandbox'), planId: z.enum(PLAN_IDS) }),

@@ -8,6 +8,8 @@ export const LIMITS = {
   passwordMinLength: 8,
   passwordMaxLength: 200,
   emailLength: 254,
+  resetCodeLength: 8,
+  resetCodeMinutes: 15,
   searchLength: 100,
   requestTimeoutMs: 30_000,
 } as const;

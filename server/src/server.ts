@@ -1,5 +1,9 @@
 import type { FastifyInstance } from 'fastify';
+import { createProviders } from './accounts/providers/clients.ts';
+import { startAccountUpkeep } from './accounts/upkeep.ts';
 import { startScoring } from './attempts/scoring.ts';
+import { startRechecks } from './billing/recheck.ts';
+import { connectStores } from './billing/stores.ts';
 import { findCaseFiles, BUNDLED_CASES } from './cases/files.ts';
 import type { Config } from './config.ts';
 import { openDatabase } from './db/open.ts';
@@ -7,8 +11,10 @@ import { buildApp } from './http/app.ts';
 import { startJobs } from './jobs/queue.ts';
 import { loadBundledCases } from './library/bundled.ts';
 import { createCaseReader } from './library/case-reader.ts';
+import { createLimits } from './limits/limits.ts';
 import { loadModels } from './load-models.ts';
 import { createLogger } from './log.ts';
+import { lazy } from './marking/lazy.ts';
 import type { Services } from './services.ts';
 
 const MAINTENANCE_INTERVAL_MS = 30 * 60_000;
@@ -44,8 +50,22 @@ export async function createServer(config: Config, options: ServerOptions = {}):
   const jobs = await startJobs(database, log);
   const { patient, planJudge } = models;
   const readCase = createCaseReader(db);
-  const services: Services = { config, db, jobs, log, now, readCase, patient, planJudge };
+  const services: Services = {
+    config,
+    db,
+    jobs,
+    log,
+    now,
+    readCase,
+    patient,
+    planJudge,
+    limits: createLimits(config, db, log),
+    providers: createProviders(config),
+    stores: lazy(() => connectStores(config)),
+  };
   await startScoring(services);
+  await startAccountUpkeep(services);
+  startRechecks(services);
   if (maintain) jobs.every(MAINTENANCE_INTERVAL_MS, maintain);
 
   const app = await buildApp(services);

@@ -1,8 +1,11 @@
 import type { Logger } from 'pino';
+import type { Providers } from './accounts/providers/clients.ts';
+import type { Stores } from './billing/stores.ts';
 import type { Config } from './config.ts';
 import type { Db } from './db/database.ts';
 import type { Jobs } from './jobs/queue.ts';
 import type { CaseReader } from './library/case-reader.ts';
+import type { Limits } from './limits/limits.ts';
 import type { PlanJudge } from './marking/plan/judge.ts';
 import type { Patient } from './patient/turn.ts';
 
@@ -16,4 +19,7 @@ export interface Services {
   readCase: CaseReader;
   patient: Patient;
   planJudge: PlanJudge;
+  limits: Limits;
+  providers: Providers;
+  stores(): Promise<Stores>;
 }

@@ -11,7 +11,7 @@ import {
   StartBody,
   TurnReply,
 } from '@bedside/contract';
-import { DONE, IdParams as params, type Api } from '../http/api.ts';
+import { CALLS_MODEL, DONE, IdParams as params, type Api } from '../http/api.ts';
 import type { Services } from '../services.ts';
 import { askPatient, examine, orderTests, type Owned } from './actions.ts';
 import { commitDecision, saveProgress } from './decision.ts';
@@ -50,7 +50,7 @@ export function attemptRoutes(api: Api, services: Services): void {
 
   api.post(
     '/attempts/:id/messages',
-    { schema: { params, body: MessageBody, response: { 200: TurnReply } } },
+    { config: CALLS_MODEL, schema: { params, body: MessageBody, response: { 200: TurnReply } } },
     (request) => askPatient(services, owned(request), request.body),
   );
 
@@ -68,7 +68,7 @@ export function attemptRoutes(api: Api, services: Services): void {
 
   api.post(
     '/attempts/:id/decision',
-    { schema: { params, body: Decision, response: { 200: Attempt } } },
+    { config: CALLS_MODEL, schema: { params, body: Decision, response: { 200: Attempt } } },
     async (request) =>
       presentAttempt(services, await commitDecision(services, owned(request), request.body)),
   );

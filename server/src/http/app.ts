@@ -9,6 +9,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { providerRoutes } from '../accounts/providers/routes.ts';
 import { accountRoutes } from '../accounts/routes.ts';
 import { requireSession } from '../accounts/sessions.ts';
 import { attemptRoutes } from '../attempts/routes.ts';
@@ -17,6 +18,7 @@ import { hintRoutes } from '../hints/routes.ts';
 import { historyRoutes } from '../history/routes.ts';
 import { authoringRoutes } from '../library/authoring.ts';
 import { libraryRoutes } from '../library/routes.ts';
+import { limitRequests } from '../limits/requests.ts';
 import type { Services } from '../services.ts';
 import { studyRoutes } from '../studies/routes.ts';
 import { DONE, OPEN, type Api } from './api.ts';
@@ -28,6 +30,7 @@ const MAX_BODY_BYTES = 64 * 1024;
 
 const ROUTES = [
   accountRoutes,
+  providerRoutes,
   billingRoutes,
   libraryRoutes,
   authoringRoutes,
@@ -68,6 +71,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     loggerInstance: services.log as FastifyBaseLogger,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: sendError,
+    trustProxy: services.config.TRUST_PROXY,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -79,6 +83,8 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     contentSecurityPolicy: {
       directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'data:', 'blob:'] },
     },
+    // The sign-in window must still know its opener when it comes back from Apple or Google.
+    crossOriginOpenerPolicy: false,
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
   // Sessions travel in a header and never in a cookie, so another origin gains nothing.
@@ -87,9 +93,10 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
 
   await app.register(
     async (api: Api) => {
-      api.addHook('onRequest', requireSession(services));
+      api.addHook('onRequest', limitRequests(services, requireSession(services)));
       api.addHook('preHandler', refuseUnstorableText);
-      api.get('/health', { config: OPEN, schema: { response: { 200: Done } } }, async () => {
+      const config = { ...OPEN, unlimited: true };
+      api.get('/health', { config, schema: { response: { 200: Done } } }, async () => {
         await services.db.execute(sql`select 1`);
         return DONE;
       });

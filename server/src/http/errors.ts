@@ -22,7 +22,7 @@ function asRefusal(error: FastifyError): Refusal | undefined {
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = asRefusal(error);
   if (!refusal) request.log.error({ err: error, req: request }, 'request failed');
-  const { status, code, message } =
+  const { status, code, message, headers } =
     refusal ?? new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
-  void reply.status(status).send({ code, message });
+  void reply.status(status).headers(headers).send({ code, message });
 }
