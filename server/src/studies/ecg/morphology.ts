@@ -172,7 +172,9 @@ function applyRegional(shape: Shape, lead: Lead, findings: Findings): void {
   if (findings.s1q3t3 && lead === 'I') shape.qrs[2] = -0.55;
   if (strained) shape.qrs[1] = Math.max(shape.qrs[1], 0.55);
   if (strained || findings.qWaves?.includes(lead)) {
-    shape.qrs = [-0.42, shape.qrs[1] * (strained ? 1 : 0.55), shape.qrs[2]];
+    const [, r, s] = shape.qrs;
+    // Where the R wave was small to begin with, losing it leaves a QS complex.
+    shape.qrs = r < -s ? [-0.6, s, s * 0.55] : [-0.42, r * (strained ? 1 : 0.55), s];
   }
   // Pericarditis has an ST shape of its own, which a list of leads must not turn into an infarct's.
   if (findings.stElevation?.includes(lead) && !findings.pericarditis) {

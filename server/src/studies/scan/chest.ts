@@ -183,9 +183,9 @@ function slice(random: Random, findings: Findings, window: Window, throughHeart:
 export function drawChestCt({ findings }: PictureOf<'ct-chest'>, random: Random): Drawing {
   // The upper slice keeps only what reaches the level of the pulmonary arteries.
   const { consolidation, mass, cavity } = findings;
-  const upperZone = [consolidation, mass, cavity].some(
-    (lesion) => lesion && lesion.zone !== 'lower',
-  );
+  const upperZone =
+    findings.emphysema ||
+    [consolidation, mass, cavity].some((lesion) => lesion && lesion.zone !== 'lower');
   const atHila = upperZone
     ? findings
     : { ...findings, consolidation: undefined, mass: undefined, cavity: undefined };

@@ -93,7 +93,7 @@ function ovary(
       radius * (follicles > 6 ? 0.8 : 0.52),
       radius * (follicles > 6 ? 0.55 : 0.34),
     );
-    return oval(...place, follicles > 6 ? random(11, 15) : random(8, 19));
+    return oval(...place, follicles > 6 ? random(10, 13) : random(8, 19));
   });
   return walled(oval(...centre, radius, radius * 0.72), stroma, 62, 4) + fill(rim, FLUID);
 }
@@ -139,7 +139,7 @@ function adnexa(
     case 'torsion':
       return ovary(random, [0, 320], 225, 9, 54) + walled(oval(35, 315, 92, 76), FLUID, 66, 4);
     case 'polycystic':
-      return ovary(random, CENTRE, 150, 18, 52);
+      return ovary(random, CENTRE, 165, 22, 52);
     case undefined:
       return ovary(random, CENTRE, follicles ? 95 : 62, follicles);
   }
