@@ -11,6 +11,11 @@ setting: Emergency department, 23:20
 briefing: Brought in by a friend. She is hunched in the chair with a hand over one side of her face.
 vitals: {heartRate: 88, bloodPressure: 164/90, respiratoryRate: 18, oxygenSaturation: 98, temperature: 36.7}
 
+topics:
+  glasses:
+    name: Glasses and past eye trouble
+    examples: [Do you wear glasses?, Do you wear contact lenses?, Are you long-sighted or short-sighted?, Are you long sighted?, Any previous eye problems?, When did you last see an optician?]
+
 symptoms:
   eye-pain:
     answer: Yes. My eye. It's agony. | My eye hurts so much.
@@ -82,7 +87,7 @@ answers:
   diabetes: Not diabetic. They checked. | No.
   blood-pressure: Normal, usually. | Never been high.
   surgery: No operations. None on my eyes. | None.
-  previous-care: Optician, three years ago. Very long-sighted, he said. Nobody since. | Just the optician. I'm long-sighted.
+  previous-care: Optician, three years ago. Very long-sighted, he said. And the GP last month, about my feet. | The GP for my feet. The optician, as I'm long-sighted.
   medication: Amitriptyline at night, for my feet. Started a month ago. | Only amitriptyline.
   medication-changes: The amitriptyline's new. A month. | Started amitriptyline.
   supplements: Only paracetamol tonight. | Nothing else.
@@ -101,6 +106,7 @@ answers:
   sexual-history: No partner. Widowed. | Nobody.
   travel: Not been away. | No travel.
   immunisation: Had all my jabs. | Up to date.
+  glasses: Thick glasses. I'm very long-sighted. No contact lenses, and no eye disease I know of. | Glasses only. Very long-sighted.
 
 findings:
   blurred:
@@ -160,7 +166,7 @@ findings:
   hypermetropia:
     label: Very long-sighted
     weight: 1
-    topics: [medical-history, previous-care]
+    topics: [medical-history, previous-care, glasses]
     tells: [long-sighted]
     why: A short eye has a shallow front chamber and a narrow angle.
     question: Do you have any medical conditions or past eye problems?
@@ -174,7 +180,7 @@ findings:
     why: Narrow angles run in families.
     question: Do any illnesses run in your family?
     nudge: Ask about her relatives' health.
-    direction: Anatomy is inherited.
+    direction: Several eye conditions run in families.
 
 examination:
   general: {finding: "Distressed and retching. No rash. Temporal arteries pulsatile and not tender."}
@@ -267,7 +273,7 @@ management:
       penalty: 1
       why: Darkness dilates the pupil.
       wordings: [eye patch, dark room, pad the eye]
-  modelPlan: Call ophthalmology now. Lie her flat in a lit room. Give acetazolamide 500 mg IV, with timolol, apraclonidine and pilocarpine 2% drops. Analgesia and ondansetron. Stop amitriptyline. Recheck the pressure within an hour. Once the cornea clears, she needs laser iridotomy to both eyes.
+  modelPlan: Call ophthalmology now. Lie her flat in a lit room. Give acetazolamide 500 mg IV, with timolol, apraclonidine and pilocarpine drops. Analgesia and ondansetron. Stop amitriptyline. Recheck the pressure within an hour. Once the cornea clears, she needs laser iridotomy to both eyes.
 
 hints:
   thinking:

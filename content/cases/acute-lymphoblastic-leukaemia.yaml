@@ -11,6 +11,11 @@ setting: Paediatric assessment unit, 14:30
 briefing: Brought by her grandmother, who looks after her on weekdays. Her mother is on her way from work. Isla is quiet and holds a toy rabbit.
 vitals: {heartRate: 132, bloodPressure: 96/56, respiratoryRate: 26, oxygenSaturation: 98, temperature: 37.6}
 
+topics:
+  glass-test:
+    name: Whether the rash fades
+    examples: [Does the rash blanch?, Does the rash fade when you press it?, Have you done the glass test?, Is it non-blanching?, Does it fade with a glass?]
+
 symptoms:
   rash:
     answer: Yes, she has these little spots, and I don't like the look of them. | She's got spots, dear, yes.
@@ -122,12 +127,13 @@ answers:
   support: We're a close family. | There's plenty of us to help.
   diet: She used to eat everything, meat and greens too. | A good diet, until lately.
   travel: She's not been abroad. | No travel.
+  glass-test: I pressed a tumbler on them and they stayed put. Tiny flat pinpricks, they are. | The little pinpricks don't fade at all.
 
 findings:
   petechiae:
     label: Flat, non-blanching pinpoint spots
     weight: 2
-    topics: [rash.character]
+    topics: [rash.character, glass-test]
     tells: [pinpricks]
     why: Flat petechiae suggest too few platelets, and unexplained ones need same-day assessment.
     question: What do the spots look like?
@@ -141,7 +147,7 @@ findings:
     why: Bruises away from bony points mean a bleeding disorder or abuse, and a blood count comes first.
     question: Has she been bruising easily?
     nudge: Ask gently about other marks on her skin.
-    direction: A carer may be afraid to bring this up unless you do.
+    direction: Spots may be one part of a wider tendency, and carers do not always link the two.
   mucosal:
     label: Mucosal bleeding
     weight: 1
@@ -152,7 +158,7 @@ findings:
     nudge: Ask whether she has bled, from the nose for instance.
     direction: It shows whether the problem goes beyond the skin.
   tired:
-    label: A month of worsening tiredness
+    label: So tired that she naps again
     weight: 2
     topics: [fatigue, child-behaviour]
     tells: [naps]
@@ -161,7 +167,7 @@ findings:
     nudge: Ask about her energy over recent weeks.
     direction: The illness may be older than the spots.
   pallor:
-    label: Increasing pallor
+    label: Marked pallor
     weight: 2
     topics: [colour-change]
     tells: [as paper]
@@ -186,7 +192,7 @@ findings:
     why: Without working neutrophils, last night's fever must be treated as sepsis.
     question: Has she had a fever?
     nudge: Ask whether she has been feverish at home.
-    direction: One normal reading here does not tell you about last night.
+    direction: A single reading here says little about the days before.
   nodes:
     label: Lumps in the neck
     weight: 1
@@ -263,6 +269,16 @@ tests:
   ct-staging:
     inappropriate: It adds radiation and nothing to the diagnosis.
     report: Enlarged liver, spleen and peripheral nodes. No mediastinal mass.
+  ultrasound-neck:
+    reasonable: It shows the nature of the nodes, though the blood count matters more.
+    report: Many enlarged, rounded nodes on both sides. No abscess. Thyroid normal.
+  ct-abdomen-pelvis:
+    inappropriate: Ultrasound shows the same without radiation.
+    report: The liver and spleen are enlarged. No mass or collection.
+  knee-xray:
+    reasonable: It is a fair test for leg pain, though the count matters more.
+    report: Faint lucent bands across the metaphyses. No fracture or effusion.
+    picture: none
 reasonableTests: [urate, ldh, group-and-save, crossmatch, fibrinogen, reticulocytes, ebv-test, cmv-serology, meningococcal-pcr, ferritin, b12-folate, urine-culture, direct-antiglobulin]
 
 diagnosis:

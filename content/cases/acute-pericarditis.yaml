@@ -72,7 +72,7 @@ answers:
   medical-history: I've no conditions. No kidney or stomach trouble, nothing. | I'm normally healthy.
   surgery: I've had no operations. | None.
   medication: I'm not on any medication. | Nothing regular.
-  supplements: I've only had paracetamol and an antacid. | Just those two from the chemist.
+  supplements: I've only had paracetamol and an antacid. | Just paracetamol and an antacid from the chemist.
   anti-inflammatories: I haven't tried ibuprofen. It's never upset me before. | Not this time.
   allergies: I've no allergies. | None.
   previous-care: I only spoke to the GP on the phone. | No tests yet.
@@ -193,7 +193,7 @@ tests:
     inappropriate: The ST changes fit no one artery and the troponin is normal after two days.
   ctpa:
     inappropriate: He has no hypoxia or risk factor, and the ECG explains the pain.
-reasonableTests: [chest-xray, d-dimer, respiratory-virus-swab, creatine-kinase, bnp, ana, blood-cultures]
+reasonableTests: [chest-xray, d-dimer, respiratory-virus-swab, creatine-kinase, bnp, ana, blood-cultures, throat-swab, rheumatoid-factor, igra]
 
 diagnosis:
   title: Acute pericarditis

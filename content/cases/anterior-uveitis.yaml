@@ -11,6 +11,14 @@ setting: Eye casualty, 09:50
 briefing: Sent by a pharmacist. He came on the bus and is otherwise going about his day.
 vitals: {heartRate: 72, bloodPressure: 122/76, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.7}
 
+topics:
+  contact-lenses:
+    name: Contact lenses and glasses
+    examples: [Do you wear contact lenses?, Do you use contacts?, Do you wear glasses?, Do you sleep in your lenses?]
+  eye-history:
+    name: Past eye trouble
+    examples: [Any previous eye problems?, Have you had trouble with your eyes before?, Any history of eye disease?]
+
 symptoms:
   eye-pain:
     answer: Yes, my eye's pretty sore. | One eye hurts, yes.
@@ -24,7 +32,7 @@ symptoms:
     timing: It's there all the time. | Constant.
     progression: It's a bit worse each day. | Gradually worsening.
     aggravating: Bright light really hurts, and so does focusing up close. | Bright light, and reading.
-    relieving: Sunglasses and a dim room. | Keeping the curtains drawn.
+    relieving: Sunglasses and a dim room. Bright light really hurts. | Keeping the curtains drawn.
     treatments-tried: I've used chloramphenicol drops from the chemist for two days. No change. | Antibiotic drops, which haven't helped.
     previous-episodes: I had something similar two years ago, in the other eye. I was abroad, and got drops that made the pupil huge. | Once, in the other eye.
   photophobia:
@@ -65,7 +73,7 @@ answers:
   nausea-vomiting: I haven't felt sick. | No nausea.
   fever: I've had no fever. | None.
   neck-stiffness: My neck's fine. | No neck trouble.
-  joint-pain: My knees, hands and so on are fine. | No pain in my limbs.
+  joint-pain: My knees, hands and so on are fine. It's only my lower back, which is stiff every morning. | Nothing in my limbs, just the stiff back.
   rash: I've no rash or psoriasis. | My skin's clear.
   mouth: I don't get mouth ulcers or cold sores. | Neither.
   diarrhoea: I've had no diarrhoea or blood. | My gut's fine.
@@ -100,12 +108,14 @@ answers:
   immunisation: I'm up to date with vaccines. | All done.
   driving: I drive, but not this week. | Normally, yes.
   itch: Nothing's itchy, the eye or my skin. | No itching.
+  contact-lenses: I've never worn contact lenses, and I don't need glasses. | No contact lenses or glasses, ever.
+  eye-history: I had something similar in the other eye two years ago. It cleared with drops. | Just one attack, in the other eye.
 
 findings:
   photophobia:
     label: Marked photophobia
     weight: 3
-    topics: [photophobia, eye-pain.aggravating]
+    topics: [photophobia, eye-pain.aggravating, eye-pain.relieving]
     tells: [bright light]
     why: An inflamed iris hurts whenever it constricts, even when light enters the other eye.
     question: Are you sensitive to light?
@@ -141,16 +151,16 @@ findings:
   recurrent:
     label: A similar attack in the other eye
     weight: 1
-    topics: [eye-pain.previous-episodes]
+    topics: [eye-pain.previous-episodes, eye-history]
     tells: [other eye]
     why: Attacks that alternate between the eyes are typical of HLA-B27 disease.
     question: Have you had anything like this before?
     nudge: Ask whether this is the first time.
     direction: A recurrence would justify looking for an underlying cause.
   back:
-    label: Years of inflammatory back pain
+    label: Lower back stiff every morning
     weight: 3
-    topics: [back-pain, stiffness]
+    topics: [back-pain, stiffness, joint-pain]
     tells: [every morning]
     why: Morning stiffness that eases with exercise suggests undiagnosed axial spondyloarthritis.
     question: Do you get any back pain?
@@ -166,13 +176,13 @@ findings:
     nudge: Ask about his parents' health.
     direction: Some inflammatory conditions share an inherited marker.
   no-lenses:
-    label: No injury or contact lenses
+    label: Has never worn contact lenses
     weight: 1
-    topics: [injury]
+    topics: [injury, contact-lenses]
     tells: [contact lenses]
-    why: Either would raise the chance of a corneal ulcer, which steroids make worse.
-    question: Have you injured the eye at all?
-    nudge: Ask whether anything could have hurt the eye.
+    why: Lenses or an injury would raise the chance of a corneal ulcer, which steroids make worse.
+    question: Do you wear contact lenses?
+    nudge: Ask about anything that he puts in the eye, or that could have hurt it.
     direction: Damage to the cornea gives similar symptoms and needs the opposite treatment.
 
 examination:
@@ -238,7 +248,7 @@ rivals:
     against: {exam.eyes: A small pupil and clear cornea, test.tonometry: Normal pressure}
   - title: Keratitis
     for: {finding.photophobia: Pain with photophobia}
-    against: {finding.no-lenses: No lenses or injury, test.slit-lamp: No staining}
+    against: {finding.no-lenses: No contact lenses, test.slit-lamp: No staining}
 
 management:
   actions:

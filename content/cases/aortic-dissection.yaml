@@ -11,6 +11,11 @@ setting: Emergency department, 16:05
 briefing: Brought from home by his neighbour. He cannot get comfortable on the trolley. The nurse asks whether you want the usual chest pain drugs drawn up.
 vitals: {heartRate: 102, bloodPressure: 188/84, respiratoryRate: 22, oxygenSaturation: 97, temperature: 36.7}
 
+topics:
+  connective-tissue:
+    name: Connective tissue disease
+    examples: [Do you have Marfan's?, Do you have Marfan syndrome?, Any connective tissue disorders?, Do you have Ehlers-Danlos?]
+
 symptoms:
   chest-pain:
     answer: God, yes. It's my chest. | The pain's in my chest. It's terrible.
@@ -25,7 +30,7 @@ symptoms:
     progression: A shade less at the front now. But it's travelled, to between the shoulder blades. | It's shifted to the shoulder blades.
     aggravating: Nothing makes it worse. It couldn't be. | It's the same whatever I do.
     relieving: Nothing eases it. I've tried every way of sitting. | Nothing at all.
-    pleuritic: A deep breath doesn't alter it. | Same in or out.
+    pleuritic: A deep breath doesn't alter it. | Same breathing in or out.
     positional: Forward, back, makes no odds. | No position helps.
     exertional: Keeping still doesn't help. | It's just as bad at rest.
     meal-related: Nothing to do with food. | I'd not been eating.
@@ -78,15 +83,15 @@ answers:
   anxiety: Not normally anxious. Terrified now. | Only today.
   exercise-tolerance: Normally I walk three miles, no bother. | Miles, until today.
   medical-history: High blood pressure, fifteen years. Badly controlled, they say. Nothing else. | Only high blood pressure.
-  blood-pressure: Yes, high blood pressure. It was 180 at the last check. | High blood pressure, for years.
+  blood-pressure: High blood pressure, for years. It was 180 at the last check. | High blood pressure, for years.
   heart-history: No heart trouble. No stroke. | None.
   diabetes: Not diabetic. | No diabetes.
   cholesterol: Cholesterol was borderline. Not treated. | A bit up.
   surgery: No operations. | Never had one.
   previous-care: Not seen the GP for a year. Never had a scan. | No recent check-ups.
   medication: Meant to take ramipril and amlodipine. I gave them up six months ago. | Two tablets, but I gave them up.
-  adherence: I gave them up, the tablets. Six months ago. I felt fine without. | I gave them up.
-  medication-changes: Only that I gave them up, my own tablets. Six months back. | I gave them up myself.
+  adherence: I don't take my tablets. Gave them up six months ago. Felt fine without. | Not had a tablet in six months.
+  medication-changes: Nothing new. I had two tablets, and gave them up six months back. | Stopped my tablets myself. Nothing new.
   blood-thinners: No blood thinners. No aspirin. | None.
   allergies: No allergies. | None I know of.
   family-history: My father dropped dead at fifty-nine. A burst artery in the chest, they said. | Dad died of a burst artery.
@@ -103,6 +108,7 @@ answers:
   immunisation: Jabs are up to date. | Had them all.
   sexual-history: Nobody since my wife died. | No partner.
   driving: I drive. Not today. | Yes, a car.
+  connective-tissue: No Marfan's or anything like it. Not that I've been told. | Never been told I've anything of that sort.
 
 findings:
   abrupt:
@@ -245,12 +251,12 @@ tests:
   ct-coronary-angiogram:
     inappropriate: It covers too little of the aorta to plan surgery.
     report: Patent coronary arteries. A flap is seen in the aortic root.
-reasonableTests: [troponin, d-dimer, crossmatch, fibrinogen, fast-scan, ultrasound-aorta, amylase, lipase, abg]
+reasonableTests: [troponin, d-dimer, crossmatch, fibrinogen, fast-scan, ultrasound-aorta, amylase, lipase, abg, bnp]
 
 diagnosis:
   title: Aortic dissection
   code: I71.0
-  synonyms: [type A dissection, thoracic aortic dissection, acute aortic dissection, Stanford type A aortic dissection, dissecting aortic aneurysm, acute aortic syndrome]
+  synonyms: [type A dissection, thoracic aortic dissection, acute aortic dissection, Stanford type A aortic dissection, dissecting aortic aneurysm, acute aortic syndrome, thoracic dissection]
   giveaways: [dissection, aorta, aortic, false lumen]
   for:
     finding.abrupt: Worst at the very start
@@ -314,4 +320,4 @@ hints:
   examinationDone: One lesion has reached both a heart valve and the supply to one arm. Think what lies between them.
   investigationsDone: The tracing shows years of strain but no blocked artery. On the scan, count the channels in the great vessel and note where they begin.
 
-teaching: Ask how fast every severe chest pain reached its peak. Abrupt, migrating pain, or pain with a limb or neurological deficit, is aortic dissection until CT shows otherwise. A small troponin rise must not lead to antithrombotics. Type A needs emergency surgery; meanwhile control the pain, and give a beta blocker before any vasodilator.
+teaching: Ask how fast every severe chest pain reached its peak. Abrupt, migrating pain, or pain with a limb or neurological deficit, is aortic dissection until CT shows otherwise. A small troponin rise must not lead to antithrombotics. Type A needs emergency surgery; meanwhile control the pain, and give a beta blocker before any vasodilator, cautiously if the aortic valve is leaking badly.

@@ -11,6 +11,11 @@ setting: GP surgery, 10:40
 briefing: A same-day appointment. She walks in unaided and sits down very carefully.
 vitals: {heartRate: 80, bloodPressure: 134/80, respiratoryRate: 14, oxygenSaturation: 98, temperature: 36.6}
 
+topics:
+  spinning:
+    name: Spinning or faintness
+    examples: [Does the room spin?, Is the room spinning?, Does the room go round?]
+
 symptoms:
   dizziness:
     answer: Yes, I keep having these awful dizzy spells. | I get terribly dizzy.
@@ -53,7 +58,7 @@ answers:
   numbness: I've no numbness or tingling. | None.
   speech: My speech hasn't been slurred. | I'm talking normally.
   double-vision: I've not seen double. | No double vision.
-  vision: Things whirl past during a spell, but my sight's fine otherwise. | My eyesight's normal.
+  vision: Everything's a blur during a spell, but my sight's fine otherwise. | My eyesight's normal.
   swallowing: I can swallow normally. | No trouble.
   fainting: I've never blacked out. | No faints.
   palpitations: My heart doesn't race beforehand. | No palpitations.
@@ -90,12 +95,13 @@ answers:
   travel: I've not been away since last summer. | No recent trips.
   immunisation: I've had all my jabs. | Up to date.
   breathlessness: I'm not short of breath. | My breathing's fine.
+  spinning: Yes, the whole room spins. It's not a faint feeling. | It all spins round, like a fairground ride.
 
 findings:
   vertigo:
     label: True spinning vertigo
     weight: 2
-    topics: [dizziness.character]
+    topics: [dizziness.character, spinning]
     tells: [spins]
     why: An illusion of movement points to the vestibular system rather than the circulation.
     question: What does the dizziness feel like?
@@ -111,13 +117,13 @@ findings:
     nudge: Get her to time a single spell.
     direction: Duration is the most useful single fact about dizziness.
   positional:
-    label: Provoked by rolling over or looking up
+    label: Provoked by rolling over in bed
     weight: 3
     topics: [dizziness.positional, dizziness.aggravating, dizziness.trigger]
     tells: [roll over, rolling over, rolled over]
     why: Rolling in bed moves the head against gravity without changing the blood pressure.
     question: What brings the dizziness on?
-    nudge: They may not be as random as she thinks. Ask what sets one off.
+    nudge: Ask what sets a spell off.
     direction: Provoked and spontaneous spells have different causes.
   hearing:
     label: Hearing normal
@@ -154,7 +160,7 @@ findings:
     why: Minor head trauma can dislodge otoconia.
     question: Have you had any injury to your head?
     nudge: Ask about recent bumps.
-    direction: A small jolt can upset a delicate mechanism.
+    direction: Any new dizziness should prompt a question about the head.
 
 examination:
   cranial-nerves:

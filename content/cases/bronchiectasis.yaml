@@ -11,6 +11,11 @@ setting: Outpatient clinic, 11:20
 briefing: Referred by a new GP for an opinion on her cough. She looks well, and has a box of tissues in her handbag.
 vitals: {heartRate: 80, bloodPressure: 126/78, respiratoryRate: 16, oxygenSaturation: 96, temperature: 36.8}
 
+topics:
+  chest-infections:
+    name: Chest infections
+    examples: [Do you get many chest infections?, How often do you get infections?, How many chest infections do you get a year?, Do you get recurrent infections?, How often do you have flare-ups?]
+
 symptoms:
   cough:
     answer: Do I cough! They know me by it in the library. | Oh yes, I'm a champion cougher.
@@ -52,7 +57,7 @@ symptoms:
 answers:
   complaint: It's this wretched cough. My new GP said, has nobody ever looked into this? And I said, do you know, they haven't. | I'm thoroughly fed up with coughing.
   tell-more: I'd come to think it was just me, like having big feet. But it does get me down. | I've put up with it, and I'd like to stop.
-  ideas: I was told asthma, and then smoker's lung, which I thought was a cheek. | I've been told all sorts.
+  ideas: I was told asthma, and then just a weak chest, whatever that means. | I've been told all sorts.
   concerns: I don't want to end up on oxygen. And I'm worried the medicines will stop working. | That it'll keep getting worse.
   expectations: A name for it, and something I can do myself. | I'd like a proper diagnosis.
   impact: I've left the choir, and I sit at the ends of rows. | It's spoiled my social life.
@@ -101,10 +106,11 @@ answers:
   exercise: I walk, and I garden. | Walking, mostly.
   travel: Only Portugal, last year. I was born in Bradford. | Nowhere exotic.
   driving: I drive, yes. | I've a little car.
+  chest-infections: Oh, one chest infection after another. Four or five a year, and each needs antibiotics. | Four or five a year, regular as the seasons.
 
 findings:
   years:
-    label: Daily cough for fifteen years
+    label: Has coughed for fifteen years
     weight: 1
     topics: [cough.onset]
     tells: [fifteen years]
@@ -124,7 +130,7 @@ findings:
   infections:
     label: Four or five chest infections a year
     weight: 3
-    topics: [recent-illness, antibiotics, previous-care]
+    topics: [recent-illness, antibiotics, previous-care, chest-infections]
     tells: [four or five]
     why: Damaged airways cannot clear bacteria. Three or more flares a year call for specialist prevention.
     question: Have you needed antibiotics recently?
@@ -138,7 +144,7 @@ findings:
     why: Severe childhood infection is a leading identifiable cause.
     question: Have you had any serious illnesses in the past?
     nudge: Take her past history right back to childhood.
-    direction: Growing lungs can be marked for life.
+    direction: A long illness may have its roots a long way back.
   never-smoked:
     label: Has never smoked
     weight: 2
@@ -188,7 +194,7 @@ tests:
     picture: {bronchiectasis: true}
   sputum-culture:
     essential: It guides antibiotics and looks for Pseudomonas.
-    nudge: She has plenty to spare, so find out what grows in it.
+    nudge: Find out what is growing in her airways.
     report: Haemophilus influenzae, sensitive to amoxicillin and doxycycline. No Pseudomonas.
   spirometry:
     essential: It measures airflow obstruction and gives a baseline.
@@ -206,6 +212,10 @@ tests:
   ctpa:
     inappropriate: Nothing suggests an embolus.
     report: No embolus. Dilated, thick-walled airways in both lower lobes.
+    picture: {bronchiectasis: true}
+  ct-aorta:
+    inappropriate: Nothing suggests the aorta.
+    report: Normal aorta. Dilated, thick-walled airways in both lower lobes.
     picture: {bronchiectasis: true}
 reasonableTests: [specific-ige, sputum-tb, sweat-test, alpha-1-antitrypsin, rheumatoid-factor, anti-ccp, ana, anca, protein-electrophoresis, feno, peak-flow, gas-transfer]
 
@@ -240,7 +250,7 @@ management:
     flares:
       label: Treat flares with up to 14 days of an antibiotic chosen by culture
       weight: 3
-      wordings: [antibiotics for exacerbations, rescue pack, rescue antibiotics, culture-guided antibiotics, amoxicillin, doxycycline, standby antibiotics]
+      wordings: [antibiotics for exacerbations, rescue pack, rescue antibiotics, culture-guided antibiotics, amoxicillin, doxycycline, standby antibiotics, antibiotics for flares]
     prophylaxis:
       label: Consider a long-term macrolide if flares continue
       weight: 2
@@ -276,7 +286,7 @@ hints:
     - {needs: [finding.sputum], leadsTo: finding.never-smoked, text: "So much phlegm is usually blamed on one habit. Check that she has it."}
     - {needs: [finding.infections], leadsTo: finding.childhood, text: "Airways that keep getting infected were damaged at some time. Ask when that might have been."}
   historyDone: An early injury, then decades of phlegm and infection without tobacco. Think of a cycle in which each feeds the other.
-  examinationDone: Crackles that move with a cough are secretions, and her fingers rule out the two labels that she has been given.
+  examinationDone: Crackles that move with a cough are secretions, and her fingers argue against the commoner airway diseases.
   investigationsDone: Compare each airway on the scan with the artery beside it. They should be about the same size.
 
 teaching: Daily purulent sputum with recurrent infections, especially in a never-smoker, is bronchiectasis until CT says otherwise. Look for treatable causes with immunoglobulins and tests for Aspergillus allergy. Airway clearance is the foundation of treatment. Culture sputum regularly, because Pseudomonas changes both antibiotics and outlook.

@@ -11,6 +11,14 @@ setting: Children's emergency department, 21:15
 briefing: Brought in by his mother on a December evening. He is awake on her lap, and she has not taken her eyes off him.
 vitals: {heartRate: 158, bloodPressure: 86/50, respiratoryRate: 62, oxygenSaturation: 89, temperature: 37.9}
 
+topics:
+  choking:
+    name: Choking
+    examples: [Has he choked on anything?, Any choking episodes?, Could he have inhaled something?]
+  stopped-breathing:
+    name: Stopping breathing
+    examples: [Has he stopped breathing at all?, Does he ever stop breathing?, Did he stop breathing?, Has his breathing ever stopped?]
+
 symptoms:
   cough:
     answer: Yes, he's coughing and coughing, poor little thing. | He's got a horrible cough.
@@ -107,6 +115,8 @@ answers:
   diet: He's only on formula. We haven't started solids. | Just formula milk.
   recent-food: He had two ounces of formula at seven. | A little milk at seven.
   travel: He's never been abroad. | We've not been away.
+  choking: He hasn't choked on anything. He only has milk, and he's never out of my sight. | No, there's been no choking.
+  stopped-breathing: He's never stopped breathing. There have been no pauses, and I've been watching. | No pauses at all, thank goodness.
 
 findings:
   coryza:
@@ -157,14 +167,14 @@ findings:
   no-apnoea:
     label: No apnoeas
     weight: 1
-    topics: [snoring]
+    topics: [snoring, stopped-breathing]
     tells: [pauses]
     why: Apnoea is a red flag that calls for critical care review.
     question: Has he had any pauses in his breathing when asleep?
     nudge: Ask whether his breathing has ever stopped, even briefly, in his sleep.
     direction: Young babies can show one danger sign that older children do not.
   term:
-    label: Born at term and previously well
+    label: Born at term
     weight: 1
     topics: [birth-history]
     tells: [full term]
@@ -202,18 +212,17 @@ values: {crp: 9, ph: 7.36, pco2: 5.8}
 
 tests:
   respiratory-virus-swab:
-    essential: The diagnosis is clinical, but a swab guides isolation on the ward.
-    nudge: He needs almost no tests. Think which one would help the ward to place him safely.
+    reasonable: The diagnosis is clinical, but a swab helps the ward to place him safely.
     report: Respiratory syncytial virus detected. Influenza, SARS-CoV-2 and pertussis not detected.
   chest-xray:
     inappropriate: Patchy changes mimic pneumonia and lead to needless antibiotics.
     report: Both lungs are overinflated, with mild perihilar streaking. No lobar consolidation.
-    picture: {hyperinflation: both}
+    picture: none
   blood-cultures:
     inappropriate: He has a typical viral illness with only a mild fever.
   abg:
     inappropriate: An arterial stab is painful. A capillary gas is enough if he tires.
-reasonableTests: [capillary-ketones]
+reasonableTests: [capillary-ketones, urine-culture]
 
 diagnosis:
   title: Bronchiolitis
@@ -265,10 +274,10 @@ management:
       wordings: [safety-net, reassure parents, smoke-free, smoking cessation, parent education]
   harmful:
     drugs:
-      label: Giving bronchodilators or steroids
+      label: Giving bronchodilators, steroids or antibiotics
       penalty: 1
-      why: They do not help at this age and have side effects.
-      wordings: [salbutamol, ipratropium, prednisolone, dexamethasone]
+      why: They do not help in this illness and have side effects.
+      wordings: [salbutamol, ipratropium, prednisolone, dexamethasone, amoxicillin]
     discharge:
       label: Sending him home tonight
       penalty: 3
@@ -283,6 +292,6 @@ hints:
     - {needs: [finding.feeding], leadsTo: exam.hydration, text: "His intake has dropped. See for yourself what that has done to him."}
   historyDone: It began in the nose and moved down over several days. His intake and output tell you whether he can go home.
   examinationDone: The signs are everywhere rather than in one lobe, so think of the smallest airways.
-  investigationsDone: The swab names a winter virus. His age and chest signs name the illness.
+  investigationsDone: No test is needed. His age and chest signs name the illness, and his saturations and feeding decide the treatment.
 
 teaching: Under one year, coryza followed by cough, recession and widespread crackles or wheeze is bronchiolitis, and it peaks on days three to five. Admit for apnoea, persistent hypoxia, severe distress or intake below half to three-quarters of normal. Treatment is oxygen and feeding support. X-rays, antibiotics, bronchodilators and steroids do not help.

@@ -11,6 +11,14 @@ setting: Acute medical unit, 15:00
 briefing: Referred by his GP with "confusion, query urine infection". He smiles politely and leaves the talking to his daughter.
 vitals: {heartRate: 68, bloodPressure: 156/82, respiratoryRate: 14, oxygenSaturation: 97, temperature: 36.5, gcs: 14}
 
+topics:
+  fluctuation:
+    name: Whether it fluctuates
+    examples: [Does it fluctuate?, Is it fluctuating?, Does he have lucid spells?]
+  usual-self:
+    name: What he is usually like
+    examples: [What is he normally like?, What's his baseline?, What was he like before this?, How is he usually?]
+
 symptoms:
   confusion:
     answer: Yes, he's muddled, and slow to answer. It isn't like him. | He's become confused.
@@ -112,6 +120,8 @@ answers:
   immunisation: He has all his winter jabs. | Up to date.
   sexual-history: He's had nobody since Mum died. | He's a widower.
   bowel-habit: His bowels haven't changed. | He goes every morning, as ever.
+  fluctuation: It comes and goes. Some hours he's almost himself, and then he's lost again. | He has clearer spells, but they never last.
+  usual-self: A month ago he was as sharp as anyone. He did the cryptic crossword every day and ran his own home. | He was fully independent, and did the crossword daily.
 
 findings:
   knock:
@@ -122,7 +132,7 @@ findings:
     why: In an atrophied brain a trivial knock can tear a bridging vein, and symptoms follow weeks later.
     question: Has he had any falls or knocks to the head?
     nudge: Ask about injuries, however slight, going back a couple of months.
-    direction: Families do not link a small event with a change that comes weeks later.
+    direction: What happened weeks ago can matter as much as what happened yesterday.
   anticoagulant:
     label: Takes warfarin
     weight: 3
@@ -142,7 +152,7 @@ findings:
     nudge: Ask whether he has complained of pain, in his head for instance.
     direction: It helps to separate a cause in the head from one in the body.
   focal:
-    label: Gradual right-sided weakness
+    label: Right-sided weakness
     weight: 3
     topics: [weakness, balance, movement]
     tells: [right side]
@@ -153,7 +163,7 @@ findings:
   fluctuating:
     label: Alertness fluctuates
     weight: 1
-    topics: [confusion.timing]
+    topics: [confusion.timing, fluctuation]
     tells: [comes and goes]
     why: Fluctuation is typical, and is why this is mistaken for simple delirium.
     question: Is the confusion there all the time?
@@ -162,7 +172,7 @@ findings:
   baseline:
     label: Sharp until a month ago
     weight: 2
-    topics: [memory, confusion.previous-episodes]
+    topics: [memory, confusion.previous-episodes, usual-self]
     tells: [crossword]
     why: Decline over weeks from a normal baseline is not dementia.
     question: What was his memory like before this?
@@ -179,7 +189,7 @@ findings:
     direction: The referral offers a diagnosis, so see whether anything supports it.
 
 examination:
-  general: {finding: "Drowsy but easily roused, and well kept. A few small bruises on the hands. No scalp wound."}
+  general: {finding: "Awake but slow and sleepy, and well kept. A few small bruises on the hands. No scalp wound."}
   limb-neurology:
     finding: Right pronator drift. Power 4/5 in the right arm and leg, with brisker reflexes and an upgoing right plantar. The left side is normal.
     required: Focal signs turn delirium into an indication for urgent imaging.
@@ -197,7 +207,7 @@ examination:
   mental-state: {finding: "Placid and slow, with little spontaneous speech. No hallucinations or low mood. Little insight."}
   skin: {finding: A few small bruises on the backs of the hands. No rash.}
 
-values: {inr: 3.8, aptt: 41}
+values: {inr: 3.8, aptt: 41, nt-probnp: 690}
 
 tests:
   ct-head:
@@ -302,7 +312,7 @@ management:
       penalty: 1
       why: It hides a falling conscious level.
       wordings: [lorazepam, haloperidol, zopiclone]
-  modelPlan: Admit with hourly neuro obs. Stop warfarin. Give IV vitamin K and prothrombin complex, then recheck the INR. Refer now to neurosurgery for burr hole drainage, and keep him fasted until they advise. Assess capacity and decide in his best interests with his daughter. Afterwards, physiotherapy and a falls assessment, with a specialist decision on future stroke prevention.
+  modelPlan: Admit with hourly neuro obs. Stop warfarin. Give IV vitamin K and prothrombin complex, then recheck the INR. Refer now to neurosurgery for burr hole drainage, and keep him fasted until they advise. Assess capacity and decide in his best interests with his daughter. Afterwards, physiotherapy and a falls assessment, with a specialist decision on future stroke prevention. He must not drive.
 
 hints:
   thinking:

@@ -155,7 +155,7 @@ findings:
     tells: [knife]
     why: The inflammation has reached the pleura over one lobe.
     question: Have you had any chest pain?
-    nudge: She will not mention pain unless asked. Ask about her chest.
+    nudge: Ask whether her chest hurts.
     direction: Pain can tell you which side to listen to.
   breathless:
     label: Breathless on slight effort
@@ -183,7 +183,7 @@ findings:
     why: The usual first-line antibiotic could cause anaphylaxis.
     question: Do you have any allergies?
     nudge: You are likely to prescribe. Ask what you must always ask first.
-    direction: The answer may rule out your first choice of drug.
+    direction: The answer decides which drugs are open to you.
   smoker:
     label: Long-term smoker
     weight: 1
@@ -209,7 +209,7 @@ examination:
     nudge: Assess her pulse and circulation.
   hydration: {finding: Slightly dry mouth. Warm hands. Capillary refill under 2 seconds.}
 
-values: {white-cells: 16.8, crp: 212, urea: 7.6, creatinine: 82, sodium: 134, lactate: 1.6, procalcitonin: 3.4, d-dimer: 840, ph: 7.46, pco2: 4.3, ferritin: 360, fibrinogen: 6.4}
+values: {white-cells: 16.8, crp: 212, urea: 7.6, creatinine: 82, sodium: 134, lactate: 1.6, procalcitonin: 3.4, d-dimer: 840, ph: 7.46, pco2: 4.3, ferritin: 360, fibrinogen: 6.4, peak-flow: 72}
 
 tests:
   chest-xray:
@@ -241,8 +241,12 @@ tests:
     report: Consolidation of the right lower lobe. No mass or collection.
     picture: {consolidation: {side: right, zone: lower}}
   d-dimer:
-    inappropriate: Infection raises it, so it can only mislead.
-reasonableTests: [blood-cultures, abg, respiratory-virus-swab, procalcitonin, troponin, delirium-screen]
+    reasonable: It is an understandable thought with pleuritic pain and hypoxia, but infection raises it, so it cannot help here.
+  ct-aorta:
+    inappropriate: Nothing in the story or pulses suggests the aorta.
+    report: Normal aorta. The right lower lobe is consolidated.
+    picture: {consolidation: {side: right, zone: lower}}
+reasonableTests: [blood-cultures, abg, respiratory-virus-swab, procalcitonin, troponin, delirium-screen, sputum-tb]
 
 diagnosis:
   title: Community-acquired pneumonia
@@ -303,7 +307,7 @@ management:
       penalty: 2
       why: Her score is low, but she is hypoxic and lives alone.
       wordings: [send home, discharge home today, manage as an outpatient]
-  modelPlan: Her CURB-65 is 1, but she is hypoxic, so admit and give oxygen to 94 to 98%. Record the allergy and start doxycycline now, for five days. Fluids and paracetamol, and assess her thrombosis risk. Review at 48 hours with the cultures. Offer smoking cessation support, and repeat chest X-ray at six weeks.
+  modelPlan: Her CURB-65 is 1, but she is hypoxic, so admit and give oxygen to 94 to 98%. Record the allergy and start doxycycline now, for five days. Fluids, and paracetamol in place of her Lemsip, which also contains it. Assess her thrombosis risk. Review at 48 hours with the cultures. Offer smoking cessation support, and repeat chest X-ray at six weeks.
 
 hints:
   thinking:

@@ -11,6 +11,11 @@ setting: Children's emergency department, 01:30
 briefing: Carried in by her father, in her pyjamas. She has settled on his knee with a cartoon and is wary of the staff.
 vitals: {heartRate: 134, respiratoryRate: 34, oxygenSaturation: 97, temperature: 38.0}
 
+topics:
+  choking:
+    name: Choking
+    examples: [Has she choked on anything?, Any choking episodes?, Could she have inhaled something?, Has she put anything in her mouth?, Could it be a foreign body?]
+
 symptoms:
   cough:
     answer: Yes, she has quite a cough on her. | She's been coughing a lot.
@@ -38,7 +43,7 @@ symptoms:
     onset: Since midnight. | The last hour or two.
     severity: She can still talk and watch her cartoon. | She's coping with it.
   runny-nose:
-    answer: She's had the sniffles, nothing much. | Just the sniffles.
+    answer: She's had the sniffles for two days, nothing much. | Just the sniffles.
     onset: For two days. | Since the day before yesterday.
   fever:
     answer: She's had a slight temperature, 38 at most. | A mild one.
@@ -87,6 +92,7 @@ answers:
   support: There are two of us at home, and my mother's near. | We're well supported.
   diet: She eats what we eat. | Ordinary family food.
   travel: We haven't been abroad. | No travel.
+  choking: She hasn't choked on anything. She was asleep, and there's nothing small in her cot. | No, I'm sure she hasn't choked.
 
 findings:
   bark:
@@ -137,7 +143,7 @@ findings:
   no-choking:
     label: No choking episode
     weight: 1
-    topics: [cough.trigger, recent-food]
+    topics: [cough.trigger, recent-food, choking]
     tells: [choked]
     why: An inhaled object must be considered in any toddler with stridor.
     question: What was she doing when the cough started?
@@ -166,8 +172,7 @@ examination:
 
 tests:
   respiratory-virus-swab:
-    essential: No test is needed for the diagnosis. A gentle swab, once she is treated and settled, guides isolation while she is observed.
-    nudge: Treat first and avoid needles. Only one gentle test would help with where to nurse her.
+    reasonable: No test is needed. A gentle swab can wait until she is treated and settled, and only if she stays in.
     report: Parainfluenza virus type 1 detected. Influenza, RSV, SARS-CoV-2 and pertussis not detected.
   neck-xray:
     inappropriate: The diagnosis is clinical, and positioning her could worsen the obstruction.
@@ -240,11 +245,11 @@ management:
 
 hints:
   thinking:
-    - {needs: [], leadsTo: finding.bark, text: "Her father says that this is no ordinary cough. Find out what he means."}
+    - {needs: [], leadsTo: finding.bark, text: "Coughs in small children do not all sound alike. Ask her father to describe this one."}
     - {needs: [finding.bark], leadsTo: finding.stridor, text: "That sound comes from high in the airway. Ask what her breathing sounds like, and when."}
     - {needs: [finding.stridor], leadsTo: finding.no-drooling, text: "A narrowed upper airway has one common cause and a few deadly ones. Her swallowing helps to sort them."}
   historyDone: The cough, the voice and the noise all come from one short stretch of airway, and a mild cold came first.
   examinationDone: She is noisy at rest but alert, pink and moving air well. Use that to grade her.
-  investigationsDone: No result will change tonight's treatment. The diagnosis is in what you heard.
+  investigationsDone: No test is needed, and upsetting her could make her worse. The diagnosis is in what you can see and hear.
 
 teaching: A barking cough, hoarseness and stridor after a cold is croup. Stridor at rest makes it moderate; agitation or lethargy makes it severe. Every child gets dexamethasone, and nebulised adrenaline buys time in severe cases. Leave the throat alone, and think again if the child is toxic, drooling or has choked.

@@ -11,6 +11,17 @@ setting: Emergency department, 09:20
 briefing: Brought in by ambulance after a fall at home. She is alert, under several blankets, and has had only paracetamol.
 vitals: {heartRate: 94, bloodPressure: 142/78, respiratoryRate: 18, oxygenSaturation: 96, temperature: 36.0}
 
+topics:
+  time-on-floor:
+    name: Time on the floor
+    examples: [How long were you on the floor?, How long were you lying there?, Could you get up?, Who found you?, How did you get help?]
+  broken-bones:
+    name: Earlier broken bones
+    examples: [Have you broken any bones before?, Any previous fractures?, Have you ever broken a bone?]
+  walking-aid:
+    name: Walking aids
+    examples: [Do you use a walking aid?, Do you use a stick or a frame?, Do you walk with a stick?, How do you normally get around?, What is your mobility usually like?]
+
 symptoms:
   joint-pain:
     answer: Oh, yes. It's my leg. Please don't move it. | My leg hurts dreadfully.
@@ -69,7 +80,7 @@ answers:
   urinary-frequency: Once a night, as always. | No more than usual.
   incontinence: I had an accident on the floor. I couldn't help it. Never usually. | Only last night.
   weight-change: I've always been slight. No change. | The same.
-  sleep: None last night. Usually well. | Not a wink last night.
+  sleep: I sleep well as a rule, with my zopiclone. Not a wink since the fall. | Well enough, with the zopiclone.
   fluid-intake: Nothing since my cocoa at nine. | Not since last night.
   recent-food: Supper at six last night. Nothing since but cocoa. | Six o'clock yesterday.
   exercise-tolerance: I walk to the shops every day, with one stick. Half a mile. | To the shops, with my stick.
@@ -103,6 +114,9 @@ answers:
   driving: I never drove. | No.
   travel: I've not been anywhere. | No travel.
   immunisation: I've had my jabs. | All of them.
+  time-on-floor: I couldn't get up. Five hours on the floor, till my neighbour came with her key. | Five hours I lay there, before my neighbour found me.
+  broken-bones: I broke my wrist four years ago. Just slipping over. | Only my wrist, four years back.
+  walking-aid: Just one stick, outdoors. I walk to the shops by myself every day. | A stick for the shops. Nothing indoors.
 
 findings:
   groin:
@@ -135,14 +149,14 @@ findings:
   long-lie:
     label: Five hours on the floor
     weight: 2
-    topics: [injury, immobility]
+    topics: [injury, immobility, time-on-floor]
     tells: [five hours]
     why: A long lie risks rhabdomyolysis, dehydration, hypothermia and pressure damage.
-    question: Tell me about the fall.
+    question: How long were you on the floor?
     nudge: Ask about the fall, and what happened afterwards.
     direction: The wait for help can do harm of its own.
   no-syncope:
-    label: No blackout or dizziness
+    label: Remembers the whole fall
     weight: 2
     topics: [fainting, dizziness]
     tells: [remember all]
@@ -153,25 +167,25 @@ findings:
   baseline:
     label: Independent, walking outdoors with a stick
     weight: 2
-    topics: [exercise-tolerance, support, exercise]
+    topics: [exercise-tolerance, support, exercise, walking-aid]
     tells: [shops]
     why: Her usual function guides the choice of operation and the goal of rehabilitation.
     question: How far can you normally walk?
     nudge: Find out how she managed before today.
     direction: The surgeon and the therapists will both ask you this.
   wrist:
-    label: An earlier low-impact wrist fracture
+    label: An earlier broken wrist
     weight: 1
-    topics: [medical-history, admissions]
+    topics: [medical-history, admissions, broken-bones]
     tells: [wrist]
     why: It was a missed warning of osteoporosis.
     question: What medical problems have you had in the past?
     nudge: Ask about her past health and injuries.
-    direction: Her past may show why so small a fall did so much.
+    direction: Her past health bears on both the injury and its treatment.
   hypnotic:
     label: Takes zopiclone
     weight: 1
-    topics: [medication]
+    topics: [medication, sleep]
     tells: [zopiclone]
     why: Hypnotics are a leading reversible cause of night-time falls.
     question: What medicines do you take?
@@ -197,6 +211,8 @@ examination:
   gait: {finding: She cannot stand. Finger-nose testing is accurate. No nystagmus.}
   limb-neurology: {finding: Pain prevents testing at the left hip and knee. Power and sensation are otherwise normal. Plantars downgoing.}
   spine: {finding: "Mild thoracic kyphosis. No tenderness in the neck or back. She cannot raise the left leg."}
+  pelvic: {finding: "Not attempted, since she cannot move the left hip. She has had a hysterectomy."}
+  abdominal: {finding: "Soft and not tender, with an old low transverse scar. No mass. Bladder not palpable. Bowel sounds normal."}
 
 values: {haemoglobin: 116, white-cells: 11.4, urea: 9.2, creatinine: 80, creatine-kinase: 640, vitamin-d: 27, crp: 9, d-dimer: 2100}
 
@@ -204,7 +220,7 @@ tests:
   hip-xray:
     essential: It confirms the fracture and its site, which decides the operation.
     nudge: Get two views of the painful part.
-    report: A displaced break runs just below the left femoral head, inside the capsule, interrupting Shenton's line. The bones are thin. The pubic rami are intact.
+    report: A displaced break runs across the bone below the left femoral head, inside the capsule, interrupting Shenton's line. The bones are thin. The pubic rami are intact.
     picture: {fracture: {side: left, site: neck}}
   fbc:
     essential: Anaemia must be found and corrected before surgery.
@@ -224,13 +240,21 @@ tests:
     report: Lying 142/78. She cannot stand.
   mri-joint:
     inappropriate: It is for suspected fracture with normal films.
-    report: A displaced subcapital fracture of the left femur. No underlying lesion.
+    report: A displaced intracapsular fracture of the left femur. No underlying lesion.
   dexa:
     inappropriate: It is not an emergency test, and at her age treatment can start without it.
     report: T-score -3.2 at the right hip.
   ct-head:
     inappropriate: She did not hit her head, remembers everything and takes no anticoagulant.
-reasonableTests: [creatine-kinase, chest-xray, crossmatch, vitamin-d, delirium-screen, cognitive-test, bladder-scan, b12-folate, knee-xray, ferritin]
+  ultrasound-pelvis:
+    inappropriate: Her pain is in the hip, not the pelvic organs.
+    report: The uterus has been removed. No pelvic mass or free fluid.
+    picture: none
+  knee-xray:
+    reasonable: Her pain runs towards the knee.
+    report: The left knee shows no fracture or effusion.
+    picture: {side: left}
+reasonableTests: [creatine-kinase, chest-xray, crossmatch, vitamin-d, delirium-screen, cognitive-test, bladder-scan, b12-folate, ferritin, troponin, urine-culture]
 
 diagnosis:
   title: Fractured neck of femur
@@ -299,7 +323,7 @@ management:
       penalty: 3
       why: She cannot stand, and delay to surgery raises mortality.
       wordings: [send home, discharge home today, outpatient fracture clinic]
-  modelPlan: Regular paracetamol, titrated morphine and a fascia iliaca block now. IV fluids, warming and pressure care. Admit under orthopaedics for a cemented hemiarthroplasty today or tomorrow, with VTE prophylaxis. Orthogeriatric review, delirium screening and physiotherapy from the first day. Replace vitamin D, then give zoledronate. Falls assessment, and wean zopiclone. Ask her neighbour to feed the cat.
+  modelPlan: Regular paracetamol, small doses of oxycodone and a fascia iliaca block now. IV fluids, warming and pressure care. Admit under orthopaedics for a cemented hemiarthroplasty, or a total hip replacement if she is judged fit for one, today or tomorrow. Give VTE prophylaxis. Orthogeriatric review, delirium screening and physiotherapy from the first day. Replace vitamin D, then give zoledronate, checking her creatinine clearance first. Falls assessment, and wean zopiclone. Ask her neighbour to feed the cat.
 
 hints:
   thinking:

@@ -94,10 +94,11 @@ answers:
   immunisation: I've had all my jabs. | Up to date.
   sexual-history: Happily married sixteen years. | Just my wife.
   driving: I drive a lot for work. | Yes, every day.
+  fatigue: I'm a bit tired after a broken night, nothing worse. | Only yawning after a bad night.
 
 findings:
   burning:
-    label: Retrosternal burning
+    label: Burning pain
     weight: 2
     topics: [chest-pain.character, heartburn]
     tells: [burning]
@@ -160,7 +161,7 @@ findings:
     nudge: Screen for alarm symptoms, starting with how food goes down.
     direction: One symptom here would mean an urgent referral.
   late-meals:
-    label: Eats late, just before bed
+    label: Eats late at night
     weight: 1
     topics: [diet, recent-food]
     tells: [ten at night]
@@ -182,8 +183,7 @@ examination:
 
 tests:
   ecg:
-    essential: The diagnosis is clinical, but a tracing is a simple safety check in recurrent chest pain.
-    nudge: One quick test in the surgery would address his main fear.
+    reasonable: It is a simple check in recurrent chest pain, though this story does not need one.
   upper-gi-endoscopy:
     inappropriate: At 44, with no alarm symptom, a trial of treatment comes first.
     report: Two short erosions just above the junction with the stomach. A small sliding hiatus hernia.
@@ -193,7 +193,7 @@ tests:
   barium-swallow:
     inappropriate: He swallows normally, and it would not change treatment.
     report: A small sliding hiatus hernia. Contrast returns into the oesophagus when he lies flat. No stricture.
-reasonableTests: [h-pylori-test, lipids, chest-xray, ferritin, alcohol-audit, peak-flow]
+reasonableTests: [h-pylori-test, lipids, chest-xray, ferritin, alcohol-audit, peak-flow, troponin, ultrasound-abdomen]
 
 diagnosis:
   title: Gastro-oesophageal reflux disease
@@ -254,10 +254,10 @@ management:
 hints:
   thinking:
     - {needs: [], leadsTo: finding.not-exertional, text: "Deal with the dangerous cause first. Learn how the pain behaves when his heart is working hard."}
-    - {needs: [finding.not-exertional], leadsTo: finding.meals, text: "Effort does not provoke it, so look at what else happens in the evenings when it comes."}
+    - {needs: [finding.not-exertional], leadsTo: finding.meals, text: "Effort does not provoke it, so look for another part of his daily routine that does."}
     - {needs: [finding.meals], leadsTo: finding.no-dysphagia, text: "The link with food points to the gullet or stomach. Before treating on the story alone, look for alarm symptoms."}
   historyDone: Food and gravity bring it on, effort does not, and something reaches his mouth. Think what is going the wrong way.
   examinationDone: A normal heart and a soft abdomen are what you would expect. Here the history carries the diagnosis.
-  investigationsDone: The tracing is normal. With no alarm symptom, the response to treatment is the next test.
+  investigationsDone: The history decides this one. Unless it holds an alarm symptom or points to the heart, no test is needed before a trial of treatment.
 
 teaching: Burning pain after meals and on lying down, with regurgitation and no link to effort, is reflux and needs no endoscopy. Dysphagia at any age, or weight loss at 55 or over, changes that. Give a PPI for four to eight weeks, then step down, and deal with weight, late meals and alcohol.

@@ -11,6 +11,11 @@ setting: Emergency department, 20:30
 briefing: Brought in by her husband. She keeps trying to leave the cubicle, and the triage nurse has asked whether to call the mental health team.
 vitals: {heartRate: 104, bloodPressure: 134/80, respiratoryRate: 18, oxygenSaturation: 98, temperature: 37.9, gcs: 14}
 
+topics:
+  personality:
+    name: Change of personality
+    examples: [Any change in personality?, Has her personality changed?, Is this out of character?, What is she normally like?]
+
 symptoms:
   confusion:
     answer: Yes, she's confused and behaving so oddly. It's like she's someone else. | She's not herself at all.
@@ -26,11 +31,11 @@ symptoms:
     treatments-tried: I gave her paracetamol at six. | Only paracetamol.
     previous-episodes: Never, nothing remotely like it. | No, not ever.
   fever:
-    answer: She's been running a fever, 39 this afternoon before I gave her paracetamol. | Yes, a fever, up to 39.
+    answer: She's been running a fever for four days, 39 this afternoon before I gave her paracetamol. | Yes, a fever, up to 39.
     onset: For four days. | Four days ago.
     timing: It drops with paracetamol and comes back. | Up and down.
   headache:
-    answer: She's had a pounding head all week. She doesn't usually get them. | A pounding head.
+    answer: She's had a pounding head for days. She doesn't usually get them. | A pounding head.
     onset: Four days. | It started four days ago.
     onset-speed: It built up over a day. | Gradually.
     site: At the front, more on the left. | Her forehead and left temple.
@@ -117,6 +122,7 @@ answers:
   immunisation: She's had all her vaccines. | Up to date.
   diet: She normally eats well. | A normal diet.
   driving: She drives to work, but not this week. | Yes, normally.
+  personality: It's a total change of personality. She's the gentlest person, and she swore at our daughter and put her shoes in the oven. | She's normally so calm and kind. It's like a different personality.
 
 findings:
   fever:
@@ -145,7 +151,7 @@ findings:
     why: These are focal seizures with impaired awareness, arising in the temporal lobe.
     question: Has she had any fits or seizures?
     nudge: Ask about fits, or anything like one.
-    direction: Not every seizure is a convulsion, and he may have seen one without knowing.
+    direction: Not every seizure is a convulsion, so ask about lesser spells too.
   smell:
     label: Smells something that is not there
     weight: 2
@@ -165,9 +171,9 @@ findings:
     nudge: Ask about her speech.
     direction: Muddled talk may be a fault of language rather than thought.
   personality:
-    label: Abrupt change of personality
+    label: Swearing and bizarre acts, quite out of character
     weight: 1
-    topics: [confusion.character]
+    topics: [confusion.character, personality]
     tells: [personality]
     why: The limbic system is the main target of this virus.
     question: What is the confusion like?
@@ -221,7 +227,7 @@ tests:
     essential: Seizures and focal signs call for imaging before lumbar puncture.
     alternatives: [mri-head]
     nudge: Image her head before any needle goes in her back.
-    report: Subtle low density in the left temporal lobe. No haemorrhage or shift. The basal cisterns are open.
+    report: Low density in the left temporal lobe and insula. No haemorrhage or shift. The basal cisterns are open.
     picture: {temporalOedema: left}
   capillary-glucose:
     essential: Hypoglycaemia causes odd behaviour and seizures, and CSF needs a paired glucose.
@@ -246,12 +252,15 @@ tests:
   phq-9:
     inappropriate: A mood questionnaire is meaningless in delirium, and loses time.
     report: She cannot complete it.
-reasonableTests: [chest-xray, urine-drug-screen, ethanol-level, neuronal-antibodies, meningococcal-pcr, syphilis-serology, urine-culture, respiratory-virus-swab, ammonia, b12-folate, paracetamol-level, serum-osmolality, throat-swab]
+  visual-fields:
+    inappropriate: She cannot cooperate, and it would delay treatment.
+    report: Unreliable, but she misses targets in the right upper quadrant of each eye.
+reasonableTests: [chest-xray, urine-drug-screen, ethanol-level, neuronal-antibodies, meningococcal-pcr, syphilis-serology, urine-culture, respiratory-virus-swab, ammonia, b12-folate, paracetamol-level, serum-osmolality, throat-swab, ct-venogram, salicylate-level]
 
 diagnosis:
   title: Herpes simplex encephalitis
   code: B00.4
-  synonyms: [HSV encephalitis, herpes encephalitis, viral encephalitis, encephalitis, HSV-1 encephalitis, herpetic encephalitis, HSV meningoencephalitis]
+  synonyms: [HSV encephalitis, herpes encephalitis, viral encephalitis, encephalitis, HSV-1 encephalitis, herpetic encephalitis, HSV meningoencephalitis, HSE, meningoencephalitis, viral meningoencephalitis]
   giveaways: [herpes, HSV, aciclovir]
   for:
     finding.fever: Fever with altered behaviour

@@ -11,6 +11,11 @@ setting: Emergency department, 12:15
 briefing: Driven in by a neighbour, with his wife. He has just been put on a trolley and nothing has been done yet beyond his observations. He is awake but talking nonsense.
 vitals: {heartRate: 102, bloodPressure: 152/78, respiratoryRate: 18, oxygenSaturation: 97, temperature: 36.0, gcs: 14}
 
+topics:
+  usual-self:
+    name: What he is usually like
+    examples: [What is he normally like?, What's his baseline?, What was he like before this?, How is he usually?]
+
 symptoms:
   confusion:
     answer: Oh, he's completely muddled. He tried to put his slippers on his hands. | Yes, he's all mixed up.
@@ -90,7 +95,7 @@ answers:
   heart-history: He's never had a stroke or heart trouble. | None.
   surgery: He had a new knee at seventy-two. | Just his knee.
   admissions: Only for his knee. | The once.
-  medication: Gliclazide twice a day, metformin, ramipril and a statin. No insulin. | Gliclazide, metformin, ramipril and atorvastatin.
+  medication: Gliclazide twice a day and metformin for his diabetes, then ramipril and a statin. No insulin. | Gliclazide, metformin, ramipril and atorvastatin.
   adherence: I've made sure he had every tablet, poorly or not, the gliclazide at eight this morning too. | He's had them all, gliclazide included.
   medication-changes: Nothing's been changed for a year. | No changes.
   previous-care: He saw the nurse two months ago. Nobody since. | Only his usual check.
@@ -102,25 +107,26 @@ answers:
   occupation: He's retired. He was a bus inspector. | Retired from the buses.
   living-situation: It's the two of us, in a bungalow. | He lives with me.
   support: We manage by ourselves, and our daughter pops in. | No carers.
-  diet: Three meals a day as a rule, and I watch his puddings. | He usually eats well.
+  diet: Three meals a day as a rule, but he's hardly eaten this week, and he had no breakfast today. | He usually eats well, just not these last few days.
   driving: He still drives us to the shops. | Yes, locally.
   travel: We've not been abroad for years. | No travel.
   immunisation: He has all his jabs. | Up to date.
   sexual-history: It's only ever been the two of us. | Just me.
   caffeine: He has four or five cups of tea a day, and never coffee. | Just his tea.
+  usual-self: Oh, he's normally sharp as a tack. He was doing the seed order at half past ten. | He's all there as a rule, and does everything for himself.
 
 findings:
   diabetes:
-    label: Type 2 diabetes
+    label: Has diabetes
     weight: 2
-    topics: [medical-history, diabetes]
+    topics: [medical-history, diabetes, medication]
     tells: [diabetes]
     why: In anyone treated for diabetes, altered behaviour is a low glucose until measured.
     question: Does he have any medical conditions?
     nudge: Ask what conditions he has.
     direction: A known illness, or its treatment, is the likeliest cause of a sudden change.
   sulfonylurea:
-    label: Still taking gliclazide
+    label: Takes gliclazide
     weight: 3
     topics: [medication, adherence]
     tells: [gliclazide]
@@ -129,9 +135,9 @@ findings:
     nudge: Get the names of his tablets.
     direction: Some tablets are safe only while daily life carries on as normal.
   fasting:
-    label: Has barely eaten, and missed breakfast
+    label: Has had no breakfast
     weight: 3
-    topics: [appetite, recent-food, confusion.trigger]
+    topics: [appetite, recent-food, confusion.trigger, diet]
     tells: [no breakfast]
     why: The same dose with no food is the usual precipitant.
     question: When did he last eat?
@@ -154,7 +160,7 @@ findings:
     why: Relief by carbohydrate is part of Whipple's triad.
     question: Has this happened before?
     nudge: Ask about any similar turns.
-    direction: How an earlier episode ended may tell you how to end this one.
+    direction: If it has happened before, how it ended is a clue to the cause.
   illness:
     label: Recent diarrhoeal illness
     weight: 1
@@ -163,7 +169,7 @@ findings:
     why: It cut his intake and injured his kidneys, and he had no sick-day rules.
     question: Has he been unwell recently?
     nudge: Ask how he was earlier in the week.
-    direction: Something has upset a routine that worked for years.
+    direction: In an older person, a minor illness can upset a settled routine.
   no-focal:
     label: No limb or facial weakness
     weight: 1
@@ -193,7 +199,7 @@ examination:
   cranial-nerves: {finding: Pupils equal and reactive. Face symmetrical. Eye movements full. Mild slurring of speech.}
   joints: {finding: A well-healed right knee replacement. No hot or swollen joint.}
 
-values: {glucose: 2.1, hba1c: 42, urea: 13.2, creatinine: 158, potassium: 4.2, lactate: 1.7}
+values: {glucose: 2.1, hba1c: 42, urea: 13.2, creatinine: 158, potassium: 4.2, lactate: 1.7, haemoglobin: 134, urine-acr: 6.4}
 
 tests:
   capillary-glucose:
@@ -213,6 +219,10 @@ tests:
     inappropriate: It is needed only if he fails to recover once treated, and the delay harms his brain.
   lumbar-puncture:
     inappropriate: He has no fever or meningism, and a bedside test explains everything.
+  knee-xray:
+    inappropriate: His knee has no bearing on this.
+    report: A well-seated right knee replacement.
+    picture: none
 reasonableTests: [chest-xray, troponin, capillary-ketones, cortisol, urine-culture, blood-cultures, stool-culture, ethanol-level, bladder-scan]
 
 diagnosis:

@@ -11,6 +11,11 @@ setting: Acute medical unit, 18:20
 briefing: Brought in by her son, who has a carrier bag of her things. She is awake, plucks at the blanket and thinks that she is at the hairdresser's.
 vitals: {heartRate: 78, bloodPressure: 132/74, respiratoryRate: 16, oxygenSaturation: 97, temperature: 36.4, gcs: 14}
 
+topics:
+  usual-self:
+    name: What she is usually like
+    examples: [What is she normally like?, What's her baseline?, What was she like before this?, How is she usually?]
+
 symptoms:
   confusion:
     answer: Yes, she's really confused. She called me by my dad's name. | She's not making sense at all.
@@ -112,10 +117,11 @@ answers:
   travel: She hasn't been away. | No travel.
   immunisation: She's had her jabs this year. | All up to date.
   bowel-habit: Her bowels are the same as always. | No change there.
+  usual-self: Normally she's sharper than I am. She lives on her own and does the accounts for her church. | She's independent, and was doing the church accounts last month.
 
 findings:
   thiazide:
-    label: Indapamide started three weeks ago
+    label: A newly started water tablet
     weight: 3
     topics: [medication, medication-changes, blood-pressure, confusion.trigger]
     tells: [water tablet]
@@ -133,7 +139,7 @@ findings:
     nudge: Get the whole list of her tablets, old as well as new.
     direction: Two drugs can do together what neither did alone.
   water:
-    label: Pressed to drink three litres a day
+    label: Pressed to drink jugs of water
     weight: 2
     topics: [fluid-intake, confusion.treatments-tried]
     tells: [jugs]
@@ -144,7 +150,7 @@ findings:
   baseline:
     label: Cognitively normal until this week
     weight: 2
-    topics: [memory, confusion.previous-episodes]
+    topics: [memory, confusion.previous-episodes, usual-self]
     tells: [accounts]
     why: An acute change from a normal baseline is delirium, and has a cause.
     question: How was her memory before this?
@@ -305,7 +311,7 @@ hints:
   thinking:
     - {needs: [], leadsTo: finding.baseline, text: "Decide first whether this is new. Her son can tell you what she was capable of a month ago."}
     - {needs: [finding.baseline], leadsTo: finding.thiazide, text: "This is delirium, so something has changed. With no fever, look in the carrier bag."}
-    - {needs: [finding.thiazide], leadsTo: test.urea-electrolytes, text: "She was due a blood test after that change. Think what it was meant to check."}
+    - {needs: [finding.thiazide], leadsTo: test.urea-electrolytes, text: "That kind of tablet calls for a blood test soon after starting. Think what it is meant to check."}
     - {needs: [test.urea-electrolytes], leadsTo: exam.hydration, text: "To explain that result you need to know whether she is dry, wet or neither."}
   historyDone: A new tablet came first, then vague symptoms, then a great deal to drink, then confusion. Think what those do to the blood.
   examinationDone: Her whole brain is slowed, with nothing focal, and she is neither dry nor overloaded. That suggests chemistry.

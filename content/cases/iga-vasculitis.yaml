@@ -11,6 +11,14 @@ setting: Paediatric assessment unit, 11:10
 briefing: Sent up by the GP this morning. He is lying on the bed playing a game on his mother's phone.
 vitals: {heartRate: 96, bloodPressure: 102/62, respiratoryRate: 20, oxygenSaturation: 99, temperature: 37.1}
 
+topics:
+  glass-test:
+    name: Whether the rash fades
+    examples: [Does the rash blanch?, Does the rash fade when you press it?, Have you done the glass test?, Is it non-blanching?, Does it fade with a glass?]
+  in-himself:
+    name: How he is in himself
+    examples: [Is he well in himself?, How is he in himself?, Has he been well in himself?]
+
 symptoms:
   rash:
     answer: Yes, he's covered in spots, he looks like a currant bun. | He's come out in a rash, yes.
@@ -28,18 +36,18 @@ symptoms:
     treatments-tried: I tried Piriton and Sudocrem, my answer to everything. No good. | Piriton and cream.
     previous-episodes: No, he had chickenpox at three but that was quite different. | Never like this.
   joint-pain:
-    answer: His ankles are sore, and one knee. He came down the stairs like his grandad. | Both ankles and the left knee.
+    answer: His ankles are sore and puffed up, and one knee. He came down the stairs like his grandad. | Both ankles and the left knee.
     onset: Since the day before yesterday. | Two days.
     severity: Enough to make him hobble. | He's hobbling, not crying.
     relieving: Calpol and the sofa. | Rest helps.
   local-swelling:
-    answer: Both ankles are puffed up, though they're not red or hot. | His ankles are swollen.
+    answer: Both ankles are puffed up and sore, though they're not red or hot. | His ankles are swollen.
     onset: Two days ago. | For two days.
   leg-swelling:
-    answer: Just round his ankles, where they're sore. | Only the sore ankles.
+    answer: He's swollen just round his ankles, where they're sore. | Only the sore ankles.
     onset: A couple of days. | Two days.
   movement:
-    answer: He can walk, but he hobbles, with his ankles being sore. | He hobbles on those ankles.
+    answer: He can walk, but he hobbles, with his ankles being sore and swollen. | He hobbles on those ankles.
     onset: Two days now. | Since the day before yesterday.
   abdominal-pain:
     answer: He's had gripey tummy aches, on and off. He's fine in between. | Yes, a gripey tummy.
@@ -102,12 +110,15 @@ answers:
   travel: We've not been abroad this year. | No travel.
   new-products: No new soaps or washing powder. I'm very loyal to my brands. | Nothing new.
   mouth: His mouth's fine, and his gums don't bleed. | No ulcers, and healthy gums.
+  glass-test: I did the glass test, and they don't fade. They're raised, too, you can feel them. | They're bumpy, and they don't fade when I press.
+  in-himself: In himself he's bright as a button. That's what's so odd. | He's quite himself, really.
+  calf-pain: It's not his calves, it's his ankles that are sore and swollen, and one knee. | Only the ankles and that knee.
 
 findings:
   purpura:
     label: Raised spots that do not blanch
     weight: 3
-    topics: [rash.character]
+    topics: [rash.character, glass-test]
     tells: [don't fade]
     why: Palpable purpura means inflamed vessels; low platelets give flat spots.
     question: What does the rash look like?
@@ -125,7 +136,7 @@ findings:
   joints:
     label: Sore, swollen ankles
     weight: 2
-    topics: [joint-pain, local-swelling, leg-swelling, movement]
+    topics: [joint-pain, local-swelling, leg-swelling, movement, calf-pain]
     tells: [ankles]
     why: Arthritis of the lower limbs affects about three-quarters of these children.
     question: Has he had any joint pain?
@@ -139,7 +150,7 @@ findings:
     why: The bowel wall is involved too, and can lead to intussusception.
     question: Has he had any tummy pain?
     nudge: Ask about his tummy.
-    direction: What affects vessels in the skin can affect them inside.
+    direction: A rash with symptoms elsewhere has a shorter list of causes.
   throat:
     label: Throat infection two weeks ago
     weight: 1

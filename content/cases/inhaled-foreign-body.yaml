@@ -11,6 +11,11 @@ setting: Paediatric assessment unit, 13:00
 briefing: Sent in by the GP, whose note asks whether this could be early asthma. He is pushing a toy bus along the floor.
 vitals: {heartRate: 118, respiratoryRate: 32, oxygenSaturation: 95, temperature: 37.3}
 
+topics:
+  choking:
+    name: Choking
+    examples: [Has he choked on anything?, Any choking episodes?, Could he have inhaled something?, Could he have swallowed a toy?, Has he put anything in his mouth?, Has anything gone down the wrong way?, Could it be a foreign body?]
+
 symptoms:
   cough:
     answer: Oh, he coughs all right. We hear it in our dreams. | Yes, he just won't stop coughing.
@@ -86,17 +91,18 @@ answers:
   support: We've a childminder, and my sister helps. | Plenty of help.
   diet: He eats anything going. | A normal diet.
   travel: He's never been abroad. | No trips.
+  choking: Well, he did choke a bit by the bowl of peanuts at my sister's party, the day this began. He went red and spluttered, but he came right, so I thought no more of it. | Only that spluttering fit by the peanuts, three weeks ago.
 
 findings:
   choking:
-    label: Choked near peanuts on the day it began
+    label: A spluttering fit over some peanuts
     weight: 3
-    topics: [cough.trigger, swallowing, recent-food]
+    topics: [cough.trigger, swallowing, recent-food, choking]
     tells: [peanuts]
     why: A choking episode is the best predictor, and parents often dismiss it because the child recovers.
     question: What was he doing when the cough first started?
     nudge: Take her back to the very first cough, and ask what he was doing.
-    direction: The circumstances of the first minute can explain the next three weeks.
+    direction: The circumstances of the first minute can explain all that follows.
   abrupt:
     label: Began abruptly
     weight: 2
@@ -105,7 +111,7 @@ findings:
     why: Infections and asthma build up; a cough with an exact starting moment is mechanical.
     question: Did the cough start suddenly or gradually?
     nudge: Ask how quickly the cough arrived.
-    direction: Few causes of a long cough have a precise beginning.
+    direction: The speed of onset divides the causes of a long cough.
   unilateral:
     label: Wheeze on one side only
     weight: 2
@@ -167,7 +173,7 @@ values: {crp: 7}
 tests:
   chest-xray:
     essential: Most inhaled objects are radiolucent, but air trapping gives them away.
-    nudge: Three weeks of cough deserves a film. Compare the two lungs.
+    nudge: A cough that will not clear deserves a film. Compare the two lungs.
     report: The right lung is larger and darker than the left, with a flattened diaphragm, and stays inflated on expiration. No opaque object or consolidation.
     picture: {hyperinflation: right}
   bronchoscopy:
@@ -179,7 +185,7 @@ tests:
     picture: none
   sweat-test:
     inappropriate: He is thriving, and the cough began abruptly with signs on one side.
-reasonableTests: [respiratory-virus-swab, neck-xray, group-and-save]
+reasonableTests: [respiratory-virus-swab, neck-xray, group-and-save, igra]
 
 diagnosis:
   title: Inhaled foreign body

@@ -11,6 +11,17 @@ setting: Paediatric assessment unit, 15:20
 briefing: Her father has brought her straight to the hospital because he is not happy with her. She cries as soon as you open the door.
 vitals: {heartRate: 148, bloodPressure: 96/58, respiratoryRate: 28, oxygenSaturation: 98, temperature: 39.5}
 
+topics:
+  glass-test:
+    name: Whether the rash fades
+    examples: [Does the rash blanch?, Does the rash fade when you press it?, Have you done the glass test?, Is it non-blanching?, Does it fade with a glass?]
+  tongue:
+    name: Tongue and lips
+    examples: [Is her tongue red?, What does her tongue look like?, Does she have a strawberry tongue?, Are her lips cracked?, Have you noticed any changes in her mouth?]
+  peeling:
+    name: Peeling skin
+    examples: [Any peeling of the skin?, Is her skin peeling?, Are her fingers peeling?]
+
 symptoms:
   rash:
     answer: Yes, she's come out in a rash. Please have a look at it. | She has a rash, yes.
@@ -110,6 +121,9 @@ answers:
   support: Her mum's on her way, and our church has been helping. | We have people around us.
   diet: She normally eats everything. | A good eater, usually.
   travel: She's never left England. | No travel.
+  glass-test: The rash does fade under a glass. I keep checking. | It fades when I press it.
+  tongue: Her tongue's bright red and bumpy, and her lips are red and cracked. | A red, bumpy tongue and cracked lips.
+  peeling: The skin's begun to peel between her legs. Her fingers and toes haven't peeled. | It's only peeling in the nappy area.
 
 findings:
   fever:
@@ -133,10 +147,10 @@ findings:
   mouth:
     label: Red, cracked lips
     weight: 2
-    topics: [mouth, facial-swelling]
+    topics: [mouth, facial-swelling, tongue]
     tells: [cracked]
     why: Cracked lips and a strawberry tongue are a principal feature.
-    question: Have you noticed any changes in her mouth?
+    question: Are her lips cracked?
     nudge: Ask about her lips and tongue.
     direction: Several childhood rashes sign their name in the mouth.
   extremities:
@@ -210,6 +224,8 @@ examination:
   joints: {finding: "The backs of the hands and feet are swollen and tender. The large joints move fully, with no effusion."}
   legs: {finding: Firm swelling of both feet. Calves soft. All pulses present.}
   gait: {finding: Reluctant to stand on her swollen feet. Reaches accurately.}
+  genital: {finding: "With a parent and a chaperone, by inspection only. The skin of the groins and perineum is red and beginning to peel. No ulcer or discharge."}
+  mental-state: {finding: "Miserable, and cries throughout. Her father cannot comfort her, but she knows him and is not drowsy."}
 
 values: {crp: 142, esr: 78, white-cells: 18.4, haemoglobin: 101, platelets: 468, albumin: 29, alt: 68, sodium: 133, ferritin: 210, nt-probnp: 780, fibrinogen: 6.2, d-dimer: 920, procalcitonin: 0.6}
 

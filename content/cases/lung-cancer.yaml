@@ -20,11 +20,11 @@ symptoms:
     character: It's not my usual morning one. It's harsher, and it nags. | Different from my usual. Harsher.
     severity: It's a nuisance. | I can live with it.
     timing: All day. Nights too. | Every day.
-    progression: It's not getting better. Worse, if you must know. | Slowly worse.
+    progression: Worse, if you must know. Harsher than my usual morning cough. | Slowly worse.
     aggravating: Lying on my right side. | Lying down, a bit.
     relieving: Nothing much. | Nothing helps.
     treatments-tried: Linctus. And antibiotics from the walk-in, last month. Did nothing. | Cough mixture and antibiotics. No use.
-    previous-episodes: I've cleared my chest of a morning for years. Not like this. | Never one that stayed.
+    previous-episodes: I've cleared my chest of a morning for years. This one's harsher. | Never one that stayed.
   haemoptysis:
     answer: There's been some blood in the hanky. Streaks. I've not told the wife. | Streaks of blood, yes.
     onset: Three weeks. | About three weeks.
@@ -123,20 +123,20 @@ findings:
   changed:
     label: Different from his usual cough
     weight: 1
-    topics: [cough.character]
+    topics: [cough.character, cough.progression, cough.previous-episodes]
     tells: [harsher]
     why: A change in a smoker's habitual cough is a warning.
     question: What is the cough like?
     nudge: Ask him to describe the cough.
     direction: In someone who always coughs, what matters is what is new.
   haemoptysis:
-    label: Three weeks of haemoptysis
+    label: Streaks of blood in his sputum
     weight: 3
     topics: [haemoptysis, sputum]
     tells: [streaks]
     why: Unexplained haemoptysis at 40 or over warrants urgent referral by itself.
     question: Have you coughed up any blood?
-    nudge: He is holding something back. Ask directly what he has coughed up.
+    nudge: Ask directly what he has coughed up.
     direction: Frightened people often wait to be asked about this.
   weight:
     label: Unintended weight loss
@@ -210,13 +210,12 @@ tests:
     picture: {mass: {side: right, zone: upper}, hilarNodes: right}
   fbc:
     essential: Anaemia and a high platelet count both support serious disease.
-    nudge: Check his blood count, and notice the platelets.
+    nudge: Check his blood count.
   urea-electrolytes:
     essential: It looks for a low sodium, and is needed before contrast.
     nudge: He will need contrast, so check his kidneys and salts.
   bone-profile:
-    essential: Hypercalcaemia is a common and treatable complication.
-    nudge: Check his calcium.
+    reasonable: Hypercalcaemia is a common and treatable complication.
   ct-chest:
     reasonable: Contrast CT is the next step, before any biopsy.
     report: A 4.6 cm spiculated mass narrows the right upper lobe bronchus. Enlarged right hilar, mediastinal and supraclavicular nodes. Calcified pleural plaques.
@@ -239,7 +238,20 @@ tests:
     picture: {mass: {side: right, zone: upper}}
   cea:
     inappropriate: Tumour markers neither confirm nor exclude it.
-reasonableTests: [spirometry, gas-transfer, sputum-culture, sputum-tb, ferritin, ultrasound-neck, ldh]
+  ultrasound-neck:
+    reasonable: It guides a biopsy of the node.
+    report: A rounded 1.5 cm node above the right clavicle, with no fatty hilum. Thyroid normal.
+  gas-transfer:
+    reasonable: It helps to judge his fitness for treatment.
+    report: Transfer factor is 62% of predicted.
+  ct-neck:
+    reasonable: Staging takes in the lower neck.
+    report: An enlarged node above the right clavicle. The airway is patent.
+  ct-aorta:
+    inappropriate: Months of symptoms do not suggest the aorta.
+    report: Normal aorta. A spiculated mass in the right upper lobe.
+    picture: {mass: {side: right, zone: upper}}
+reasonableTests: [spirometry, sputum-culture, sputum-tb, ferritin, ldh, ct-abdomen-pelvis, mri-head]
 
 diagnosis:
   title: Lung cancer
@@ -281,7 +293,7 @@ management:
     explain:
       label: Tell him honestly what is suspected, and offer support
       weight: 2
-      wordings: [explain suspicion, break bad news, discuss possible cancer, specialist nurse, Macmillan, explain findings, involve wife]
+      wordings: [explain suspicion, break bad news, discuss possible cancer, specialist nurse, Macmillan, explain findings, involve wife, explain concerns]
     smoking:
       label: Offer help to stop smoking
       weight: 1
@@ -303,7 +315,7 @@ hints:
     - {needs: [], leadsTo: finding.duration, text: "A man who rarely attends has come about a cough. Find out how long he has waited."}
     - {needs: [finding.duration], leadsTo: finding.haemoptysis, text: "That is too long for a simple infection. Ask about each red flag by name, since he will not offer them."}
     - {needs: [finding.haemoptysis, finding.weight], leadsTo: exam.lymph-nodes, text: "Two red flags together. Look for signs outside the lungs, in the hands and above the collarbones."}
-  historyDone: A changed cough, bleeding and wasting, without fever, after two heavy exposures. He has already guessed.
+  historyDone: A changed cough, bleeding and wasting, without fever, after two heavy exposures. Think what those exposures share.
   examinationDone: The fingers, one narrowed airway and a hard node tell a single story.
   investigationsDone: Look at the edge of the shadow and at the hilum beside it. Infection is seldom so solid after so long without fever.
 

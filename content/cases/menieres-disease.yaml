@@ -11,6 +11,11 @@ setting: Outpatient clinic, 15:10
 briefing: Referred by his GP with recurrent dizziness. He feels fairly well today and has brought a diary.
 vitals: {heartRate: 70, bloodPressure: 128/78, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.6}
 
+topics:
+  spinning:
+    name: Spinning or faintness
+    examples: [Does the room spin?, Is the room spinning?, Does the room go round?]
+
 symptoms:
   dizziness:
     answer: Yes, I get attacks of dizziness. | I have dizzy attacks, yes.
@@ -57,13 +62,13 @@ answers:
   complaint: I keep having attacks of dizziness. I'd like to understand why. | The dizziness keeps coming back.
   tell-more: Each time I think it was the last, and then there's another. I've started writing them down. | It's the unpredictability that's difficult.
   ideas: I was told it was a viral thing, but surely not seven times. | Something in the ear, I assume.
-  concerns: I'd like to be sure it isn't a tumour, and I worry about having one at the wheel. | A tumour, and my licence.
+  concerns: I'd like to be sure it isn't a tumour, and I worry about having one somewhere unsafe. | A tumour, and being caught out by an attack.
   expectations: A diagnosis, and some way of preventing them. | Something to stop them coming.
   impact: I've lost a dozen working days, and I've stopped going up scaffolding. | It's affecting my work.
   headache: I get no headache with them, and I've never had migraine. | No headache or migraine.
   photophobia: Light doesn't trouble me. | I'm not sensitive to light.
   visual-phenomena: I've had no zigzags or flashes. | No aura of any kind.
-  vision: Things slide past during an attack. My sight's otherwise normal. | My eyesight's fine.
+  vision: Things blur during an attack. My sight's otherwise normal. | My eyesight's fine.
   double-vision: I've never seen double. | No double vision.
   weakness: I've had no weakness of my face or limbs. | No weakness at all.
   numbness: I've no numbness, in my face or elsewhere. | None.
@@ -98,12 +103,13 @@ answers:
   travel: I've not flown or dived this year. | No travel.
   immunisation: My vaccinations are up to date. | All done.
   sexual-history: I'm married, with no other partners. | Just my wife.
+  spinning: Yes, the room whirls round. I don't feel faint. | It's a definite whirling.
 
 findings:
   vertigo:
     label: Rotatory vertigo
     weight: 1
-    topics: [dizziness.character]
+    topics: [dizziness.character, spinning]
     tells: [whirls, whirling]
     why: It places the problem in the vestibular system.
     question: What does the dizziness feel like?
@@ -194,7 +200,7 @@ tests:
     report: Left sensorineural loss of 45 dB at 250 and 500 Hz, rising to near normal at 2 kHz. The right ear and both tympanograms are normal.
   mri-head:
     essential: One-sided sensorineural loss needs a vestibular schwannoma excluded.
-    nudge: Symptoms in one ear only call for detailed imaging of its nerve.
+    nudge: Consider detailed imaging of the nerves of hearing and balance.
     report: The brain, internal auditory canals and cerebellopontine angles are normal.
     picture: normal
   ct-head:

@@ -11,6 +11,14 @@ setting: Older people's day unit, 13:30
 briefing: Referred after several falls. He arrives in a hospital wheelchair, greets you pleasantly and lets his wife explain.
 vitals: {heartRate: 72, bloodPressure: 138/80, respiratoryRate: 14, oxygenSaturation: 97, temperature: 36.6}
 
+topics:
+  walking:
+    name: How he walks
+    examples: [How is his walking?, Does he shuffle?, Do his feet stick to the floor?, Describe how he walks]
+  first-change:
+    name: What changed first
+    examples: [Which came first?, What came first?, What was the first thing you noticed?, Which symptom started first?]
+
 symptoms:
   balance:
     answer: Yes, he's very unsteady, and his walking has become poor. | His balance is bad.
@@ -100,12 +108,14 @@ answers:
   travel: We've not been away. | No travel.
   immunisation: He's had all his vaccinations. | Up to date.
   sexual-history: We've been married fifty years. | Only me.
+  walking: He shuffles with his feet wide apart, as if they were glued to the floor. | His feet seem glued down, and he keeps them wide.
+  first-change: His walking was the first thing to go, about fourteen months ago. | The walking, well before anything else.
 
 findings:
   magnetic:
     label: Feet stick to the floor, on a wide base
     weight: 3
-    topics: [balance.character]
+    topics: [balance.character, walking]
     tells: [glued]
     why: Legs that work in bed but not for walking show a frontal gait disorder.
     question: What is his walking like?
@@ -114,21 +124,21 @@ findings:
   gait-first:
     label: Gait failed before anything else
     weight: 2
-    topics: [balance.onset]
+    topics: [balance.onset, first-change]
     tells: [first thing to go]
     why: In Alzheimer's disease walking is spared until late. Gait first also predicts a good response to surgery.
     question: When did the unsteadiness start?
     nudge: Ask when the walking trouble began.
     direction: The order in which things failed separates the causes.
   incontinence:
-    label: Urgency, then incontinence
+    label: Urinary urgency and incontinence
     weight: 3
     topics: [incontinence, urinary, urinary-frequency]
     tells: [wets himself]
     why: The fibres that inhibit the bladder run beside the ventricles, with those for the legs.
     question: Has he had any incontinence?
     nudge: Ask tactfully about his bladder.
-    direction: She may not raise this in front of him unless you do.
+    direction: Walking and the bladder share pathways, in the cord and in the brain.
   slowing:
     label: Mental slowing
     weight: 3
@@ -146,7 +156,7 @@ findings:
     why: Parkinson's disease nearly always involves an arm.
     question: Does he have a tremor?
     nudge: Ask about shaking in his hands.
-    direction: Find out whether the problem is confined to his lower half.
+    direction: Whether the arms are involved separates the disorders of gait.
   levodopa:
     label: No response to levodopa
     weight: 2
@@ -155,7 +165,7 @@ findings:
     why: Failure of an adequate trial argues strongly against Parkinson's disease.
     question: Has he tried any treatment for his walking?
     nudge: Ask what has been tried already.
-    direction: A treatment that failed has tested a diagnosis for you.
+    direction: Any treatment so far has been a test of a diagnosis.
   no-headache:
     label: No headache
     weight: 1

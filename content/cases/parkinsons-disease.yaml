@@ -11,6 +11,17 @@ setting: Older people's day unit, 09:45
 briefing: Referred by his GP after a trip in the garden. He has come at his wife's insistence and is already seated when you arrive.
 vitals: {heartRate: 70, bloodPressure: 132/78, respiratoryRate: 14, oxygenSaturation: 98, temperature: 36.5}
 
+topics:
+  handwriting:
+    name: Handwriting and fine tasks
+    examples: [Has your handwriting changed?, Has your writing got smaller?, Any trouble with buttons?, Can you do up your buttons?]
+  dreams:
+    name: Acting out dreams
+    examples: [Do you act out your dreams?, Do you have vivid dreams?, Do you shout or lash out in your sleep?, Do you have nightmares?]
+  walking:
+    name: How he walks
+    examples: [How is your walking?, Are you slower than before?, Have you slowed down?, Do you shuffle when you walk?]
+
 symptoms:
   balance:
     answer: I'm not as steady as I was. I don't make much of it. | My walking's not what it was.
@@ -39,7 +50,7 @@ symptoms:
     onset: Eighteen months or so. | Over a year.
     timing: All day. It doesn't wear off. | Constant.
   smell-taste:
-    answer: I can't smell a thing. Not even my own roses. | I can't smell anything.
+    answer: I can't smell a thing, and haven't for years. Not even my own roses. | I can't smell anything.
     onset: Six or seven years. | Years ago.
   sleep:
     answer: I'm told I act out my dreams, shouting and lashing about. My wife's moved to the spare bed. | I act out my dreams, apparently.
@@ -106,12 +117,15 @@ answers:
   travel: I've not been away. | No travel.
   immunisation: I've had my jabs. | Up to date.
   sexual-history: Married forty-five years. | Only my wife.
+  handwriting: My handwriting's gone tiny, and buttons take an age. | My fingers are clumsy, and my handwriting has shrunk.
+  dreams: I'm told I act out my dreams, shouting and lashing about. It's been going on for years. | My wife says I fight in my dreams.
+  walking: I've slowed right down, and my steps have got short. | I've slowed, and I shuffle rather.
 
 findings:
   slow:
     label: Slow, short-stepped walking
     weight: 2
-    topics: [balance.character]
+    topics: [balance.character, walking]
     tells: [slowed]
     why: Slowness with shrinking movements is bradykinesia, the essential feature.
     question: What is the unsteadiness like?
@@ -124,12 +138,12 @@ findings:
     tells: [lap]
     why: A one-sided tremor at rest that stops with action is typical; essential tremor does the opposite.
     question: Have you noticed any tremor?
-    nudge: He is keeping one hand out of sight. Ask about his hands shaking.
+    nudge: Ask whether his hands are steady.
     direction: When a shake appears tells you where it comes from.
   micrographia:
     label: Small handwriting and clumsy fingers
     weight: 2
-    topics: [movement, weakness]
+    topics: [movement, weakness, handwriting]
     tells: [handwriting]
     why: Micrographia is bradykinesia on paper.
     question: Do you have any weakness or trouble using your hands?
@@ -152,18 +166,18 @@ findings:
     why: Hyposmia comes years before the motor signs, and is not caused by drugs or vascular disease.
     question: Has your sense of smell changed?
     nudge: Ask about his other senses, including his nose.
-    direction: Some brain diseases announce themselves years early in unlikely places.
+    direction: A change in another sense can help to date and place a problem with walking.
   dreams:
     label: Acts out his dreams
     weight: 2
-    topics: [sleep]
+    topics: [sleep, dreams]
     tells: [dreams]
     why: REM sleep behaviour disorder strongly predicts a synuclein disease.
     question: How do you sleep?
     nudge: Ask what his nights are like, and what his wife says of them.
-    direction: Sleep can show brainstem disease long before walking does.
+    direction: What happens at night can help to explain what happens by day.
   no-drugs:
-    label: No dopamine-blocking drugs
+    label: Takes nothing but senna
     weight: 1
     topics: [medication]
     tells: [sickness tablets]

@@ -11,6 +11,11 @@ setting: Older people's day unit, 10:00
 briefing: Referred by his GP for assessment. He is smartly dressed, and his observations were taken as he sat telling the nurse about his dahlias.
 vitals: {heartRate: 72, bloodPressure: 122/70, respiratoryRate: 14, oxygenSaturation: 97, temperature: 36.4}
 
+topics:
+  spinning:
+    name: Spinning or faintness
+    examples: [Does the room spin?, Is the room spinning?, Does the room go round?]
+
 symptoms:
   dizziness:
     answer: Yes, I come over all peculiar. My funny turns, I call them. | I do get dizzy, yes.
@@ -98,19 +103,20 @@ answers:
   travel: I've not been abroad for years. | No travel.
   immunisation: I have every jab they offer. | All up to date.
   sexual-history: Not since I was widowed. | No partner.
+  spinning: No, nothing goes round. I go swimmy and faint. | No spinning, just a swimmy, faint feeling.
 
 findings:
   presyncope:
     label: Faintness rather than spinning
     weight: 2
-    topics: [dizziness.character]
+    topics: [dizziness.character, spinning]
     tells: [swimmy]
     why: Presyncope means that the brain is briefly short of blood.
     question: What does the dizziness feel like?
     nudge: Ask what a funny turn actually feels like.
     direction: The sensation tells you whether to think of the ear or the circulation.
   standing:
-    label: Only on rising
+    label: Comes on when he stands up
     weight: 3
     topics: [dizziness.positional, dizziness.aggravating, dizziness.trigger]
     tells: [to my feet]
@@ -153,7 +159,7 @@ findings:
     why: Many older people cut fluids to avoid nocturia, and lower their blood volume.
     question: How much fluid do you drink in a day?
     nudge: Ask how much he drinks in a day, alcohol aside.
-    direction: His own remedy for one problem may be feeding another.
+    direction: What he drinks sets how full his circulation is.
   fall:
     label: Has already fallen once
     weight: 1
@@ -189,6 +195,7 @@ examination:
   gait: {finding: "Sways and holds the chair for 20 seconds after rising, then walks normally with good arm swing. No nystagmus."}
   skin: {finding: A fading bruise over the left elbow. No pigmentation.}
   rectal: {finding: "With a chaperone. A smooth, moderately enlarged prostate. Brown stool, with no melaena."}
+  ent: {finding: "Ear canals and drums normal. Dry tongue. The tonsils have been removed."}
 
 values: {urea: 9.4, creatinine: 102, sodium: 136, potassium: 3.6}
 
@@ -226,7 +233,7 @@ reasonableTests: [b12-folate, cortisol, short-synacthen, dix-hallpike, ambulator
 diagnosis:
   title: Postural hypotension
   code: I95.1
-  synonyms: [orthostatic hypotension, drug-induced postural hypotension, drug-induced orthostatic hypotension, medication-induced hypotension]
+  synonyms: [orthostatic hypotension, drug-induced postural hypotension, drug-induced orthostatic hypotension, medication-induced hypotension, postural drop]
   giveaways: [orthostatic, hypotension, postural drop]
   for:
     finding.standing: Faint only on rising
@@ -283,7 +290,7 @@ hints:
   thinking:
     - {needs: [], leadsTo: finding.presyncope, text: "A funny turn could be the ear, the heart or the brain. His description is the first sorting step."}
     - {needs: [finding.presyncope], leadsTo: finding.standing, text: "That sounds like too little blood reaching his head. Find out when it happens."}
-    - {needs: [finding.standing], leadsTo: finding.alpha-blocker, text: "He coped with gravity until five weeks ago. Ask what changed just before."}
+    - {needs: [finding.standing], leadsTo: finding.alpha-blocker, text: "He used to cope with gravity. Ask what changed just before the turns began."}
     - {needs: [finding.standing], leadsTo: test.lying-standing-bp, text: "His observations were taken in a chair, where he never has symptoms."}
   historyDone: Three tablets and very little to drink all push the same way, and the newest came just before the turns.
   examinationDone: The heart and nerves are sound, but he is dry. Look for causes that you can take away.

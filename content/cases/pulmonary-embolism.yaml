@@ -38,18 +38,18 @@ symptoms:
     exertional: It's there sitting still, and much worse if I move about. | Any effort makes it worse.
     severity: I had to stop twice crossing the car park. | I can't go far without stopping.
   calf-pain:
-    answer: My left calf has been aching. I thought I'd pulled it. Does that matter? | My left calf is sore.
+    answer: My left calf has been aching, and it's a bit swollen. I thought I'd pulled it. Does that matter? | My left calf is sore.
     onset: For three days now. | It began three days ago.
     site: The back of the left leg, below the knee. | Just the left one.
     character: Tight and heavy, like a cramp that won't go. | A tight ache.
   leg-swelling:
-    answer: My left calf looks puffier than the right, and my boot was tight. | The left calf is a bit swollen.
+    answer: My left calf looks puffier than the right, and it aches. My boot was tight. | The left calf is a bit swollen.
     onset: I noticed the day before yesterday. | Two days ago.
   local-swelling:
-    answer: My left calf is a bit swollen and warm. | Only the left calf.
+    answer: My left calf is a bit swollen, warm and sore. | Only the left calf is swollen.
     onset: Since two days ago. | A couple of days.
   muscle-aches:
-    answer: I'm not aching all over, only in my left calf. | Just that left calf.
+    answer: I'm not aching all over, only in my left calf, which is a bit swollen too. | Just that left calf.
     onset: Three days or so. | About three days.
   cough:
     answer: I've had a little cough today, which I'm trying to hold in. | A slight cough, just today.
@@ -228,12 +228,12 @@ tests:
     picture: {embolus: right}
   thrombophilia-screen:
     inappropriate: It is unreliable during an acute event and would not change treatment now.
-reasonableTests: [d-dimer, troponin, bnp, abg, echocardiogram, respiratory-virus-swab, antiphospholipid, group-and-save]
+reasonableTests: [d-dimer, troponin, bnp, abg, echocardiogram, respiratory-virus-swab, antiphospholipid, group-and-save, blood-cultures]
 
 diagnosis:
   title: Pulmonary embolism
   code: I26
-  synonyms: [PE, pulmonary embolus, pulmonary emboli, pulmonary thromboembolism, lung clot, blood clot in the lung]
+  synonyms: [PE, pulmonary embolus, pulmonary emboli, pulmonary thromboembolism, lung clot, blood clot in the lung, PE and DVT, pulmonary embolism and deep vein thrombosis]
   giveaways: [embolus, embolism, VTE, thromboembolism]
   for:
     finding.pleuritic: Pleuritic pain with hypoxia

@@ -61,7 +61,7 @@ answers:
   complaint: I've been coughing for weeks, and my GP thought you should see me. | It's a cough that hasn't cleared.
   tell-more: I assumed it would burn itself out. I've been feeling generally below par with it. | It's simply gone on too long.
   ideas: I supposed it was a stubborn chest infection. | Some sort of lingering infection.
-  concerns: I did wonder about lymphoma. And I'd hate to pass anything to my daughter. | Cancer, and whether it's catching.
+  concerns: I did wonder about lymphoma. And I'd hate to pass anything on. | Cancer, and whether it's catching.
   expectations: An X-ray, I imagine, and an explanation. | I'd like a diagnosis.
   impact: I'm still working, but I'm in bed by eight. | I'm just about keeping up.
   chest-pain: I've had no chest pain. | No pain.
@@ -121,7 +121,7 @@ findings:
     nudge: Ask about his weight.
     direction: It separates a nuisance cough from a consuming one.
   fever:
-    label: Weeks of evening fever
+    label: Evening fevers
     weight: 1
     topics: [fever]
     tells: [feverish]
@@ -155,7 +155,7 @@ findings:
     why: Hostels and prisons are high-risk settings in the UK, whatever a person's origin.
     question: What do you do for work?
     nudge: Find out where he spends his working day.
-    direction: Risk depends on whose air he shares.
+    direction: Work can expose the lungs to more than dust.
   antibiotics:
     label: No response to two antibiotics
     weight: 1
@@ -173,7 +173,7 @@ findings:
     why: Young children can progress quickly to meningeal or miliary disease and need prompt assessment.
     question: Who do you live with?
     nudge: Ask who is at home.
-    direction: He may not be your only patient.
+    direction: Who shares his home can change what you need to arrange.
 
 examination:
   general:
@@ -221,7 +221,18 @@ tests:
   ct-staging:
     inappropriate: Sputum should be examined before any search for cancer.
     report: A cavity with surrounding nodules in the right upper lobe. Nothing elsewhere.
-reasonableTests: [sputum-culture, hepatitis-serology, vitamin-d, blood-cultures, ldh, anca, blood-film, respiratory-virus-swab]
+  ctpa:
+    inappropriate: Ten weeks of fever and wasting do not suggest an embolus.
+    report: No embolus. A thick-walled cavity in the right upper lobe.
+    picture: {cavity: {side: right, zone: upper}}
+  ct-aorta:
+    inappropriate: Nothing suggests the aorta.
+    report: Normal aorta. A thick-walled cavity in the right upper lobe.
+    picture: {cavity: {side: right, zone: upper}}
+  pet-ct:
+    inappropriate: It cannot tell infection from cancer, and the sputum can.
+    report: Intense uptake around a cavity in the right upper lobe.
+reasonableTests: [sputum-culture, hepatitis-serology, vitamin-d, blood-cultures, ldh, anca, blood-film, respiratory-virus-swab, ace]
 
 diagnosis:
   title: Pulmonary tuberculosis

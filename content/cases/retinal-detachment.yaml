@@ -11,6 +11,20 @@ setting: Eye casualty, 11:40
 briefing: His wife drove him in this morning. He keeps covering one eye and then the other.
 vitals: {heartRate: 84, bloodPressure: 138/84, respiratoryRate: 16, oxygenSaturation: 98, temperature: 36.6}
 
+topics:
+  glasses:
+    name: Glasses
+    examples: [Do you wear glasses?, Do you wear contact lenses?, Are you short sighted?, Are you long-sighted or short-sighted?, What is your glasses prescription?, Are you myopic?]
+  eye-history:
+    name: Past eye trouble
+    examples: [Any previous eye problems?, Have you had trouble with your eyes before?, Any history of eye disease?]
+  reading:
+    name: Central vision
+    examples: [Can you still read?, Is your central vision affected?, Can you read with that eye?]
+  what-he-sees:
+    name: What he sees
+    examples: [Can you describe exactly what you see?, Describe what you see, Is it like a curtain coming down?, Is there a shadow or curtain?]
+
 symptoms:
   vision:
     answer: Yes, I can't see properly out of one eye. | My sight's gone wrong on one side.
@@ -83,15 +97,19 @@ answers:
   driving: I do drive, but not since this. | Not today.
   immunisation: I've had all my jabs. | Up to date.
   sexual-history: There's only my wife. | Just my wife.
+  glasses: I've worn glasses since I was seven. I'm very short-sighted, about minus eight. | Glasses, never lenses. I'm very short-sighted.
+  eye-history: I'm very short-sighted, and I had a cataract done in the right eye last year. | Only being short-sighted, and the cataract.
+  reading: I can still read with it. The middle's perfectly sharp. | The centre's still sharp, so far.
+  what-he-sees: There's a dark curtain coming up from the bottom corner of the right eye. I can't see through it. | It's like a dark curtain, rising from below.
 
 findings:
   curtain:
     label: A dark curtain over part of the field
     weight: 3
-    topics: [vision.character]
+    topics: [vision.character, what-he-sees]
     tells: [curtain]
     why: A dense shadow from the periphery is retina that has lifted. A lower shadow means an upper break.
-    question: What is the change in your vision like?
+    question: Can you describe exactly what you see?
     nudge: Ask him to describe exactly what he sees.
     direction: Blur, distortion and a missing area have different causes.
   flashes:
@@ -102,7 +120,7 @@ findings:
     why: Flashes are the vitreous pulling on the retina, and a shower of floaters is blood or pigment from a tear.
     question: Have you seen any flashing lights or floaters?
     nudge: Ask whether he has been seeing anything extra in the past week.
-    direction: There may have been a warning before anything went missing.
+    direction: Things seen that are not there help to place a fault in the eye.
   advancing:
     label: Advancing towards the centre
     weight: 2
@@ -115,7 +133,7 @@ findings:
   macula:
     label: Central vision is still sharp
     weight: 2
-    topics: [vision.severity]
+    topics: [vision.severity, reading]
     tells: [sharp]
     why: The macula is still attached, so prompt surgery can save his reading vision.
     question: How badly is your vision affected?
@@ -133,21 +151,21 @@ findings:
   myopia:
     label: High myopia
     weight: 2
-    topics: [medical-history, previous-care]
+    topics: [medical-history, previous-care, glasses, eye-history]
     tells: [short-sighted]
     why: A long eye has a thin peripheral retina.
     question: Do you have any medical conditions or past eye problems?
     nudge: Ask about his past health, and why he wears glasses.
     direction: His prescription tells you the shape of his eye.
   cataract:
-    label: Cataract surgery in that eye last year
+    label: Has had cataract surgery
     weight: 1
-    topics: [surgery, medical-history, admissions]
+    topics: [surgery, medical-history, admissions, eye-history]
     tells: [cataract]
     why: It hastens separation of the vitreous, especially in younger myopic men.
     question: Have you had any operations?
     nudge: Ask about past operations.
-    direction: An eye that has been operated on behaves differently.
+    direction: Any surgery, on the eye or elsewhere, may bear on this.
   no-arteritis:
     label: No jaw or scalp symptoms
     weight: 1

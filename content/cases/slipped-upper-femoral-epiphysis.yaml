@@ -11,6 +11,14 @@ setting: Urgent treatment centre, 16:40
 briefing: He walked in with his mother, who sits back and lets him answer. The triage note says "sore knee, possible sprain".
 vitals: {heartRate: 82, bloodPressure: 116/70, respiratoryRate: 16, oxygenSaturation: 99, temperature: 36.7}
 
+topics:
+  hip-pain:
+    name: Hip or groin pain
+    examples: [Any pain in your hip?, Does your hip hurt?, Any groin pain?, Does it hurt in your groin?, Any pain in your thigh?]
+  walking:
+    name: How he walks
+    examples: [Are you limping?, How is your walking?, What have people noticed about your walking?, Does your foot turn out?]
+
 symptoms:
   joint-pain:
     answer: My left knee hurts. That's why I'm limping. | It's my left leg, round the knee.
@@ -92,17 +100,19 @@ answers:
   diet: Normal stuff. Crisps and pizza. | Whatever's there.
   recent-food: I had a sandwich at one. | Lunch at school.
   travel: We've not been anywhere. | No holidays.
+  hip-pain: It aches up my thigh and in my groin too, on the left. I didn't want to say. | Yeah, the left groin and thigh a bit.
+  walking: I limp, and my left foot points outwards. People say I walk like a duck. | My left foot sticks outwards when I walk.
 
 findings:
   groin:
     label: Pain extends to the thigh and groin
     weight: 3
-    topics: [joint-pain.site, joint-pain.radiation, calf-pain]
+    topics: [joint-pain.site, joint-pain.radiation, calf-pain, hip-pain]
     tells: [groin]
     why: Hip pain is referred to the knee along the obturator nerve, which is why this is so often missed.
     question: Does the pain spread anywhere else?
     nudge: Ask whether the knee is the only place where he feels it.
-    direction: Pain is not always felt where it is made, and he may be shy about the rest.
+    direction: Pain is not always felt where it is made.
   weeks:
     label: Six weeks of symptoms
     weight: 2
@@ -124,7 +134,7 @@ findings:
   out-toeing:
     label: Walks with the foot turned out
     weight: 2
-    topics: [balance]
+    topics: [balance, walking]
     tells: [outwards]
     why: The femoral neck rotates externally as the head slips backwards.
     question: Has the way you walk changed?
@@ -177,6 +187,8 @@ examination:
     finding: A few steps show an antalgic limp, with the left foot turned out and the trunk lurching to the left. No ataxia.
     required: Whether he can bear weight defines stability and prognosis.
     nudge: Watch the few steps that he takes to the couch.
+
+values: {haemoglobin: 138}
 
 tests:
   hip-xray:

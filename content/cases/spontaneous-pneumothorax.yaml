@@ -11,6 +11,11 @@ setting: Emergency department, 19:45
 briefing: Came in by taxi with a housemate. He is polite and composed, and has been waiting for twenty minutes.
 vitals: {heartRate: 102, bloodPressure: 122/74, respiratoryRate: 23, oxygenSaturation: 93, temperature: 36.7}
 
+topics:
+  diving:
+    name: Diving and flying
+    examples: [Do you dive?, Do you go scuba diving?, Any flights coming up?, Are you planning to fly?, Have you been diving recently?]
+
 symptoms:
   chest-pain:
     answer: Yes, I've got a pain in my chest. | It's my chest that hurts.
@@ -34,7 +39,7 @@ symptoms:
   breathlessness:
     answer: Yes, I'm out of breath, even sitting here. It's like I've only got half the room in there. | I'm noticeably out of breath.
     onset: It came with the pain, three hours ago. | Since the pain began.
-    onset-speed: That was immediate too. | Straight away.
+    onset-speed: It came on like a switch, with the pain. | Straight away.
     progression: It's a little worse than at first. | Slightly worse.
     exertional: Any walking makes it much worse. | It's worse on the move.
     severity: I can talk, but I wouldn't want to try stairs. | Enough to slow me right down.
@@ -87,12 +92,13 @@ answers:
   immunisation: I've had all the usual vaccines. | I'm up to date.
   sexual-history: I've had the same boyfriend for a year. | One partner.
   driving: I don't drive. | No licence.
+  diving: I've started scuba lessons, though not for two months. I'm flying to Egypt for a course in nine days. | I'm learning to scuba dive, and I fly out in nine days.
 
 findings:
   sudden:
-    label: Sudden onset at rest
+    label: Sudden onset
     weight: 2
-    topics: [chest-pain.onset-speed]
+    topics: [chest-pain.onset-speed, breathlessness.onset-speed]
     tells: [switch]
     why: An instant onset points to a mechanical event rather than infection.
     question: Did the pain start suddenly or gradually?
@@ -117,13 +123,13 @@ findings:
     nudge: Explore what aggravates the pain.
     direction: Its link with breathing shows which layer is involved.
   breathless:
-    label: Breathless at rest and on slight effort
+    label: Markedly breathless
     weight: 3
     topics: [breathlessness, exercise-tolerance]
     tells: [out of breath]
     why: Symptoms, more than size, decide whether he needs a procedure.
     question: Are you short of breath?
-    nudge: He is not one to complain. Ask about his breathing.
+    nudge: Ask about his breathing.
     direction: How much it limits him will decide the treatment.
   smoker:
     label: Smokes tobacco
@@ -155,7 +161,7 @@ findings:
   diving:
     label: Takes scuba lessons
     weight: 1
-    topics: [exercise, travel]
+    topics: [exercise, travel, diving]
     tells: [scuba]
     why: He must not dive again without definitive surgery, nor fly until a week after full resolution.
     question: What sports or hobbies do you do?
@@ -173,7 +179,7 @@ examination:
     required: It shows that there is no tension.
     nudge: Check that his circulation is not being compromised.
 
-values: {ph: 7.46, pco2: 4.4}
+values: {ph: 7.46, pco2: 4.4, fev1: 54, fvc: 56, peak-flow: 58}
 
 tests:
   chest-xray:
@@ -191,16 +197,20 @@ tests:
     picture: {pneumothorax: {side: left, size: large}}
   spirometry:
     inappropriate: Forced breathing could enlarge the leak.
-    report: Abandoned because of pain.
+    report: One poor effort, cut short by pain.
   pleural-aspiration:
     reasonable: Needle aspiration is one of the treatments.
     report: Air is drawn freely from the left side. There is no fluid.
+  ct-aorta:
+    inappropriate: Nothing in the story or pulses suggests the aorta.
+    report: Normal aorta. A large volume of air in the left pleural space.
+    picture: {pneumothorax: {side: left, size: large}}
 reasonableTests: [abg, troponin, d-dimer, fast-scan]
 
 diagnosis:
   title: Spontaneous pneumothorax
   code: J93.1
-  synonyms: [pneumothorax, primary spontaneous pneumothorax, primary pneumothorax, left pneumothorax, simple pneumothorax, collapsed lung, PTX]
+  synonyms: [pneumothorax, primary spontaneous pneumothorax, primary pneumothorax, left pneumothorax, simple pneumothorax, collapsed lung, PTX, PSP]
   giveaways: [air leak]
   for:
     finding.sudden: Sudden pleuritic pain

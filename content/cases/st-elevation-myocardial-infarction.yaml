@@ -26,7 +26,7 @@ symptoms:
     aggravating: Walking in from the car made it worse. | Moving about.
     relieving: Nothing helps. Not even sitting still. | Nothing shifts it.
     exertional: It came at rest, and it's worse if I walk. | Resting doesn't stop it.
-    pleuritic: Breathing makes no difference to it. | Breathing makes no difference.
+    pleuritic: Breathing makes no difference to it. | Same breathing in or out.
     positional: Same whichever way I sit or lie. | No position helps.
     meal-related: It's not the food. It was only toast. | Nothing to do with eating.
     treatments-tried: Gaviscon. Useless. | Only Gaviscon.
@@ -76,7 +76,7 @@ answers:
   heart-history: No heart trouble before. No stroke. | Never diagnosed with any.
   surgery: Hernia, twenty years back. Nothing recent. | Just a hernia repair.
   admissions: Only a day, for a hernia. | Just the hernia.
-  medication: Metformin for the diabetes, twice a day. Amlodipine. | Metformin and amlodipine.
+  medication: Metformin for the diabetes, twice a day. Amlodipine. Nothing else. | Metformin and amlodipine.
   adherence: I take them, mostly. Never started the statin. | Most days.
   blood-thinners: No blood thinners. No aspirin today either. | None.
   supplements: Only Gaviscon today. No Viagra or the like. | Just the Gaviscon.
@@ -122,7 +122,7 @@ findings:
     tells: [cold sweat]
     why: Autonomic upset is among the strongest bedside predictors of infarction.
     question: Have you been sweaty or clammy?
-    nudge: Ask how his skin has felt since this began, hot, dry or clammy.
+    nudge: Ask about sweating since this began.
     direction: The body's reaction to a pain says how serious it is.
   warning:
     label: A fortnight of exertional warning pains
@@ -143,7 +143,7 @@ findings:
     nudge: Check how the pain behaves with a deep breath.
     direction: One question sorts the linings of the chest from what lies inside them.
   diabetes:
-    label: Type 2 diabetes
+    label: Has diabetes
     weight: 1
     topics: [medical-history, diabetes, medication]
     tells: [diabetes]
@@ -207,7 +207,7 @@ tests:
     report: Not performed, because he has pain at rest.
   ctpa:
     inappropriate: Nothing suggests an embolus, and the delay costs heart muscle.
-reasonableTests: [chest-xray, lipids, group-and-save, bnp, creatine-kinase, amylase]
+reasonableTests: [chest-xray, lipids, group-and-save, bnp, creatine-kinase, amylase, lipase]
 
 diagnosis:
   title: ST-elevation myocardial infarction

@@ -34,7 +34,7 @@ symptoms:
   breathlessness:
     answer: I'm a little short of breath while the discomfort's there, not otherwise. | Only slightly, during a bout.
     onset: The same four months. | Since the discomfort began.
-    exertional: Only with effort. | Never when I'm sat still.
+    exertional: Only going uphill, when the discomfort comes. | Never when I'm sat still.
   facial-pain:
     answer: My lower jaw aches along with my chest sometimes. Nothing in the sinuses. | Just the jaw, during a bout.
     onset: These few months. | As long as the chest.
@@ -95,7 +95,7 @@ findings:
   exertional:
     label: Brought on by walking uphill
     weight: 3
-    topics: [chest-pain.exertional, chest-pain.aggravating, chest-pain.trigger, exercise-tolerance]
+    topics: [chest-pain.exertional, chest-pain.aggravating, chest-pain.trigger, exercise-tolerance, breathlessness.exertional]
     tells: [uphill]
     why: Predictable provocation by effort is one of the three features of typical angina.
     question: Does the discomfort come on with exertion?
@@ -138,7 +138,7 @@ findings:
     nudge: Establish whether the pattern has changed over the months.
     direction: The trend decides whether she can go home today.
   lipids:
-    label: Untreated high cholesterol
+    label: High cholesterol
     weight: 1
     topics: [medical-history, cholesterol]
     tells: [cholesterol]
@@ -175,6 +175,7 @@ examination:
     required: Aortic stenosis and cardiomyopathy cause the same symptom.
     nudge: A narrowed valve can tell the same story, so listen for one.
   abdominal: {finding: "Soft and not tender, with old laparoscopy scars. No mass or enlarged organ."}
+  skin: {finding: "Soft yellow plaques on both upper eyelids. No tendon deposits or rash."}
 
 values: {total-cholesterol: 7.1, hdl-cholesterol: 1.1, triglycerides: 2.2, hba1c: 40}
 
@@ -210,7 +211,7 @@ reasonableTests: [echocardiogram, chest-xray, troponin, bnp, urine-acr, ambulato
 diagnosis:
   title: Stable angina
   code: I20.89
-  synonyms: [angina, angina pectoris, exertional angina, stable angina pectoris, chronic coronary syndrome, stable coronary artery disease, stable ischaemic heart disease]
+  synonyms: [angina, angina pectoris, exertional angina, stable angina pectoris, chronic coronary syndrome, stable coronary artery disease, stable ischaemic heart disease, effort angina, angina of effort]
   giveaways: [ischaemia, coronary artery disease]
   for:
     finding.exertional: Provoked by effort

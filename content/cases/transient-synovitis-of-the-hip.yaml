@@ -11,6 +11,14 @@ setting: Children's emergency department, 10:50
 briefing: Brought by his mother on the advice of NHS 111. He is sitting on the couch with a sticker book.
 vitals: {heartRate: 98, bloodPressure: 98/60, respiratoryRate: 22, oxygenSaturation: 99, temperature: 37.2}
 
+topics:
+  hip-pain:
+    name: Hip or groin pain
+    examples: [Does his hip hurt?, Any pain in his hip?, Any groin pain?, Is the pain in his hip or his knee?]
+  in-himself:
+    name: How he is in himself
+    examples: [Is he well in himself?, How is he in himself?, Has he been well in himself?]
+
 symptoms:
   joint-pain:
     answer: He says his right leg hurts, and he's limping on it. | His right leg is sore.
@@ -89,6 +97,8 @@ answers:
   exercise: He swims and rides his scooter. | Swimming and scooting.
   diet: He eats most things. | A normal diet.
   travel: We haven't been abroad. | No travel.
+  hip-pain: I think it is his hip. He points to the crease at the top of his right thigh. | He shows me the crease at the top of that leg.
+  in-himself: He's perfectly well in himself, cheerful and playing. | As cheerful as ever, apart from the leg.
 
 findings:
   acute:
@@ -103,7 +113,7 @@ findings:
   hip:
     label: Pain in the right groin crease
     weight: 1
-    topics: [joint-pain.site, calf-pain]
+    topics: [joint-pain.site, calf-pain, hip-pain]
     tells: [crease]
     why: The groin is where hip pain is felt.
     question: Where exactly does it hurt?
@@ -139,11 +149,11 @@ findings:
   well:
     label: Well in himself
     weight: 1
-    topics: [child-behaviour, fatigue]
+    topics: [child-behaviour, fatigue, in-himself]
     tells: [cheerful]
     why: Infection and leukaemia make children miserable or tired.
     question: Is he playing and behaving as usual?
-    nudge: Ask how he is in himself.
+    nudge: Ask about his energy and his play.
     direction: The whole child tells you more than the leg.
   no-trauma:
     label: No injury
@@ -178,16 +188,13 @@ examination:
     required: Weight bearing is a key predictor and should be seen.
     nudge: Watch him cross the room.
 
-values: {crp: 6, esr: 12, white-cells: 8.9}
+values: {crp: 6, esr: 9, white-cells: 8.9}
 
 tests:
   crp:
-    essential: A CRP below 20 makes septic arthritis unlikely.
-    alternatives: [esr]
-    nudge: An inflammatory marker would help to exclude the dangerous cause.
+    reasonable: A CRP below 20 is reassuring, but a well, walking child with no fever can be watched without it.
   fbc:
-    essential: The white count is a predictor of sepsis, and the other lines screen for leukaemia.
-    nudge: Check his blood count.
+    reasonable: It screens for infection and leukaemia, and is needed if a red flag appears or the limp persists.
   ultrasound-joint:
     reasonable: It confirms an effusion, but cannot say whether it is infected.
     report: A small, clear effusion in the right hip. The left is normal.
@@ -263,6 +270,6 @@ hints:
     - {needs: [finding.weight-bearing], leadsTo: finding.viral, text: "This is looking mild. Ask what happened in the last fortnight that might have stirred up a joint."}
   historyDone: A well child, a short story and a virus the week before. List the red flags and see how many he has.
   examinationDone: The hip objects only at the end of its range. An infected one would not let you move it at all.
-  investigationsDone: Count the predictors of infection, which are fever, not walking, a high white count and high markers.
+  investigationsDone: The story and examination decide whether a limping child needs tests. If you find no red flag, none is needed today, and early review is the safeguard.
 
-teaching: Transient synovitis is the commonest cause of an acute limp between three and nine, but is diagnosed by excluding septic arthritis. Fever above 38.5 °C, refusal to bear weight, a white count above 12 and raised inflammatory markers each add to that risk. Review within days, and think of Perthes disease if it persists.
+teaching: Transient synovitis is the commonest cause of an acute limp between three and nine, but is diagnosed by excluding septic arthritis. Fever above 38.5 °C, refusal to bear weight, a white count above 12 and raised inflammatory markers each add to that risk. A well, walking child with no fever needs no tests at first. Review within days, and think of Perthes disease if it persists.

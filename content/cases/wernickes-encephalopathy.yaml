@@ -11,6 +11,11 @@ setting: Emergency department, Tuesday, 12:40
 briefing: Brought in by his sister, who answers for him and chooses her words carefully. He lies quietly and shows little interest in what is going on.
 vitals: {heartRate: 98, bloodPressure: 112/70, respiratoryRate: 16, oxygenSaturation: 97, temperature: 36.0, gcs: 14}
 
+topics:
+  usual-self:
+    name: What he is usually like
+    examples: [What is he normally like?, What's his baseline?, What was he like before this?, How is he usually?]
+
 symptoms:
   confusion:
     answer: He's confused, yes. He doesn't know what day it is. | He's not with it.
@@ -41,7 +46,7 @@ symptoms:
     answer: Nothing stays in. He told me he'd been at work yesterday, and he hasn't worked for a year. He believed it. | He forgets, and says he's been at work when he hasn't.
     onset: Just these few days. | Since the weekend.
   nausea-vomiting:
-    answer: He's been throwing up most days. | Throwing up, on and off.
+    answer: He's been throwing up most days for two weeks. | Throwing up, on and off.
     onset: About two weeks. | A fortnight.
     timing: Two or three times a day, mornings mainly. | Most mornings.
   appetite:
@@ -113,6 +118,8 @@ answers:
   travel: He's not been anywhere. | No travel.
   immunisation: I doubt he's had any jabs since school. | Nothing recent.
   sexual-history: There's been nobody since his wife, as far as I know. | No partner.
+  usual-self: Last week he made sense and knew what day it was. He's a bright man. | His mind was all right until the weekend.
+  mouth: The corners of his mouth are cracked, and he's said his tongue is sore. | A sore tongue, and splits at the corners.
 
 findings:
   alcohol:
@@ -122,8 +129,8 @@ findings:
     tells: [vodka]
     why: Alcohol reduces the absorption, storage and use of thiamine.
     question: How much alcohol does he drink?
-    nudge: She is protecting him. Ask plainly and kindly about his drinking.
-    direction: She will not volunteer this, but she will answer a direct question.
+    nudge: Ask plainly and kindly about alcohol.
+    direction: It belongs in every history of confusion, and relatives seldom raise it first.
   malnourished:
     label: Has hardly eaten for weeks
     weight: 3
@@ -132,7 +139,7 @@ findings:
     why: The body's thiamine lasts only about three weeks.
     question: What has his diet been like?
     nudge: Ask what he has been eating.
-    direction: The brain depends on things that the body cannot store for long.
+    direction: How well someone has been nourished bears on several causes of confusion.
   diplopia:
     label: Double vision
     weight: 3
@@ -161,7 +168,7 @@ findings:
     nudge: Ask whether he has been keeping things down.
     direction: Something may have tipped a long-standing problem over the edge.
   confabulation:
-    label: Amnesia with confabulation
+    label: Forgets, and believes things that did not happen
     weight: 1
     topics: [memory]
     tells: [been at work]
@@ -258,6 +265,15 @@ tests:
     report: Mild generalised slowing.
   lumbar-puncture:
     inappropriate: He has no fever, headache or meningism, and a likelier cause can be treated now.
+  blood-film:
+    reasonable: It looks into the large red cells.
+    report: Round macrocytes and a few target cells. No blasts or fragments.
+  nerve-conduction:
+    inappropriate: It would not change today's treatment.
+    report: A length-dependent axonal neuropathy, mainly sensory.
+  ct-abdomen-pelvis:
+    inappropriate: His abdomen is soft, and ultrasound shows the liver well enough.
+    report: An enlarged, fatty liver. No obstruction, mass or free fluid.
 reasonableTests: [ammonia, ethanol-level, b12-folate, ggt, ast, chest-xray, blood-cultures, paracetamol-level, salicylate-level, urine-drug-screen, capillary-ketones, amylase, lipase, creatine-kinase, serum-osmolality]
 
 diagnosis:
