@@ -31,9 +31,13 @@ function holdsName(words: string[], keys: string[], name: string): boolean {
   }
   // "pre-eclampsia", "pre eclampsia" and "preeclampsia" are one name.
   const whole = wordKey(joined);
+  const couldStart = (word: string): boolean => foldSpelling(word)[0] === whole[0];
   return (
     holdsPhrase(keys, nameWords.map(wordKey)) ||
-    words.some((word, at) => keys[at] === whole || wordKey(word + (words[at + 1] ?? '')) === whole)
+    words.some(
+      (word, at) =>
+        keys[at] === whole || (couldStart(word) && wordKey(word + (words[at + 1] ?? '')) === whole),
+    )
   );
 }
 

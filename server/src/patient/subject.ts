@@ -45,6 +45,17 @@ function areRelated(a: string, b: string): boolean {
   );
 }
 
+/** Whether the question says "the bleeding" or "your cough" of a symptom already spoken of. */
+function isCalledBy(question: string, symptom: string): boolean {
+  const head = TOPIC_LINES.get(symptom)
+    ?.noun?.replace(/ in the .*| trouble$/, '')
+    .split(' ')
+    .at(-1);
+  if (!head || mentionsPain(head)) return false;
+  const names = /^bl(ood|eeding)$/.test(head) ? 'blood|bleeding' : head;
+  return new RegExp(`\\b(the|this|that|your|his|her) (${names})\\b`, 'i').test(question);
+}
+
 export interface Context {
   question: string;
   /** The symptoms that the patient has spoken of, the latest first. */
@@ -68,7 +79,7 @@ export interface Described {
 export function whatIsDescribed(
   record: Case,
   attribute: string,
-  named: string | undefined,
+  heard: string | undefined,
   { question, mentioned, subject }: Context,
 ): Described {
   const main = mainSymptomOf(record);
@@ -86,6 +97,7 @@ export function whatIsDescribed(
     isUnclear,
   });
 
+  const named = heard ?? known.find((symptom) => isCalledBy(question, symptom));
   if (named) {
     const isDenied = Object.hasOwn(record.answers, named);
     return described(isDenied ? named : (orNeighbour(named) ?? named));

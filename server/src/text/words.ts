@@ -1,4 +1,13 @@
+import { LRUCache } from 'lru-cache';
 import { stemmer } from 'stemmer';
+
+/** Checking a case compares each of its lines with many phrases, and so asks the same again. */
+function remembered<Result extends object | string>(
+  compute: (text: string) => Result,
+): (text: string) => Result {
+  const cache = new LRUCache<string, Result>({ max: 10_000, memoMethod: (text) => compute(text) });
+  return (text) => cache.memo(text);
+}
 
 /** Splits text into words, without accents, apostrophes or the dots of "P.E.". Case is kept. */
 export function splitWords(text: string): string[] {
@@ -12,21 +21,19 @@ export function splitWords(text: string): string[] {
 }
 
 /** One lower-case spelling for the British and American forms of a word. */
-export function foldSpelling(word: string): string {
-  return word
+export const foldSpelling = remembered((word) =>
+  word
     .toLowerCase()
     .replace(/[ao]e(?=\p{L}{2}|a$)/gu, 'e')
     .replace(/(?<=\p{L}{3})our(?=s?$|ed$|ing$)/u, 'or')
     .replace(/(?<=\p{L}{2}[iy])z(?=e|ing|ation)/u, 's')
     .replace(/(?<=\p{L}{2}[tb])re(?=s?$)/u, 'er')
     .replace('leuc', 'leuk')
-    .replace('sulph', 'sulf');
-}
+    .replace('sulph', 'sulf'),
+);
 
 /** What two words share when they differ only in case, spelling or inflection. */
-export function wordKey(word: string): string {
-  return stemmer(foldSpelling(word));
-}
+export const wordKey = remembered((word) => stemmer(foldSpelling(word)));
 
 export function wordKeys(text: string): string[] {
   return splitWords(text).map(wordKey);
@@ -40,10 +47,12 @@ export function holdsPhrase(words: readonly string[], phrase: readonly string[])
   );
 }
 
+const keysOfCaseText = remembered(wordKeys);
+
 /** The first of `phrases` that `text` holds, in any spelling or inflection. */
 export function findPhrase(text: string, phrases: readonly string[]): string | undefined {
-  const words = wordKeys(text);
-  return phrases.find((phrase) => holdsPhrase(words, wordKeys(phrase)));
+  const words = keysOfCaseText(text);
+  return phrases.find((phrase) => holdsPhrase(words, keysOfCaseText(phrase)));
 }
 
 export function splitSentences(text: string): string[] {

@@ -22,6 +22,12 @@ const NOT_THE_PATIENTS_OWN = ['family-history', 'sick-contacts', 'concerns', 'id
 /** Unstemmed, since a stem would take "wear and tear" for "tearful". */
 const spaced = (text: string): string => ` ${splitWords(text).map(foldSpelling).join(' ')} `;
 
+const SPACED_PHRASES = new Map(
+  [...TOPIC_LINES.values()].flatMap(({ words }) =>
+    words.map((phrase) => [phrase, spaced(phrase)] as const),
+  ),
+);
+
 function requiredTopics({ patient }: Case): string[] {
   const age = ageInYears(patient);
   const groups = [
@@ -88,10 +94,12 @@ function* checkDefaults(record: Case): Generator<Problem> {
   const passages = [{ path: ['briefing'], text: record.briefing }, ...answerPassages(record)]
     .filter(({ path }) => !NOT_THE_PATIENTS_OWN.includes(`${path[1]}`))
     .map(({ path, text }) => ({ path, words: spaced(text) }));
+  const vocabulary = new Set(passages.flatMap(({ words }) => words.split(' ')));
   for (const [topic, { words }] of TOPIC_LINES) {
     if (answers.has(topic) || !appliesTo(topic, record.patient)) continue;
     for (const phrase of words) {
-      const wanted = spaced(phrase);
+      const wanted = SPACED_PHRASES.get(phrase) ?? '';
+      if (!wanted.split(' ').every((word) => vocabulary.has(word))) continue;
       const path = passages.find((passage) => passage.words.includes(wanted))?.path;
       if (!path) continue;
       yield { path, message: `This mentions "${phrase}", but "${topic}" is left to its default.` };
