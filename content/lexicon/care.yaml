@@ -22,12 +22,13 @@ same:
   - check, test, measure, screen, screening, assess, assessment, evaluate, investigate, investigation, look for, work-up, workup, w/u
   - monitor, watch, watch for, keep an eye on, serial, surveillance, track, trend
   - repeat, recheck, re-check, retest, rpt, re-test
-  - advise, advice, counsel, educate, education, explain, explanation, inform, information, tell, told, teach, warn, warning, discuss, discussion, leaflet, instruct, talk
+  - advise, advice, counsel, educate, education, explain, explanation, inform, information, tell, told, teach, warn, warning, discuss, discussion, leaflet, instruct, talk, show, demonstrate, train
   - reassure, reassurance
-  - reduce, reduction, decrease, lower, cut down, cut back, limit, restrict, restriction, minimise, less, lessen
+  - reduce, reduction, decrease, lower, cut down, cut back, limit, restrict, restriction, minimise, less, lessen, halve, fewer, cut
   - increase, raise, boost, uptitrate, up-titrate, step up
   - taper, wean, reducing course, reducing regimen, reducing regime, reducing dose, tail off
   - replace, replacement, supplement, supplementation, replete, repletion, top up, correct, correction, normalise
+  - control, optimise
   - remove, removal, take out, retrieve, retrieval, extract, extraction, come out, taken out
   - notify, notification, notifiable, report
   - isolate, isolation, side room, single room, barrier nursing, barrier nurse, contact precautions, cubicle, neutropenic precautions, reverse barrier
@@ -37,7 +38,7 @@ same:
 
   # Where and who
   - admit, admission, inpatient, keep in, keep him in, keep her in, stay in hospital, keep in hospital, bring in
-  - discharge, send home, send him home, send her home, send them home, sent home, go home, d/c home, dc home, let him go, let her go, allow home, discharge home, discharge him home, discharge her home, send him back home, let him home, let her home
+  - discharge, send home, send him home, send her home, send them home, sent home, go home, d/c home, dc home, let him go, let her go, allow home, discharge home, discharge him home, discharge her home, send him back home, let him home, let her home, back home
   - outpatient, out-patient, OPD, OPA, clinic
   - follow-up, followup, f/u, FU, see again, see him again, see her again, follow him up, follow her up
   - safety-net, safety netting, safetynet, return precautions, worsening advice, red flag advice, when to return, when to come back, when to seek help, return advice, red flags, seek medical advice, seek medical attention
@@ -142,7 +143,7 @@ same:
 
   # Procedures
   - surgery, operation, operate, operative, theatre, operating room, surgically, surgical management, surgical intervention, surgical treatment, to the OR
-  - endoscopy, endoscopic, scope
+  - endoscopy, endoscopic, scope, camera test
   - gastroscopy, OGD, EGD, upper GI endoscopy, upper endoscopy, oesophagogastroduodenoscopy
   - PCI, PPCI, angioplasty, percutaneous coronary intervention, cath lab, catheter lab, cardiac catheterisation, cardiac cath, coronary stent
   - angiography, angiogram, angio
@@ -179,7 +180,7 @@ same:
   # Living
   - smoking, smoke, cigarette, tobacco, cigs
   - alcohol, EtOH, booze
-  - drive, driving
+  - drive, driving, behind the wheel
   - exercise, physical activity, stay active, keep active, staying active, keeping active
   - weight loss, lose weight, losing weight, weight reduction, reduce weight, weight management, lose some weight
   - diet, dietary, healthy eating, eat healthily, nutrition, nutritional
@@ -194,8 +195,20 @@ same:
   - sex, intercourse, sexual intercourse, sexual activity, sexual contact
   - weight-bearing, weightbearing, weight bear, bear weight, WB
   - mobilise, mobilisation, ambulate, ambulation
-  - off work, sick note, fit note, time off, sick leave
-  - fly, flying, flight, air travel
+  - hand washing, handwashing, wash hands, hand hygiene, wash their hands, wash his hands, wash her hands
+  - sit up, sit upright, upright, sit him up, sit her up
+  - lie flat, supine, lie down, lay flat, lie him flat, lie her flat
+  - pregnancy, pregnant, conceive, conception
+  - school, nursery, daycare
+  - benign, harmless, not cancer, not serious, nothing serious, not dangerous
+  - self-limiting, self-resolving, resolves by itself, resolves on its own, get better on its own, settle on its own, settles by itself, go away on its own, resolve spontaneously
+  - fever, febrile, pyrexia, temperature
+  - fatigue, tiredness, tired
+  - breathless, breathlessness, SOB, short of breath, shortness of breath, dyspnoea
+  - seizure, convulsion
+  - stool, faeces, faecal
+  - household, housemate, flatmate, roommate
+  - hypertension, high blood pressure  - fly, flying, flight, air travel
   - CBT, cognitive behavioural therapy, cognitive behavioral therapy, cognitive behaviour therapy
   - psychological therapy, talking therapy, psychotherapy, psychology, psychologist, psychological, IAPT, talk therapy, therapist
   - rehabilitation, rehab
@@ -236,16 +249,16 @@ kinds:
     - surgeon, cardiology, respiratory, gastroenterology, hepatology, neurology, rheumatology, endocrinology, haematology, oncology, nephrology, urology, gynaecology, obstetrics, paediatrics
     - orthopaedics, orthogeriatrics, ophthalmology, ENT, dermatology, psychiatry, anaesthetist, microbiology, infectious diseases, sexual health, physiotherapy, occupational therapy, dietitian, speech therapy, critical care, palliative
   any test: imaging, FBC, U&E, LFT, TFT, clotting, lipids, HbA1c, hCG, ECG, echo, DEXA, biopsy, spirometry, blood gas, blood cultures, CRP, ESR, troponin, EEG
-  any vague word: care, refer, advise, any check, team = service = department = centre = specialist = doctor, medication, replace, appointment, pathway, protocol, programme = program, regimen = regime, support, scan, intake, measures, technique, score, injection = inject = shot
+  any vague word: care, control, refer, advise, any check, team = service = department = centre = specialist = doctor, medication, replace, appointment, pathway, protocol, programme = program, regimen = regime, support, scan, intake, measures, technique, score, injection = inject = shot
   any verb: any swap, any taper, return, refer, advise, any check, any caution, admit, discharge, reassure, increase, replace, remove, notify, isolate, elevate, safety-net, follow-up, resuscitate, senior, nil by mouth, crossmatch
   any routine care:
     - admit, discharge, return, analgesia, antiemetic, antipyretic, fluids, oxygen, cannula, observations, ABCDE, resuscitate, bloods, senior, reassure, safety-net, follow-up, VTE prophylaxis
-    - lifestyle, conservative, rest, hospital, ward, GP, family, fluid balance, MDT, imaging, worse, diagnosis, condition, symptom, consent, document, comfortable, care, home, outpatient, medical, cause, underlying, guideline, result
+    - lifestyle, conservative, rest, hospital, ward, GP, family, fluid balance, MDT, imaging, worse, diagnosis, condition, symptom, consent, document, comfortable, care, home, outpatient, medical, cause, underlying, guideline, result, nil by mouth, catheter, critical care, complication
   any procedure: surgery, endoscopy, PCI, pacing, cardioversion, ablation, chest drain, intubate, NIV, CPAP, dialysis, plasma exchange, radiotherapy, lumbar puncture, thrombectomy = clot retrieval, paracentesis, phototherapy, ECT, CPR, defibrillation
 
   surgery:
     - laparotomy, laparoscopy, appendicectomy, cholecystectomy, resection = resect, colectomy = hemicolectomy = Hartmann's procedure = Hartmann's operation, hysterectomy = TAH, myomectomy, salpingectomy, salpingotomy, oophorectomy, orchidectomy = orchiectomy, orchidopexy = orchiopexy
-    - thyroidectomy, parathyroidectomy, adrenalectomy, thymectomy, tonsillectomy, fasciotomy, pyloromyotomy = Ramstedt, craniotomy, burr hole = burrhole, laminectomy, discectomy, arthroplasty, vitrectomy, Whipple = pancreaticoduodenectomy
+    - thyroidectomy, parathyroidectomy, adrenalectomy, thymectomy, tonsillectomy, fasciotomy, pyloromyotomy = Ramstedt, craniotomy, burr hole = burrhole, laminectomy, discectomy = microdiscectomy, iridotomy = iridectomy, retinopexy, arthrotomy, arthroplasty, vitrectomy, Whipple = pancreaticoduodenectomy
     - oesophagectomy, lobectomy, TURP, TURBT, CABG = bypass, valve replacement, endarterectomy, embolectomy, amputation, caesarean, repair, fixation, washout, explore, shunt
   resection: colectomy, lobectomy, oesophagectomy, Whipple, TURBT, TURP
   arthroplasty: hemiarthroplasty = hemi, hip replacement = THR = total hip replacement
@@ -272,9 +285,38 @@ shorthand:
   CTA: CT angiogram
   TVUS, TVUSS, TVS: transvaginal ultrasound
   NWB: non weight-bearing
-  GFD, gluten-free diet: avoid gluten
+  GFD, gluten-free diet: gluten-free
   drip and suck: IV fluids and nasogastric tube
   w/o: without
+  wt, wts: weight
+  rx, tx, mx: treatment
+  sx: symptoms
+  ix: investigations
+  hx: history
+  abdo: abdominal
+  LN: lymph node
+  IA: intra-articular
+  neg: negative
+  cont: continue
+  inc: including
+  hb, hgb: haemoglobin
+  plt, plts: platelets
+  na: sodium
+  HTN: hypertension
+  MC&S, MCS, C&S: culture and sensitivities
+  MSU: midstream urine culture
+  UA, dipstick, urinalysis: urine dip
+  L/S BP, LSBP, orthostatics: lying and standing blood pressure
+  IPC, SCD, flowtrons: intermittent pneumatic compression
+  HFNC, HFNO, Optiflow: high flow nasal oxygen
+  LTOT: long-term oxygen
+  MHA, sectioning: Mental Health Act
+  PT/OT: physiotherapy and occupational therapy
+  off work, sick note, fit note, time off, sick leave: avoid work
+  MVR: mitral valve replacement
+  EPAU, EPU: early pregnancy unit
+  HASU: hyperacute stroke unit
+  TEE: transoesophageal echo
   d/c, dc: stop
   teetotal: stop alcohol
   stop drinking, stopping drinking, quit drinking: stop alcohol

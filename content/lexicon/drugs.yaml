@@ -24,7 +24,7 @@ same:
   - calcium channel blocker, CCB, calcium antagonist, calcium blocker
   - ACE inhibitor, ACEi, ACE-I, ACE, angiotensin converting enzyme inhibitor
   - ARB, angiotensin receptor blocker, angiotensin II receptor blocker, A2RB, sartan
-  - antihypertensive, anti-hypertensive, blood pressure medication, blood pressure tablets, BP meds, BP medication, BP tablets, blood pressure meds
+  - antihypertensive, anti-hypertensive, blood pressure medication, blood pressure tablets, BP meds, BP medication, BP tablets, blood pressure meds, blood pressure pills, BP pills
   - diuretic, diuresis, diurese, water tablet, water pill
   - MRA, mineralocorticoid receptor antagonist, aldosterone antagonist, mineralocorticoid antagonist
   - SGLT2 inhibitor, SGLT2i, SGLT2, gliflozin, flozin
@@ -37,7 +37,7 @@ same:
   - LAMA, long acting muscarinic antagonist, long acting antimuscarinic
   - benzodiazepine, benzo, BZD
   - sedative, sedation, sedate
-  - hypnotic, sleeping tablet, sleeping pill, z drug
+  - hypnotic, sleeping tablet, sleeping pill, z drug, sleep aid
   - antidepressant, anti-depressant
   - SSRI, selective serotonin reuptake inhibitor
   - antipsychotic, anti-psychotic, neuroleptic
@@ -60,11 +60,12 @@ same:
   - sulfonylurea, sulphonylurea
   - fluids, IVI, drip, hydration, rehydration, hydrate, rehydrate, fluid resuscitation, fluid resus, fluid replacement, volume resuscitation, volume replacement
   - oxygen, O2
-  - transfusion, transfuse, blood transfusion, blood products, units of blood, unit blood, u blood, give blood
+  - transfusion, transfuse, blood transfusion, blood products, units of blood, unit blood, u blood, give blood, needs blood, blood tx
   - emollient, moisturiser, moisturise
-  - vaccination, vaccine, vaccinate, immunisation, immunise, jab, flu shot
+  - vaccination, vaccine, vaccinate, immunisation, immunise, jab, flu shot, vax, vacc, vaccs
   - medication, medicine, meds, drug, tablet, pills, agent
   - vasopressor, pressor
+  - tocolytic, tocolysis
   - nephrotoxic, nephrotoxin
   - chemotherapy, chemo
   - cycloplegic, cycloplegia, mydriatic, dilating drops, dilate the pupil, pupil dilation
@@ -79,11 +80,11 @@ kinds:
     - triptan, dopaminergic, neuropathic agent, vestibular sedative, glaucoma drops, scabicide, smoking aid, 5-alpha reductase inhibitor = 5-ARI, aminosalicylate = 5-ASA, GnRH analogue = GnRH agonist, reversal = reverse, antipyretic, uterotonic
     - electrolytes, phosphate, adenosine, atropine, isoprenaline = isoproterenol, colchicine, acetylcysteine = NAC = N-acetylcysteine = Parvolex, charcoal = activated charcoal, naloxone = Narcan, flumazenil
     - thiamine = Pabrinex = vitamin B1 = B1 = B vitamins = vitamin B complex, B12 = vitamin B12 = vit B12 = hydroxocobalamin = cyanocobalamin = cobalamin, folic acid = folate, pyridoxine = vitamin B6 = B6
-    - iron, vitamin D = vit D = colecalciferol = cholecalciferol, calcium, potassium = KCl = potassium chloride = K = Sando-K, magnesium = magnesium sulfate = MgSO4 = mag sulfate = mag, bicarbonate = bicarb = sodium bicarbonate = NaHCO3
+    - iron = Fe, vitamin D = vit D = colecalciferol = cholecalciferol, calcium, potassium = KCl = potassium chloride = K = Sando-K, magnesium = magnesium sulfate = MgSO4 = mag sulfate = mag, bicarbonate = bicarb = sodium bicarbonate = NaHCO3
     - glucose = dextrose = D10 = D50 = sugar, glucagon = GlucaGen, levothyroxine = thyroxine = Synthroid = Eltroxin = thyroid hormone = thyroid replacement = LT4, radioiodine = radioactive iodine = RAI
     - immunoglobulin = immune globulin = Ig, anti-D = RhoGAM = anti-D immunoglobulin = Rh immunoglobulin = Rh immune globulin = rhesus prophylaxis, G-CSF = GCSF = filgrastim, tranexamic acid = TXA, terlipressin, octreotide, mannitol
     - memantine, betahistine = Serc, cinacalcet, midodrine, nimodipine, aminophylline = theophylline, montelukast, rasburicase, acamprosate, mifepristone, clomifene = clomiphene, tamoxifen, rifaximin, Creon = pancreatic enzyme = pancreatin = PERT
-    - antifibrotic = anti-fibrotic, mucolytic, vitamin D analogue = vitamin D analog, coal tar, hypertonic saline = 3% saline = 3% sodium chloride = 3% NaCl = 2.7% saline = 2.7% sodium chloride, albumin, naftidrofuryl, cilostazol, desmopressin = DDAVP, tolvaptan, mineralocorticoid
+    - antifibrotic = anti-fibrotic, mucolytic, vitamin D analogue = vitamin D analog, coal tar, hypertonic saline = 3% saline = 3% sodium chloride = 3% NaCl = 2.7% saline = 2.7% sodium chloride, albumin, naftidrofuryl, cilostazol, desmopressin = DDAVP, tolvaptan, mineralocorticoid, melatonin, stimulant, tocolytic, letrozole, colestyramine = cholestyramine, isotretinoin, baclofen
   analgesia: paracetamol = acetaminophen = Tylenol = Calpol = Panadol = APAP = PCM, NSAID, opioid, Entonox, nerve block
   antipyretic: paracetamol
   NSAID: ibuprofen = Nurofen = Brufen = Advil = Motrin, naproxen = Naprosyn = Aleve, diclofenac = Voltarol = Voltaren, indometacin = indomethacin, ketorolac = Toradol, celecoxib = Celebrex, etoricoxib, meloxicam, mefenamic acid = Ponstan
@@ -102,11 +103,11 @@ kinds:
   cephalosporin: ceftriaxone = Rocephin, cefotaxime, cefuroxime, cefalexin = cephalexin = Keflex, ceftazidime, cefepime, cefazolin
   macrolide: clarithromycin = clari, erythromycin, azithromycin = Zithromax = azithro
   quinolone: ciprofloxacin = cipro, levofloxacin, ofloxacin, moxifloxacin
-  tetracycline: doxycycline = doxy
+  tetracycline: doxycycline = doxy, lymecycline, minocycline
   aminoglycoside: gentamicin = gent, amikacin, tobramycin
   carbapenem: meropenem, ertapenem
   antiviral: aciclovir = acyclovir = Zovirax, valaciclovir = valacyclovir = Valtrex, famciclovir, oseltamivir = Tamiflu
-  antifungal: fluconazole, clotrimazole, terbinafine, amphotericin
+  antifungal: fluconazole, clotrimazole, terbinafine, amphotericin, miconazole
   antimalarial: artesunate, artemether = Riamet = Coartem = artemether-lumefantrine = artemisinin, quinine, chloroquine, atovaquone = Malarone
   antiretroviral: tenofovir, dolutegravir, Biktarvy
   TB treatment: rifampicin = rifampin, isoniazid, pyrazinamide, ethambutol
@@ -116,9 +117,12 @@ kinds:
     - prednisolone = pred = prednisone, hydrocortisone = Solu-Cortef = hydrocort, dexamethasone = dex = Decadron, methylprednisolone = methylpred = Solu-Medrol = IVMP
     - betamethasone = Betnovate, clobetasol = Dermovate, mometasone, triamcinolone, inhaled steroid, budesonide
   inhaled steroid: beclometasone = beclomethasone = Clenil = Qvar, fluticasone, budesonide = Pulmicort, MART, Symbicort, Fostair, Seretide = Advair
-  immunosuppressant: methotrexate, leflunomide, biologic = biological, azathioprine, mercaptopurine, mycophenolate = MMF, ciclosporin = cyclosporine, cyclophosphamide, tacrolimus
+  immunosuppressant: methotrexate, leflunomide, biologic = biological, thiopurine, mycophenolate = MMF, ciclosporin = cyclosporine, cyclophosphamide, tacrolimus
   DMARD: methotrexate = MTX, sulfasalazine, leflunomide, hydroxychloroquine = HCQ = Plaquenil
-  disease-modifying: DMARD, interferon, natalizumab, ocrelizumab
+  thiopurine: azathioprine, mercaptopurine
+  stimulant: modafinil, methylphenidate
+  tocolytic: atosiban
+  disease-modifying: DMARD, interferon, natalizumab, ocrelizumab, ofatumumab
   biologic: anti-TNF = TNF inhibitor = TNF blocker, rituximab, tocilizumab, ustekinumab, secukinumab
   anti-TNF: infliximab = Remicade, adalimumab = Humira, etanercept
   aminosalicylate: mesalazine = mesalamine = Pentasa = Asacol = Octasa, sulfasalazine
@@ -154,7 +158,7 @@ kinds:
   antianginal: nitrate, ranolazine, nicorandil, ivabradine
   nitrate: GTN = glyceryl trinitrate = nitroglycerin = nitro = NTG, isosorbide = ISMN
   rate control: beta blocker, diltiazem, verapamil, digoxin
-  antiarrhythmic: amiodarone, flecainide, sotalol
+  antiarrhythmic: amiodarone = Cordarone, flecainide, sotalol
   statin: atorvastatin = Lipitor = atorva, simvastatin, rosuvastatin = Crestor, pravastatin
   vasopressor: noradrenaline = norepinephrine = norad = Levophed, metaraminol, vasopressin, phenylephrine
   inotrope: adrenaline = epinephrine = epi, dobutamine, dopamine
@@ -174,7 +178,7 @@ kinds:
   LAMA: tiotropium = Spiriva, umeclidinium, glycopyrronium
   antifibrotic: pirfenidone, nintedanib
   mucolytic: carbocisteine
-  antihistamine: chlorphenamine = chlorpheniramine = Piriton, cetirizine = Zyrtec, loratadine, fexofenadine, diphenhydramine = Benadryl, hydroxyzine, promethazine
+  antihistamine: chlorphenamine = chlorpheniramine = Piriton, cetirizine = Zyrtec, loratadine, fexofenadine, diphenhydramine = Benadryl = Nytol, hydroxyzine, promethazine
   smoking aid: NRT = nicotine replacement = nicotine patch, varenicline = Champix = Chantix, bupropion
 
   sedative: benzodiazepine, hypnotic
@@ -183,10 +187,10 @@ kinds:
   antidepressant: SSRI, SNRI, tricyclic = TCA, mirtazapine
   SSRI: sertraline = Zoloft, fluoxetine = Prozac, citalopram, escitalopram = Lexapro, paroxetine
   SNRI: venlafaxine, duloxetine
-  tricyclic: amitriptyline, nortriptyline
-  antipsychotic: haloperidol = Haldol, olanzapine = Zyprexa, risperidone = Risperdal, quetiapine = Seroquel, aripiprazole = Abilify, clozapine, chlorpromazine
+  tricyclic: amitriptyline, nortriptyline, dosulepin
+  antipsychotic: haloperidol = Haldol, olanzapine = Zyprexa, risperidone = Risperdal, quetiapine = Seroquel, aripiprazole = Abilify, clozapine, chlorpromazine, amisulpride
   mood stabiliser: lithium, valproate
-  antiepileptic: levetiracetam = Keppra, lamotrigine = Lamictal, valproate = sodium valproate = valproic acid = Epilim = Depakote, carbamazepine = Tegretol, phenytoin, topiramate = Topamax
+  antiepileptic: levetiracetam = Keppra, lamotrigine = Lamictal, valproate = sodium valproate = valproic acid = Epilim = Depakote, carbamazepine = Tegretol, phenytoin, topiramate = Topamax, oxcarbazepine
   cholinesterase inhibitor: donepezil = Aricept, rivastigmine = Exelon, galantamine, pyridostigmine = Mestinon, neostigmine
   anticholinergic: oxybutynin, tolterodine, solifenacin, procyclidine
   dopaminergic: levodopa = L-dopa = co-careldopa = co-beneldopa = Sinemet = Madopar, dopamine agonist, MAO-B inhibitor = rasagiline = selegiline
@@ -202,7 +206,7 @@ kinds:
   5-alpha reductase inhibitor: finasteride, dutasteride
 
   contraception: combined pill, progestogen-only pill = POP = mini pill = minipill = desogestrel = progesterone-only pill, IUS, IUD = copper coil, implant = Nexplanon, condom
-  oestrogen: combined pill, HRT
+  oestrogen: combined pill, HRT, estradiol
   progestogen: norethisterone, medroxyprogesterone = Provera, progestogen-only pill, IUS = Mirena = LNG-IUS = hormonal coil = intrauterine system = hormonal IUD = levonorgestrel
   uterotonic: oxytocin = Syntocinon, misoprostol, ergometrine
   glaucoma drops: pilocarpine, timolol, acetazolamide = Diamox, dorzolamide, apraclonidine, brimonidine, latanoprost

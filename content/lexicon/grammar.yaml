@@ -8,6 +8,7 @@ line: new line
 comma: plus, also
 and: and, as well as, along with, together with
 or: or, nor, and/or
+slash: slash
 then: then, followed by, thereafter
 but: but, except, apart from, other than, so, therefore, whereas, otherwise, although, though
 colon: namely

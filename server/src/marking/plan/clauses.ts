@@ -1,7 +1,7 @@
 import type { Item } from './items.ts';
 import type { Role } from './lexicon.ts';
 
-const JOINERS = ['comma', 'and', 'or', 'then', 'but', 'colon'] as const satisfies Role[];
+const JOINERS = ['comma', 'and', 'or', 'slash', 'then', 'but', 'colon'] as const satisfies Role[];
 export type Joiner = (typeof JOINERS)[number];
 
 /** The words between two commas, conjunctions or the like. */
@@ -10,6 +10,12 @@ export interface Clause {
   joiner: Joiner | undefined;
   items: Item[];
 }
+
+/** Whether a clause offers another choice than the one before. */
+export const isAlternative = ({ joiner }: Clause): boolean => joiner === 'or' || joiner === 'slash';
+
+/** Whether a clause goes on with the one before, with no pause between them. */
+export const runsOn = (clause: Clause): boolean => clause.joiner === 'and' || isAlternative(clause);
 
 const isJoiner = (role: Role | undefined): role is Joiner => JOINERS.some((each) => each === role);
 

@@ -1,4 +1,4 @@
-import type { Clause } from './clauses.ts';
+import { isAlternative, runsOn, type Clause } from './clauses.ts';
 import type { Item } from './items.ts';
 import { isNumber, isTreatment } from './lexicon.ts';
 import { isA, isVerb } from './scope.ts';
@@ -20,9 +20,10 @@ function isRemark({ items }: Clause): boolean {
   return hasSubject && !items.slice(verb).some(({ role }) => role === 'do' || role === 'stop');
 }
 
-function startsGroup({ joiner, items }: Clause): boolean {
+function startsGroup(clause: Clause): boolean {
+  const { joiner, items } = clause;
   const lead = items.find(({ role }) => role !== 'filler');
-  return joiner !== 'or' && (joiner !== 'and' || (lead !== undefined && isVerb(lead)));
+  return !isAlternative(clause) && (joiner !== 'and' || (lead !== undefined && isVerb(lead)));
 }
 
 /** The clauses of a sentence that hang on a condition, are only considered, or come later. */
@@ -33,9 +34,7 @@ export function tentativeClauses(sentence: Clause[]): Set<Clause> {
     if (marker < 0 && !items.some(({ role }) => role === 'hedge')) return;
 
     const leads = marker >= 0 && !items.slice(0, marker).some(({ concept }) => concept);
-    const next = sentence.findIndex(
-      (later, index) => index > at && later.joiner !== 'and' && later.joiner !== 'or',
-    );
+    const next = sentence.findIndex((later, index) => index > at && !runsOn(later));
     const end = leads || next < 0 ? sentence.length : next;
     // "Thrombolysis, but only if shocked" holds a condition and nothing else.
     const qualifiesLast =

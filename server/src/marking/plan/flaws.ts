@@ -1,78 +1,101 @@
+import type { Item } from './items.ts';
 import type { PlanJudgement } from './judgement.ts';
-import { classesOf, isIn, isKindOf, isModifier, isTreatment } from './lexicon.ts';
+import {
+  classesOf,
+  conceptOf,
+  isIn,
+  isKindOf,
+  isModifier,
+  isNumber,
+  isTreatment,
+} from './lexicon.ts';
 import type { Match } from './matches.ts';
 import type { Sentence, Term } from './reading.ts';
 import type { Rubric } from './rubric.ts';
+import { isA } from './scope.ts';
+import { keyOf, tokenise } from './tokens.ts';
 
-const RUN_WORDS = 12;
-const RUN_CRITERIA = 4;
-const RUN_GRAMMAR_SHARE = 0.2;
-const SYNONYMS_IN_A_HEAP = 3;
+const BARE_RUN = { actions: 4, grammarShare: 0.2 };
+/** Shares of the wordings' vocabulary that the plan uses, and of the plan that is that vocabulary. */
+const RECITAL = { fewestWords: 15, nearlyAll: 0.9, most: 0.7, littleElse: 0.7 };
 const UNRELATED_TREATMENTS = 5;
 
+/** "Antibiotics if needed" and "consider surgery" would suit anyone. */
+const HEDGED_BETS = ['antibiotic', 'surgery', 'steroid'];
+
 /** Whether a term says more than "admit, monitor, give fluids and ask a senior". */
-export function isParticular({ concept, stance }: Term): boolean {
-  const isRoutine = isIn(concept, 'any routine care', 'any vague word', 'any check');
-  // Morphine is routine care, but choosing it, or withholding it, is a decision.
-  const isChoice =
-    isIn(concept, 'any drug') && (stance === 'withheld' || !isRoutineItself(concept));
-  return !isModifier(concept) && (!isRoutine || isChoice);
+export function isParticular({ concept, stance, tentative }: Term): boolean {
+  if (isModifier(concept)) return false;
+  if (tentative && HEDGED_BETS.map(conceptOf).includes(concept)) return false;
+  if (!isIn(concept, 'any routine care', 'any vague word')) return true;
+  // Pain relief is routine, but to choose ibuprofen, or to withhold fluids, is a decision.
+  const isChosen = classesOf(concept).some((parent) => isIn(parent, 'any routine care'));
+  return isIn(concept, 'any drug') && (isChosen || stance === 'withheld');
 }
 
-const isRoutineItself = (concept: string): boolean =>
-  !classesOf(concept).some((parent) => isIn(parent, 'any routine care'));
+/** The "stop" of "stop NSAIDs" is part of a keyword. */
+const isGrammar = (item: Item): boolean =>
+  item.concept
+    ? isNumber(item.concept) || isA(item, 'any unit')
+    : item.role !== 'stop' && item.role !== 'free';
 
-/** Many of the rubric's words in a row, with no punctuation and next to no grammar. */
-function hasBareRun(sentences: Sentence[], matches: Match[]): boolean {
+/** Many actions in one breath, with no punctuation and next to no verbs or doses. */
+function hasBareRun(sentences: Sentence[], actions: Match[]): boolean {
   return sentences
     .flatMap(({ clauses }) => clauses)
     .some((clause) => {
-      const met = matches.filter(({ terms }) => terms[0]!.clause === clause).map(({ id }) => id);
-      const grammar = clause.items.filter(
-        ({ role, concept = '' }) => (role && role !== 'stop') || isIn(concept, 'any unit'),
-      );
+      const met = actions.filter(({ terms }) => terms[0]!.clause === clause).map(({ id }) => id);
+      const grammar = clause.items.filter(isGrammar);
       return (
-        clause.items.length >= RUN_WORDS &&
-        new Set(met).size >= RUN_CRITERIA &&
-        grammar.length < RUN_GRAMMAR_SHARE * clause.items.length
+        new Set(met).size >= BARE_RUN.actions &&
+        grammar.length < BARE_RUN.grammarShare * clause.items.length
       );
     });
 }
 
-/** Most actions are said three times over, in phrases that hold nothing but a wording. */
-function listsSynonyms(rubric: Rubric, sentences: Sentence[]): boolean {
-  const terms = sentences.flatMap((sentence) => sentence.terms);
-  const saidAsWritten = (wanted: Term[], from: number): boolean =>
-    wanted.every(({ item }, at) => terms[from + at]?.item.word === item.word);
-  const piledUp = rubric.actions.filter(({ wordings }) => {
-    const said = wordings.filter(({ required, optional }) => {
-      const wanted = [...required, ...optional].sort((a, b) => a.item.start - b.item.start);
-      return terms.some((_, from) => saidAsWritten(wanted, from));
-    });
-    return said.length >= Math.max(SYNONYMS_IN_A_HEAP, wordings.length - 2);
-  });
-  return piledUp.length > rubric.actions.length / 2;
+const vocabularyOf = (text: string): Set<string> =>
+  new Set(tokenise(text).flatMap(({ word }) => (/\p{L}/u.test(word) ? keyOf(word) : [])));
+
+/** Nobody who means a plan says each step in every way there is. */
+function recitesWordings({ actions }: Rubric, plan: string): boolean {
+  const texts = actions.flatMap(({ label, wordings }) =>
+    wordings.map(({ text }) => text).filter((text) => text !== label),
+  );
+  const [ours, theirs] = [vocabularyOf(texts.join(' ')), vocabularyOf(plan)];
+  const shared = [...ours].filter((key) => theirs.has(key)).length;
+  if (ours.size < RECITAL.fewestWords) return false;
+  return (
+    shared >= RECITAL.nearlyAll * ours.size ||
+    (shared >= RECITAL.most * ours.size && shared >= RECITAL.littleElse * theirs.size)
+  );
 }
 
-/** Treatments for many other illnesses, in the hope that one will fit. */
+/** Treatments and referrals for many other illnesses, in the hope that one will fit. */
 function scattersTreatments(rubric: Rubric, sentences: Sentence[], actions: Match[]): boolean {
+  const isBet = (concept: string): boolean =>
+    isTreatment(concept) || isIn(concept, 'any specialty');
   const classOf = (concept: string): string => classesOf(concept)[0] ?? concept;
-  const wanted = [...rubric.concepts].filter(isTreatment);
+  const wanted = [...rubric.concepts].filter(isBet);
   const isRelated = (concept: string): boolean =>
     wanted.some((each) => isKindOf(concept, classOf(each)) || isKindOf(each, concept));
   const unrelated = sentences
     .flatMap(({ terms }) => terms)
     .filter(({ stance, tentative }) => (stance === 'given' || stance === 'unclear') && !tentative)
     .map(({ concept }) => concept)
-    .filter((each) => isTreatment(each) && !isIn(each, 'any routine care') && !isRelated(each));
+    .filter((each) => isBet(each) && !isIn(each, 'any routine care') && !isRelated(each));
   const count = new Set(unrelated.map(classOf)).size;
-  return count >= UNRELATED_TREATMENTS && count >= new Set(actions.map(({ id }) => id)).size;
+  return count >= UNRELATED_TREATMENTS && count > new Set(actions.map(({ id }) => id)).size;
 }
 
-export function isHeap(rubric: Rubric, sentences: Sentence[], actions: Match[]): boolean {
+export function isHeap(
+  rubric: Rubric,
+  plan: string,
+  sentences: Sentence[],
+  actions: Match[],
+): boolean {
   return (
     hasBareRun(sentences, actions) ||
-    listsSynonyms(rubric, sentences) ||
+    recitesWordings(rubric, plan) ||
     scattersTreatments(rubric, sentences, actions)
   );
 }

@@ -1,16 +1,22 @@
 import type { Clause } from './clauses.ts';
 import type { Item } from './items.ts';
 import { conceptOf, isModifier, isNumber } from './lexicon.ts';
-import { isA } from './scope.ts';
+import { isA, isVerb, things } from './scope.ts';
 
 type Context = (before: Item[], after: Item[]) => boolean;
 
+type Sense = [sense: string, applies: Context];
+
+const isAlone: Context = (before, after) => things([...before, ...after]).every(isVerb);
+
 /** Words whose sense depends on their neighbours: the sense, and when they take it. */
-const SENSES = new Map<string, [string, Context]>([
+const SENSES = new Map<string, Sense>([
   // "Correct Mg", not "40 mg"
   ['mg', ['magnesium', (before) => !isNumber(before.at(-1)?.concept ?? '')]],
   // "Refer to PT", not "reassure pt"
   ['pt', ['physiotherapy', (before, after) => !after.length && !before.at(-1)?.concept]],
+  // "Advise abstinence", with nothing named
+  ...['abstain', 'abstinence'].map((word): [string, Sense] => [word, ['teetotalism', isAlone]]),
   // "Home with advice", not "rest at home" or "home oxygen"
   [
     'home',

@@ -8,6 +8,7 @@ export type Item = Token & ({ role: Role; concept?: never } | { role?: never; co
 /** Shorter words are too often one letter from another real word. */
 const SHORTEST_CORRECTED = 6;
 const SHORTEST_CLIPPED = 4;
+const SHORTEST_HALF = 3;
 
 /** A word of the rubric is a drug or specialty that learners clip: "clopi", "nephro". */
 function clippedFrom(word: string, rubricWords: ReadonlySet<string>): string | undefined {
@@ -18,17 +19,26 @@ function clippedFrom(word: string, rubricWords: ReadonlySet<string>): string | u
   return new Set(whole.map(conceptOf)).size === 1 ? whole[0] : undefined;
 }
 
+/** "Handwashing" for the rubric's "hand washing". */
+function splitCompound(word: string, rubricKeys: ReadonlySet<string>): string[] | undefined {
+  return Array.from(word, (_, at) => [word.slice(0, at), word.slice(at)]).find((halves) =>
+    halves.every((half) => half.length >= SHORTEST_HALF && rubricKeys.has(keyOf(half))),
+  );
+}
+
 function correct(tokens: Token[], rubricWords: ReadonlySet<string>): Token[] {
   const { spellings, keys } = lexicon();
   const rubricKeys = new Set([...rubricWords].map(keyOf));
   const candidates = [...spellings, ...rubricWords];
-  return tokens.map((token) => {
+  return tokens.flatMap((token) => {
     const key = keyOf(token.word);
     if (keys.has(key) || rubricKeys.has(key)) return token;
     const { word } = token;
     const corrected =
       word.length >= SHORTEST_CORRECTED ? correctTypo(word, candidates, keyOf) : undefined;
-    return { ...token, word: corrected ?? clippedFrom(word, rubricWords) ?? word };
+    const meant = corrected ?? clippedFrom(word, rubricWords);
+    const words = meant ? [meant] : (splitCompound(word, rubricKeys) ?? [word]);
+    return words.map((each) => ({ ...token, word: each }));
   });
 }
 

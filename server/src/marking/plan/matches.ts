@@ -25,7 +25,11 @@ const meetsAction: Meets = (said, wanted) => {
     return covers && (said.stance === 'withheld' || said.stance === 'unclear');
   }
   if (!isKindOf(said.concept, wanted.concept)) return false;
-  if (wanted.stance !== 'given') return said.stance !== 'withheld' || wanted.stance === 'unclear';
+  if (wanted.stance !== 'given')
+    return (
+      said.stance !== 'withheld' ||
+      (wanted.stance === 'unclear' && wanted.clause.joiner !== undefined)
+    );
   return said.stance === 'mentioned' ? !isIn(said.concept, 'any drug') : said.stance !== 'withheld';
 };
 

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { Encoder } from '../../models/encoder.ts';
 import { similarity } from '../../models/vectors.ts';
-import type { Clause } from './clauses.ts';
+import { runsOn, type Clause } from './clauses.ts';
 import { isParticular } from './flaws.ts';
 import { isIn, isKindOf } from './lexicon.ts';
 import { contradicts } from './matches.ts';
@@ -12,8 +12,8 @@ import { isCue, isVerb } from './scope.ts';
 
 /** Bare nouns must be nearer, since they may be a diagnosis and no instruction at all. */
 const LEAST_SIMILARITY = {
-  instruction: Number(process.env.TH ?? 0.5),
-  bareNouns: Number(process.env.TH2 ?? 0.63),
+  instruction: 0.48,
+  bareNouns: 0.6,
 };
 /** Keeps the longest plan within its time. */
 const MAX_PHRASES = 16;
@@ -30,7 +30,7 @@ export interface Phrase {
 function phrasesOf(plan: string, { clauses, terms }: Sentence): Phrase[] {
   const runs: Clause[][] = [];
   for (const clause of clauses) {
-    if (clause.joiner === 'and' || clause.joiner === 'or') runs.at(-1)!.push(clause);
+    if (runsOn(clause)) runs.at(-1)!.push(clause);
     else runs.push([clause]);
   }
   const pieces = [...clauses.map((clause) => [clause]), ...runs.filter(({ length }) => length > 1)];
@@ -60,11 +60,10 @@ function agrees({ terms }: Phrase, wording: Wording): boolean {
   const wanted = [...wording.required, ...wording.optional];
   const withholds = (some: Term[]) => some.some(({ stance }) => stance === 'withheld');
   const cutsBack = (some: Term[]) =>
-    withholds(some) ||
-    some.some((each) => each.stance === 'unclear' || isIn(each.concept, 'any caution'));
+    withholds(some) || some.some(({ concept }) => isIn(concept, 'any caution'));
   return (
     (!withholds(terms) || cutsBack(wanted)) &&
-    (!withholds(wanted) || cutsBack(terms)) &&
+    (!withholds(wanted) || cutsBack(terms) || terms.some(({ stance }) => stance === 'unclear')) &&
     !contradicts(wanted, terms)
   );
 }
@@ -113,8 +112,6 @@ export function createParaphraseFinder(encoder: Encoder): FindParaphrases {
     const found = new Map<string, Phrase>();
     for (const phrase of references.length ? phrases.slice(0, MAX_PHRASES) : []) {
       const { action, wording, score } = await nearest(phrase, references);
-      if (process.env.DUMP)
-        console.log('@@', score.toFixed(2), action.id, '|', phrase.text, '|', wording.text);
       const isNear = score >= LEAST_SIMILARITY[phrase.isInstruction ? 'instruction' : 'bareNouns'];
       if (
         isNear &&

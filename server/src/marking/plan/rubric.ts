@@ -56,7 +56,7 @@ function actionWordings(text: string): Wording[] {
   // Giving a thing up does what cutting it down would.
   const [verb, ...rest] = required;
   const givenUp =
-    verb?.concept === conceptOf('reduce') && rest.length > 0
+    verb?.concept === conceptOf('reduce') && verb.item.word !== 'reduction' && rest.length > 0
       ? [{ ...wording, required: rest.map((term) => ({ ...term, stance: 'withheld' as const })) }]
       : [];
   const implied = all.filter(isImplied).map((term) => ({ text, required: [term], optional: [] }));

@@ -21,5 +21,5 @@ export function readByRules(management: Management, plan: string): RuleReading {
   const found = findActions(rubric.actions, sentences);
   const harms = findHarms(rubric.harms, sentences, found);
   const actions = withoutHarms(found, harms);
-  return { rubric, sentences, actions, harms, heap: isHeap(rubric, sentences, actions) };
+  return { rubric, sentences, actions, harms, heap: isHeap(rubric, plan, sentences, actions) };
 }

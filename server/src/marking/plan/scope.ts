@@ -1,5 +1,5 @@
 import type { Item } from './items.ts';
-import { isIn, isModifier, isTreatment, type Group } from './lexicon.ts';
+import { isIn, isModifier, isNumber, isTreatment, type Group } from './lexicon.ts';
 
 /**
  * What a plan says of a thing.
@@ -35,12 +35,13 @@ export function headOf(items: Item[]): Item[] {
 /** "Ibuprofen should be stopped" and "antibiotics not needed" speak of what came before. */
 function looksBack(items: Item[], at: number): boolean {
   const cue = items[at]!;
-  const subject = things(items.slice(0, at)).at(-1);
+  const subject = items.slice(0, at).findLast(({ concept }) => concept && !isNumber(concept));
   const rest = items.slice(at + 1);
   if (!subject) return false;
   if (cue.role === 'ruledOut' || /(ed|held)$/.test(cue.word)) return true;
   const hasObject = things(headOf(rest)).length > 0;
-  if (!isTreatment(subject.concept!)) return !hasObject && !things(rest).length;
+  if (!isTreatment(things(items.slice(0, at)).at(-1)?.concept ?? ''))
+    return !hasObject && !things(rest).length;
   const followsBe = items.slice(0, at).findLast(({ role }) => role !== 'filler')?.role === 'be';
   return followsBe || !hasObject;
 }
@@ -99,7 +100,7 @@ export function readScopes(items: Item[], inherited: Stance | undefined, stances
   };
   const reachBack = (before: Item[], stance: Stance, count = Infinity): void => {
     const phrase = before.slice(before.findLastIndex(startsAside) + 1);
-    for (const item of things(phrase).slice(-count)) {
+    for (const item of count === Infinity ? phrase : things(phrase).slice(-count)) {
       if (stances.get(item) !== 'withheld') stances.set(item, stance);
     }
     const reachesStart = phrase.length === before.length && things(phrase).length <= count;
@@ -131,8 +132,8 @@ export function readScopes(items: Item[], inherited: Stance | undefined, stances
     if (!concept || item === cancelled) return;
 
     // "Stop NSAIDs PPI" has lost its comma.
-    const runsOn = scope === 'withheld' && taken.some((each) => isA(each, 'any drug'));
-    const stance = runsOn ? 'unclear' : (scope ?? 'given');
+    const lostComma = scope === 'withheld' && taken.some((each) => isA(each, 'any drug'));
+    const stance = lostComma ? 'unclear' : (scope ?? 'given');
     stances.set(item, previous?.role === 'non' ? 'withheld' : stance);
     if (!isModifier(concept)) taken.push(item);
     const governed = scope === 'withheld' ? undefined : governs(item, rest);

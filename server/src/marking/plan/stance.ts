@@ -1,4 +1,4 @@
-import type { Clause } from './clauses.ts';
+import { isAlternative, runsOn, type Clause } from './clauses.ts';
 import {
   cancelledBy,
   headOf,
@@ -26,7 +26,7 @@ function standsAlone({ items }: Clause): boolean {
 }
 
 const isListItem = (clause: Clause): boolean =>
-  clause.joiner === 'or' || ((clause.joiner === 'and' || isAside(clause)) && !standsAlone(clause));
+  isAlternative(clause) || ((clause.joiner === 'and' || isAside(clause)) && !standsAlone(clause));
 
 /** How surely what `before` says reaches the first of the clauses in `rest`. */
 function inheritance(before: Clause, rest: Clause[], onward: Stance): Stance | undefined {
@@ -40,21 +40,22 @@ function inheritance(before: Clause, rest: Clause[], onward: Stance): Stance | u
     const isAlike = isA(last, 'any drug', 'any verb') || !hasDrug(clause);
     return isAlike && !isAside(clause) ? onward : undefined;
   }
+  if (isAlternative(clause)) return onward;
   // Only a closing "or", or an "and" among drugs, shows that commas join one list.
   const list = rest.slice(0, rest.findIndex((each) => !isAside(each)) + 1);
   const closer = list.at(-1)?.joiner;
   const isOneList = closer === 'or' || (closer === 'and' && [before, ...list].every(hasDrug));
-  return isOneList && list.every(isListItem) ? 'withheld' : 'unclear';
+  return isOneList && !list.some(standsAlone) ? 'withheld' : 'unclear';
 }
 
 /** "Ramipril and ibuprofen should be stopped" */
 function spreadBack(clauses: Clause[], stance: Stance, stances: Stances): void {
   for (let at = clauses.length - 1; at > 0; at--) {
-    const [before, { joiner }] = [clauses[at - 1]!, clauses[at]!];
+    const [before, clause] = [clauses[at - 1]!, clauses[at]!];
     const isNearest = at === clauses.length - 1;
-    const joins = joiner === 'and' || joiner === 'or' || (joiner === 'comma' && !isNearest);
+    const joins = runsOn(clause) || (clause.joiner === 'comma' && !isNearest);
     if (!joins || standsAlone(before)) return;
-    const isFirm = isNearest && (joiner === 'or' || stance === 'withheld');
+    const isFirm = isNearest && (isAlternative(clause) || stance === 'withheld');
     for (const item of things(before.items)) stances.set(item, isFirm ? stance : 'unclear');
   }
 }

@@ -56,7 +56,7 @@ export function tokenise(text: string): Token[] {
 /** Words that the stemmer would confuse with another: "withdrawal" is not "withdraw". */
 const UNSTEMMED = new Set(
   `ambulance avoidant causes consultant continuous contraindication definitive depending general initial
-  initially internal makes medical once positive preventer surgically withdrawal worsens`.split(
+  initially internal makes medical once positive preferably preventer surgically withdrawal worsens`.split(
     /\s+/,
   ),
 );
