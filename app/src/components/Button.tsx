@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
   layout,
@@ -31,6 +31,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
   compact?: boolean;
   busy?: boolean;
   icon?: IconName;
+  /** A mark that is not one of the app's icons. */
+  leading?: ReactNode;
   trailingIcon?: IconName;
 }
 
@@ -42,6 +44,7 @@ export function Button({
   busy,
   disabled,
   icon,
+  leading,
   trailingIcon,
   style,
   onPress,
@@ -72,6 +75,7 @@ export function Button({
         <Gradient name="primary" borderRadius={small ? radius.card : radius.panel} />
       )}
       <View style={[layout.row, styles.content, busy && styles.hidden]}>
+        {leading}
         {icon && <Icon name={icon} size={18} color={kind === 'secondary' ? 'accent' : color} />}
         <Text
           variant={small || narrow ? 'body' : 'header'}

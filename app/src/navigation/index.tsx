@@ -7,6 +7,7 @@ import { useTheme } from '../constants/theme';
 import * as screens from '../screens';
 import { useSession } from '../store/currentUser';
 import { linkingFor, type RootParams } from './routes';
+import { sceneLayout, STACK_OPTIONS } from './scene';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootParams>();
@@ -32,10 +33,15 @@ export function Navigation(): ReactElement {
         formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={sceneLayout}>
         {!signedIn && (
           <>
             <Stack.Screen name="Welcome" component={screens.WelcomeScreen} />
+            <Stack.Screen
+              name="ResetPassword"
+              component={screens.ResetPasswordScreen}
+              options={{ title: t('password.reset') }}
+            />
           </>
         )}
         {signedIn && !accepted && (
@@ -83,6 +89,11 @@ export function Navigation(): ReactElement {
               name="Paywall"
               component={screens.PaywallScreen}
               options={{ title: t('paywall.title') }}
+            />
+            <Stack.Screen
+              name="ChangePassword"
+              component={screens.ChangePasswordScreen}
+              options={{ title: t('settings.changePassword') }}
             />
           </>
         )}

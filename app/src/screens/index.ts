@@ -1,3 +1,4 @@
+export { ChangePasswordScreen } from './account/ChangePasswordScreen';
 export { PaywallScreen } from './account/PaywallScreen';
 export { SettingsScreen } from './account/SettingsScreen';
 export { BriefingScreen } from './attempt/BriefingScreen';
@@ -6,6 +7,7 @@ export { DecisionScreen } from './attempt/DecisionScreen';
 export { InvestigationsScreen } from './attempt/InvestigationsScreen';
 export { ResultsScreen } from './attempt/ResultsScreen';
 export { DisclaimerScreen } from './auth/DisclaimerScreen';
+export { ResetPasswordScreen } from './auth/ResetPasswordScreen';
 export { WelcomeScreen } from './auth/WelcomeScreen';
 export { LibraryScreen } from './library/LibraryScreen';
 export { CompareScreen } from './review/CompareScreen';

@@ -1,7 +1,11 @@
 import type {
   Done,
+  PasswordChangeBody,
   PreferencesBody,
+  ProviderCodeBody,
   PurchaseBody,
+  ResetBody,
+  ResetRequestBody,
   ServerInfo,
   Session,
   SignInBody,
@@ -23,6 +27,18 @@ export const signUp = (data: SignUpBody): Promise<Session> =>
 
 export const signIn = (data: SignInBody): Promise<Session> =>
   call('POST', '/auth/sign-in', { data });
+
+export const exchangeProviderCode = (data: ProviderCodeBody): Promise<Session> =>
+  call('POST', '/auth/exchange', { data });
+
+export const requestReset = (data: ResetRequestBody): Promise<Done> =>
+  call('POST', '/auth/reset-request', { data });
+
+export const resetPassword = (data: ResetBody): Promise<Session> =>
+  call('POST', '/auth/reset', { data });
+
+export const changePassword = (data: PasswordChangeBody): Promise<Done> =>
+  call('POST', '/me/password', { data });
 
 export const signOut = (token: string): Promise<Done> =>
   call('POST', '/auth/sign-out', { data: {}, token });

@@ -6,13 +6,20 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { createLocalBilling, type SandboxBehaviour } from '../services/billing/local';
-import { storeBilling } from '../services/billing/store';
+import { claimHeldPurchases, storeBilling } from '../services/billing/store';
 import type { Billing, BillingOutcome, Offer } from '../services/billing/types';
+import { useSession } from './currentUser';
 import { updateUser } from './session';
 
 /** `sandbox` is how the local store should behave, or null on a server that takes real money. */
 function billingFor(sandbox: SandboxBehaviour | null): Billing {
   return sandbox ? createLocalBilling(sandbox) : storeBilling;
+}
+
+export async function recoverPurchases(): Promise<void> {
+  if (useSession.getState().user?.tier !== 'free') return;
+  const user = await claimHeldPurchases();
+  if (user) await updateUser(user);
 }
 
 export function useOffers(sandbox: SandboxBehaviour | null): UseQueryResult<Offer[]> {

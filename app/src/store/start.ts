@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { connectApi } from '../services/api';
+import { recoverPurchases } from './billing';
 import { isOnline, watchConnection } from './connection';
 import { useSession } from './currentUser';
 import { outbox } from './outbox';
@@ -10,7 +11,10 @@ import { expireSession, refreshUser, restoreSession } from './session';
 function catchUp(): void {
   if (!useSession.getState().token || !isOnline() || !focusManager.isFocused()) return;
   void outbox.flush();
-  refreshUser().then(prefetchForOffline, () => undefined);
+  refreshUser().then(
+    () => Promise.all([prefetchForOffline(), recoverPurchases()]),
+    () => undefined,
+  );
 }
 
 export function startStores(): void {

@@ -24,9 +24,24 @@ export const newPasswordSchema = string()
 
 export const signUpSchema = object({ email: emailSchema, password: newPasswordSchema });
 
-export const signInSchema = object({
-  email: emailSchema,
-  password: string().required(t('validation.passwordMissing')),
+const passwordSchema = string().required(t('validation.passwordMissing'));
+
+export const signInSchema = object({ email: emailSchema, password: passwordSchema });
+
+export const passwordChangeSchema = object({
+  currentPassword: passwordSchema,
+  password: newPasswordSchema,
+});
+
+export const resetRequestSchema = object({ email: emailSchema });
+
+export const resetSchema = object({
+  code: string().test(
+    'digits',
+    t('password.codeMissing', { count: LIMITS.resetCodeLength }),
+    (code = '') => code.normalize('NFKC').match(/\d/g)?.length === LIMITS.resetCodeLength,
+  ),
+  password: newPasswordSchema,
 });
 
 export const questionSchema = string()

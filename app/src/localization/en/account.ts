@@ -22,6 +22,8 @@ export const account = {
     cancelled: 'The purchase was cancelled. Your plan has not changed.',
     failed: 'The purchase failed. Your plan has not changed.',
     pending: 'The store is still confirming your payment. The cases unlock once it has.',
+    unconfirmed:
+      'Your purchase is safe, but could not be confirmed just now. Tap Restore purchases to try again.',
     nothingToRestore: 'No subscription was found to restore.',
     noOffers: 'Standard cannot be bought here',
     noOffersHelp: 'Subscribe in the Bedside app for iPhone or Android, and it unlocks here too.',
