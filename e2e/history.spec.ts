@@ -47,13 +47,21 @@ test('History lists newest first, with trends, search and filters', async ({
   await expect(attempts).toHaveText([/Attempt 1 · Abandoned/]);
 });
 
-test('History loads older attempts as it scrolls', async ({ app, page, subscriber }) => {
+test('History loads older attempts as it scrolls, and keeps its place', async ({
+  app,
+  page,
+  subscriber,
+}) => {
   for (let count = 0; count < 56; count += 1) await subscriber.play(ULCER.id);
   await subscriber.open(page, '/history');
   await page.getByRole('radio', { name: 'Abandoned' }).click();
   await expect(app.button(/Attempt 55 ·/)).toBeVisible();
   await expect(app.button(/Attempt 1 ·/)).toHaveCount(0);
   await app.scrollTo(app.button(/Attempt 1 ·/));
+
+  await app.button(/Attempt 1 ·/).click();
+  await app.button('Back').click();
+  await expect(app.button(/Attempt 1 ·/)).toBeInViewport();
 });
 
 test('the debrief says what was missed, and why it mattered', async ({ app, page, subscriber }) => {

@@ -8,6 +8,7 @@ import { Touchable } from '../components/Touchable';
 import { layout, space, themedStyles } from '../constants/theme';
 import { HistoryScreen, LibraryScreen, SettingsScreen } from '../screens';
 import type { TabParams } from './routes';
+import { sceneLayout } from './scene';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -59,6 +60,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={sceneLayout}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen

@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { useTheme, type ColorName } from '../../constants/theme';
+import { Inert } from '../Inert';
 import { Text } from '../Text';
 
 export const TOP_MARK = 10;
@@ -30,7 +31,7 @@ export function Bars({ bars, width, height, widest, order }: BarsProps): ReactEl
   const barWidth = Math.min(slot - 3, widest);
   const gap = slot - barWidth;
   return (
-    <View aria-hidden style={[styles.bars, { width, height: height + VALUE_ROOM }]}>
+    <Inert style={[styles.bars, { width, height: height + VALUE_ROOM }]}>
       {due && (
         <BarChart
           data={bars.map(({ value, color }) => ({
@@ -69,7 +70,7 @@ export function Bars({ bars, width, height, widest, order }: BarsProps): ReactEl
           disablePress
         />
       )}
-    </View>
+    </Inert>
   );
 }
 
