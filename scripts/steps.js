@@ -65,14 +65,17 @@ export async function buildServer() {
     rmSync(join(root, 'server/dist'), { recursive: true, force: true });
     await build({
       absWorkingDir: root,
-      entryPoints: ['server/src/cli/main.ts'],
+      entryPoints: {
+        main: 'server/src/cli/main.ts',
+        'inference-worker': 'server/src/models/inference-worker.js',
+      },
       outdir: 'server/dist',
       bundle: true,
       splitting: true,
       platform: 'node',
       format: 'esm',
       target: 'node20',
-      external: Object.keys(dependencies),
+      external: [...Object.keys(dependencies), 'onnxruntime-node'],
     });
   });
 }

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { DestinationStream } from 'pino';
 import { createProviders } from './accounts/providers/clients.ts';
 import { startAccountUpkeep } from './accounts/upkeep.ts';
 import { startScoring } from './attempts/scoring.ts';
@@ -16,6 +17,7 @@ import { loadModels } from './load-models.ts';
 import { createLogger } from './log.ts';
 import { lazy } from './marking/lazy.ts';
 import type { Services } from './services.ts';
+import { createImages } from './studies/images.ts';
 
 const MAINTENANCE_INTERVAL_MS = 30 * 60_000;
 
@@ -24,6 +26,8 @@ export interface ServerOptions {
   now?: () => Date;
   /** The case files to keep loaded, in place of the bundled library. */
   caseFiles?: string[];
+  /** Where log lines go, in place of standard output. */
+  logTo?: DestinationStream;
 }
 
 export interface Server {
@@ -32,47 +36,59 @@ export interface Server {
   services: Services;
 }
 
-/** Opens the database, loads the cases and the models, and starts the background work. */
-export async function createServer(config: Config, options: ServerOptions = {}): Promise<Server> {
-  const {
-    onProgress,
-    now = () => new Date(),
-    caseFiles = findCaseFiles([BUNDLED_CASES]),
-  } = options;
-  const log = createLogger(config.LOG_LEVEL);
-  const [database, models] = await Promise.all([
-    openDatabase(config),
-    loadModels(config, onProgress),
-  ]);
+type Close = () => Promise<void>;
+
+async function assemble(
+  config: Config,
+  options: ServerOptions,
+  closeLater: (close: Close) => void,
+): Promise<Server> {
+  const { onProgress, now = () => new Date() } = options;
+  const log = createLogger(config.LOG_LEVEL, options.logTo);
+  const opening = [openDatabase(config), loadModels(config, onProgress)] as const;
+  for (const outcome of await Promise.allSettled(opening)) {
+    if (outcome.status === 'fulfilled') closeLater(outcome.value.close);
+  }
+  const [database, { patient, planJudge }] = await Promise.all(opening);
   const { db, maintain } = database;
-  await loadBundledCases(db, caseFiles, onProgress);
+  const images = createImages(db, log);
+  closeLater(images.close);
 
-  const jobs = await startJobs(database, log);
-  const { patient, planJudge } = models;
-  const readCase = createCaseReader(db);
-  const services: Services = {
-    config,
-    db,
-    jobs,
-    log,
-    now,
-    readCase,
-    patient,
-    planJudge,
-    limits: createLimits(config, db, log),
-    providers: createProviders(config),
-    stores: lazy(() => connectStores(config)),
-  };
-  await startScoring(services);
-  await startAccountUpkeep(services);
-  startRechecks(services);
-  if (maintain) jobs.every(MAINTENANCE_INTERVAL_MS, maintain);
-
-  const app = await buildApp(services);
-  app.addHook('onClose', async () => {
-    await jobs.stop();
-    await Promise.all([database.close(), models.close()]);
+  const services = await database.setUpAlone(async () => {
+    await loadBundledCases(db, options.caseFiles ?? findCaseFiles([BUNDLED_CASES]), onProgress);
+    const jobs = await startJobs(database, log);
+    closeLater(jobs.stop);
+    const services: Services = {
+      ...{ config, db, jobs, log, now, patient, planJudge, images },
+      readCase: createCaseReader(db),
+      limits: createLimits(config, db, log),
+      providers: createProviders(config),
+      stores: lazy(() => connectStores(config)),
+    };
+    await startScoring(services);
+    await startAccountUpkeep(services);
+    return services;
   });
-  await app.ready();
-  return { app, services };
+  startRechecks(services);
+  if (maintain) services.jobs.every(MAINTENANCE_INTERVAL_MS, maintain);
+  return { app: await buildApp(services), services };
+}
+
+/**
+ * Opens the database, loads the cases and the models, and starts the background work. If a step
+ * fails, what the earlier ones opened is closed.
+ */
+export async function createServer(config: Config, options: ServerOptions = {}): Promise<Server> {
+  const opened: Close[] = [];
+  const closeAll = async (): Promise<void> => {
+    for (const close of opened.splice(0).reverse()) await close();
+  };
+  try {
+    const server = await assemble(config, options, (close) => opened.push(close));
+    await server.app.addHook('onClose', closeAll).ready();
+    return server;
+  } catch (error) {
+    await closeAll();
+    throw error;
+  }
 }

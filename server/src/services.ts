@@ -8,6 +8,7 @@ import type { CaseReader } from './library/case-reader.ts';
 import type { Limits } from './limits/limits.ts';
 import type { PlanJudge } from './marking/plan/judge.ts';
 import type { Patient } from './patient/turn.ts';
+import type { Images } from './studies/images.ts';
 
 /** What routes and jobs work with. */
 export interface Services {
@@ -19,6 +20,7 @@ export interface Services {
   readCase: CaseReader;
   patient: Patient;
   planJudge: PlanJudge;
+  images: Images;
   limits: Limits;
   providers: Providers;
   stores(): Promise<Stores>;

@@ -45,11 +45,15 @@ export async function emptyDatabase() {
 }
 
 /** The real server, with two cases unless told otherwise. It stops when the test file ends. */
-export async function startServer({ env = {}, caseFiles = [ULCER_FILE, EMBOLISM_FILE] } = {}) {
+export async function startServer({ env = {}, ...options } = {}) {
   const settings = { LOG_LEVEL: 'silent', ...(env.DATA_DIR ? {} : await emptyDatabase()), ...env };
   let clockOffset = 0;
   const now = () => new Date(Date.now() + clockOffset);
-  const { app, services } = await createServer(readConfig(settings), { now, caseFiles });
+  const { app, services } = await createServer(readConfig(settings), {
+    now,
+    caseFiles: [ULCER_FILE, EMBOLISM_FILE],
+    ...options,
+  });
   cleanUps.push(() => app.close());
   return {
     app,

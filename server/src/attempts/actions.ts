@@ -106,10 +106,9 @@ export async function orderTests(
         );
       }
       const run = testIds.map((id) => runTest(record, id));
-      await registerStudies(
-        services.db,
-        run.map(({ study }) => study),
-      );
+      const studies = run.flatMap(({ study }) => study ?? []);
+      await registerStudies(services.db, studies);
+      studies.forEach(({ id }) => services.images.drawAhead(id));
       return {
         payload: { results: run.map(({ result }) => result) },
         changes: { orderCount: orderCount + 1, orderedTestIds: union(orderedTestIds, testIds) },

@@ -51,6 +51,14 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
+/** A call in flight when the server stops is answered, and then must not keep its connection. */
+function hangUpWhenClosing(app: FastifyInstance): void {
+  app.addHook('preClose', async () => {
+    const timer = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    app.server.once('close', () => clearInterval(timer));
+  });
+}
+
 async function describeApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
@@ -71,12 +79,14 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     loggerInstance: services.log as FastifyBaseLogger,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: sendError,
+    return503OnClosing: false,
     trustProxy: services.config.TRUST_PROXY,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   acceptEmptyJson(app);
+  hangUpWhenClosing(app);
 
   await app.register(helmet, {
     // A school may serve plain HTTP on its own network; the app's styles are inline.

@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { isOutage } from '../db/database.ts';
 import { Refusal } from '../errors.ts';
 
 function asRefusal(error: FastifyError): Refusal | undefined {
@@ -18,11 +19,18 @@ function asRefusal(error: FastifyError): Refusal | undefined {
   return statusCode < 500 ? new Refusal(statusCode, 'invalid_request', message) : undefined;
 }
 
+function asFault(error: FastifyError): Refusal {
+  if (!isOutage(error)) {
+    return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
+  }
+  const message = 'The server cannot reach its database. Try again in a moment.';
+  return new Refusal(503, 'database_unavailable', message, { 'retry-after': '2' });
+}
+
 /** Every failure leaves as `{code, message}`. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = asRefusal(error);
   if (!refusal) request.log.error({ err: error, req: request }, 'request failed');
-  const { status, code, message, headers } =
-    refusal ?? new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
+  const { status, code, message, headers } = refusal ?? asFault(error);
   void reply.status(status).headers(headers).send({ code, message });
 }

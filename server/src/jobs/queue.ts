@@ -1,8 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database, Db } from '../db/database.ts';
 
-const BATCH_SIZE = 16;
+const JOBS_AT_ONCE = 16;
+const POLL_INTERVAL_MS = 2_000;
+const STOP_TIMEOUT_MS = 5_000;
 
 /**
  * Background work, shared between servers. The queue only delivers: what is owed is recorded in
@@ -16,6 +20,7 @@ export interface Jobs {
   work(queue: string, handle: (id: string) => Promise<void>): Promise<void>;
   /** Runs `task` on this server, `milliseconds` after the end of each run. */
   every(milliseconds: number, task: () => Promise<void>): void;
+  /** Gives work in hand a few seconds. What is cut short is swept up like a crash. */
   stop(): Promise<void>;
 }
 
@@ -32,47 +37,76 @@ export async function startJobs(database: Database, log: Logger): Promise<Jobs> 
   }).on('error', report);
   await boss.start();
 
-  const workers = new Map<string, string>();
+  const wakers = new Map<string, () => void>();
   const timers = new Set<NodeJS.Timeout>();
-  const running = new Set<Promise<void>>();
+  const running = new Set<Promise<unknown>>();
   let stopped = false;
 
-  const wake = (queue: string): void => boss.notifyWorker(workers.get(queue) ?? '');
+  /** Starts a task that `stop` waits for, and whose failure is logged. */
+  function launch(task: () => Promise<void>): Promise<unknown> {
+    const run = task()
+      .catch(report)
+      .finally(() => running.delete(run));
+    running.add(run);
+    return run;
+  }
+
+  /**
+   * pg-boss's own worker holds a queue until the slowest job of a batch ends, and brings the
+   * process down if the database is lost as it records a result.
+   */
+  function createWorker(queue: string, handle: (id: string) => Promise<void>): () => void {
+    const fetches = pLimit(1);
+    let free = JOBS_AT_ONCE;
+
+    async function run({ id, data }: PgBoss.Job<{ id: string }>): Promise<void> {
+      free--;
+      await handle(data.id).catch(report);
+      if (free++ === 0) wake();
+      await boss.deleteJob(queue, id);
+    }
+
+    async function fetchJobs(): Promise<void> {
+      if (stopped || !free) return;
+      const batchSize = free;
+      const jobs = await boss.fetch<{ id: string }>(queue, { batchSize });
+      for (const job of jobs) void launch(() => run(job));
+      if (jobs.length === batchSize) wake();
+    }
+
+    function wake(): void {
+      if (!fetches.pendingCount) void launch(() => fetches(fetchJobs));
+    }
+    return wake;
+  }
 
   return {
     async send(queue, id, transaction) {
-      await boss.send(
-        queue,
-        { id },
-        { db: adapter(transaction), retryLimit: 0, expireInMinutes: 5 },
-      );
+      const options = { db: adapter(transaction), retryLimit: 0, expireInMinutes: 5 };
+      await boss.send(queue, { id }, options);
     },
-    wake,
+    wake: (queue) => wakers.get(queue)?.(),
     async work(queue, handle) {
       await boss.createQueue(queue);
-      const options = { batchSize: BATCH_SIZE, pollingIntervalSeconds: 2 };
-      const worker = await boss.work<{ id: string }>(queue, options, async (jobs) => {
-        await Promise.all(jobs.map(({ data }) => handle(data.id).catch(report)));
-        if (jobs.length === BATCH_SIZE) wake(queue);
-      });
-      workers.set(queue, worker);
+      const wake = createWorker(queue, handle);
+      wakers.set(queue, wake);
+      timers.add(setInterval(wake, POLL_INTERVAL_MS));
     },
     every(milliseconds, task) {
-      const timer = setTimeout(() => {
-        const run = task()
-          .catch(report)
-          .finally(() => {
-            running.delete(run);
-            if (!stopped) timer.refresh();
-          });
-        running.add(run);
+      const timer = setTimeout(async () => {
+        await launch(task);
+        if (!stopped) timer.refresh();
       }, milliseconds);
       timers.add(timer);
     },
     async stop() {
       stopped = true;
       timers.forEach(clearTimeout);
-      await Promise.all([boss.stop({ timeout: 10_000 }), ...running]);
+      const finish = async (): Promise<void> => {
+        while (running.size) await Promise.all(running);
+      };
+      await Promise.race([finish(), sleep(STOP_TIMEOUT_MS, undefined, { ref: false })]);
+      await boss.stop({ graceful: false });
     },
   };
 }

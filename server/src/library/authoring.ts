@@ -81,7 +81,7 @@ export async function changeLibrary(config: Config, change: Change): Promise<Cha
   const database = await openDatabase(config);
   try {
     // Otherwise the first start would load the bundled cases over this change.
-    await loadBundledCases(database.db, findCaseFiles([BUNDLED_CASES]));
+    await database.setUpAlone(() => loadBundledCases(database.db, findCaseFiles([BUNDLED_CASES])));
     return await applyChange(database.db, change);
   } finally {
     await database.close();

@@ -1,5 +1,4 @@
 import { Worker } from 'node:worker_threads';
-import { packagePath } from '../paths.ts';
 
 export interface Tokens {
   ids: number[];
@@ -23,7 +22,7 @@ interface Reply {
 }
 
 export function startInference(): Inference {
-  const worker = new Worker(packagePath('server', 'src', 'models', 'inference-worker.js'), {
+  const worker = new Worker(new URL('inference-worker.js', import.meta.url), {
     execArgv: [],
   });
   const waiting = new Map<number, (reply: Omit<Reply, 'id'>) => void>();
