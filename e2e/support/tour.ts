@@ -36,10 +36,10 @@ export async function tour(
   await app.button('Start consultation').click();
   for (const question of [
     'Hello, what has brought you in today?',
+    QUESTIONS.overTheCounter,
     QUESTIONS.medicines,
     QUESTIONS.pain,
     QUESTIONS.vomit,
-    QUESTIONS.overTheCounter,
     QUESTIONS.stools,
   ])
     await app.ask(question);

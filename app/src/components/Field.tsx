@@ -78,6 +78,7 @@ export function Field({
   const { t } = useTranslation();
   const styles = useStyles();
   const [revealed, setRevealed] = useState(false);
+  const problem = error !== undefined && <FieldError message={error} />;
   const eye = secureTextEntry && (
     <IconButton
       icon={revealed ? 'eyeOff' : 'eye'}
@@ -99,13 +100,15 @@ export function Field({
           </Text>
         )}
       </View>
+      {/* Under a tall field, the error could be off the screen. */}
+      {input.multiline && problem}
       <Input
         {...input}
         invalid={error !== undefined}
         secureTextEntry={secureTextEntry && !revealed}
         trailing={eye || trailing}
       />
-      {error !== undefined && <FieldError message={error} />}
+      {!input.multiline && problem}
       {error === undefined && help !== undefined && (
         <Text variant="caption" color="secondary">
           {help}
