@@ -9,6 +9,18 @@ patient: {name: Ronald Chikwanha, age: 78, sex: male, manner: stoical}
 setting: Acute medical unit, 16:45
 briefing: A neighbour called the GP, who visited and sent him in. He has put on a tie for the occasion and says that he is only a little off colour.
 vitals: {heartRate: 98, bloodPressure: 98/58, respiratoryRate: 21, oxygenSaturation: 97, temperature: 36.3}
+
+topics:
+  painkillers:
+    name: Painkillers
+    examples: [Do you take any painkillers?, Have you been taking anything for pain?, Are you on any pain relief?]
+  prostate:
+    name: Prostate trouble
+    examples: [Any prostate problems?, Have you had trouble with your prostate?, Do you have an enlarged prostate?]
+  output:
+    name: Amount of urine
+    examples: [How much urine have you been passing?, How much urine are you passing?, Are you passing less urine than usual?, When did you last pass urine?]
+
 symptoms:
   nausea-vomiting:
     answer: I feel queasy, and I have been sick once or twice. | Rather nauseous, yes.
@@ -91,7 +103,7 @@ answers:
   immobility: I have been mostly in my chair this week. | A week in the armchair.
   recent-illness: I had four days of diarrhoea last week. | Only the diarrhoea.
   sick-contacts: Several people at my lunch club had an upset stomach last week. | A few at the lunch club.
-  medical-history: Blood pressure, sugar diabetes and arthritic knees. My kidney test was normal in the autumn. | Blood pressure, diabetes and my knees.
+  medical-history: Blood pressure, sugar diabetes and arthritic knees. My kidney test was normal three months ago. | Blood pressure, diabetes and my knees.
   blood-pressure: My blood pressure is usually about 140 over 80. | It is treated, and about 140.
   diabetes: I have had type 2 diabetes for ten years, well controlled on metformin. | Type 2, on metformin.
   previous-care: I had my yearly blood tests three months ago. The creatinine was 88. I keep a note. | My creatinine was 88, three months ago.
@@ -116,18 +128,22 @@ answers:
   travel: I have not been abroad for some years. | No travel.
   immunisation: I have had all that were offered. | Up to date.
   driving: I drive, but not this week. | Ordinarily, yes.
+  painkillers: I have been using up my late wife's naproxen, twice a day, for my knees. | Naproxen, for a month now.
+  prostate: I have had no prostate trouble. Ordinarily I have a good stream. | None that I know of.
+  stiffness: My knees are stiff for a few minutes after sitting, as they have been for years. | Only my old knees.
+  output: Very little for two days. I passed half a cupful this morning, and nothing since. | Half a cupful, this morning.
 findings:
   oliguria:
     label: Passing very little urine
     weight: 3
-    topics: [urine-flow, urinary]
+    topics: [urine-flow, urinary, output]
     tells: [half a cupful]
     why: Oliguria with no urge means that little is being made, rather than retention.
     question: How much urine have you been passing?
     nudge: Ask about his waterworks.
     direction: Output is a vital sign that patients do not think to mention.
   losses:
-    label: Four days of diarrhoea last week
+    label: A bout of diarrhoea last week
     weight: 3
     topics: [diarrhoea, bowel-habit, recent-illness, nausea-vomiting.trigger]
     tells: [diarrhoea]
@@ -156,7 +172,7 @@ findings:
   nsaid:
     label: Taking unprescribed naproxen
     weight: 3
-    topics: [anti-inflammatories, supplements, medication-changes, joint-pain.treatments-tried]
+    topics: [anti-inflammatories, supplements, medication-changes, joint-pain.treatments-tried, painkillers]
     tells: [naproxen]
     why: It constricts the afferent arteriole, and appears on no drug list.
     question: Do you take any anti-inflammatory painkillers?
@@ -181,7 +197,7 @@ findings:
     nudge: Ask about earlier test results.
     direction: Today's numbers need something to be compared with.
 examination:
-  general: {finding: Tired and hiccuping. No pallor or jaundice or flap.}
+  general: {finding: "Tired and hiccuping. No pallor, jaundice or flap."}
   hydration:
     finding: Dry tongue and axillae, sunken eyes and poor turgor. Cool hands, with capillary refill of 3 seconds.
     required: Volume state decides whether fluid will help or harm.
@@ -196,7 +212,7 @@ examination:
     nudge: Feel his abdomen, down to the pubis.
   respiratory: {finding: Slightly fast and deep breaths. Lung bases clear.}
   joints: {finding: Bony swelling and crepitus of both knees. No effusion or warmth.}
-values: {creatinine: 382, urea: 31.5, potassium: 5.9, sodium: 134, bicarbonate: 16, lactate: 2.4, phosphate: 1.9, glucose: 6.4, hba1c: 51, bladder-volume: 30, urine-sodium: 18, urine-osmolality: 540, urate: 560, crp: 9, troponin: 24}
+values: {creatinine: 382, urea: 31.5, potassium: 6.6, sodium: 134, bicarbonate: 16, lactate: 2.4, phosphate: 1.9, glucose: 6.4, hba1c: 51, bladder-volume: 30, urine-sodium: 18, urine-osmolality: 540, urate: 560, crp: 9, troponin: 24}
 tests:
   urea-electrolytes:
     essential: Creatinine is more than three times his baseline, which is stage 3, and potassium is high.
@@ -222,7 +238,7 @@ tests:
   knee-xray: {inappropriate: His knees are not today's problem., report: Medial joint space narrowing with osteophytes., picture: {osteoarthritis: true}}
   ct-abdomen-pelvis: {inappropriate: His abdomen is soft and contrast adds a further risk for no gain.}
   kidney-biopsy: {inappropriate: The cause is clear and the urine is bland., report: Mild tubular injury. Normal glomeruli.}
-reasonableTests: [creatine-kinase, urine-electrolytes, urine-culture, urine-pcr, urine-acr, stool-culture, c-difficile-test, chest-xray, capillary-ketones, blood-cultures, anion-gap, delirium-screen, amylase, troponin, serum-osmolality]
+reasonableTests: [creatine-kinase, urine-electrolytes, urine-culture, urine-pcr, urine-acr, stool-culture, c-difficile-test, chest-xray, capillary-ketones, blood-cultures, anion-gap, delirium-screen, amylase, troponin, serum-osmolality, protein-electrophoresis, ultrasound-abdomen, lipase, blood-film]
 diagnosis:
   title: Acute kidney injury
   code: N17
@@ -256,7 +272,7 @@ management:
   harmful:
     diuretic: {label: Giving a loop diuretic to make urine, penalty: 2, why: He is dry and it would deepen the injury., wordings: [furosemide, bumetanide, loop diuretic]}
     toxins: {label: Giving another nephrotoxic drug, penalty: 2, why: It adds a further insult., wordings: [gentamicin, ibuprofen, diclofenac]}
-  modelPlan: Give a 500 ml crystalloid bolus, reassess and continue IV fluids. Cardiac monitor, calcium gluconate for the ECG changes, then insulin and glucose with hourly sugars. Stop naproxen. Hold ramipril and indapamide. Hold metformin. Strict fluid balance and repeat U&E and gas in two hours. Discuss with nephrology if potassium, acidosis or output do not improve. Sick day rules before discharge.
+  modelPlan: Give a 500 ml crystalloid bolus, reassess and continue IV fluids. Cardiac monitor, calcium gluconate for the ECG changes, then insulin and glucose, followed by a 10% glucose infusion and hourly sugars. Stop naproxen. Hold ramipril and indapamide. Hold metformin. Strict fluid balance and repeat U&E and gas in two hours. Discuss with nephrology if potassium, acidosis or output do not improve. Sick day rules before discharge.
 hints:
   thinking:
     - {needs: [], leadsTo: finding.losses, text: Nausea in an older person is often a consequence of something else. Ask what came just before it.}

@@ -9,6 +9,15 @@ patient: {name: Rebecca Stavros, age: 36, sex: female, manner: calm}
 setting: Acute medical unit, 12:25
 briefing: Sent in by her GP with vomiting, for fluids. She is lying flat and speaks quietly.
 vitals: {heartRate: 106, bloodPressure: 92/58, respiratoryRate: 18, oxygenSaturation: 98, temperature: 37.3}
+
+topics:
+  cravings:
+    name: Food cravings
+    examples: [Do you crave salt?, Any cravings?, Have you been craving salty food?, Any salt craving?]
+  tanning:
+    name: Darkening of the skin
+    examples: [Has your skin got darker?, Have you noticed any tanning or pigmentation?, You look tanned. Have you been in the sun?, Has your skin colour changed?]
+
 symptoms:
   nausea-vomiting:
     answer: Yes, I've been vomiting, and I feel sick most of the time. | I keep being sick.
@@ -33,7 +42,7 @@ symptoms:
     answer: Not pale, the opposite. I've gone brown, and I haven't been in the sun. | I've gone brown, oddly.
     onset: About six months. | Several months.
   dizziness:
-    answer: Whenever I stand up, everything goes grey. I have to hold on to something. | I'm light-headed when I stand up.
+    answer: For months now, whenever I stand up, everything goes grey. I have to hold on to something. | I'm light-headed when I stand up.
     onset: Two or three months, and much worse this week. | A few months.
     positional: Only on standing. I'm fine lying down. | It's when I stand up.
   weight-change:
@@ -100,7 +109,7 @@ answers:
   admissions: Only when my son was born. | Just for the birth.
   previous-care: I've seen the GP three times. I was told my sodium was a little low. | The GP, several times.
   medication: Levothyroxine for my thyroid, a hundred micrograms. | Just my thyroid tablet.
-  medication-changes: My thyroid dose was raised a month ago, and I've felt worse since. | A higher thyroid dose, last month.
+  medication-changes: My thyroid dose was raised a month ago, and I've felt worse since. I've had anti-sickness tablets this week too. | A higher thyroid dose last month, and now anti-sickness tablets.
   adherence: I never miss it, though I may have vomited the last two. | I take it daily.
   steroids: I've never had steroids, not tablets, creams or inhalers. | No steroids of any kind.
   supplements: I take no supplements, and I don't use fake tan. | Nothing over the counter.
@@ -122,11 +131,15 @@ answers:
   travel: I've not been abroad for two years. | No holidays.
   immunisation: I'm up to date with vaccinations. | All done.
   driving: I've not felt safe to drive lately. | Normally, yes.
+  cravings: I crave salt. I've been drinking the brine from the olive jar. | Salt, all the time.
+  tanning: I've gone brown without any sun. Even my scar and the creases of my hands. | I've gone brown, for no reason.
+  runny-nose: My nose ran with a cold last week, but that's cleared. | Only last week, with the cold.
+  urine-appearance: My urine's been darker these last two days. | A bit concentrated.
 findings:
   pigment:
     label: Darkening skin or gums
     weight: 3
-    topics: [rash, colour-change, mouth]
+    topics: [rash, colour-change, mouth, tanning]
     tells: [gone brown, dark patches]
     why: High ACTH stimulates melanocytes, and shows that the fault is in the gland rather than the pituitary.
     question: Have you noticed any change in your skin?
@@ -135,7 +148,7 @@ findings:
   salt:
     label: Craves salt
     weight: 3
-    topics: [appetite, diet]
+    topics: [appetite, diet, cravings]
     tells: [salt]
     why: Without aldosterone she loses sodium in the urine.
     question: How has your appetite been?
@@ -178,7 +191,7 @@ findings:
     nudge: Ask about earlier bouts, and what preceded them.
     direction: A repeated pattern reveals what she cannot cope with.
   autoimmune:
-    label: Treated for autoimmune thyroid disease
+    label: Treated for thyroid disease
     weight: 2
     topics: [medical-history, medication, medication-changes]
     tells: [thyroid]
@@ -211,7 +224,7 @@ examination:
   skin: {finding: "Diffuse pigmentation, including unexposed skin, most marked on the elbows, creases and scar. Sparse axillary hair."}
   ent: {finding: Slate-brown patches on the gums and inside the cheeks. Throat and ears normal.}
   cardiovascular: {finding: Pulse 106 and regular but of low volume. JVP not visible. Heart sounds normal.}
-values: {sodium: 124, potassium: 5.9, urea: 11.2, creatinine: 104, glucose: 3.6, bicarbonate: 19, cortisol: 48, stimulated-cortisol: 62, acth: 940, eosinophils: 0.7, adjusted-calcium: 2.64, tsh: 5.6, urine-sodium: 78, urine-osmolality: 480, aldosterone-renin-ratio: 0.2, suppressed-cortisol: 30, ketones: 1.1}
+values: {sodium: 124, potassium: 5.9, urea: 11.2, creatinine: 104, glucose: 3.6, bicarbonate: 19, chloride: 93, cortisol: 48, stimulated-cortisol: 62, acth: 940, eosinophils: 0.7, adjusted-calcium: 2.64, tsh: 5.6, urine-sodium: 78, urine-osmolality: 480, aldosterone-renin-ratio: 0.2, suppressed-cortisol: 30, ketones: 1.1}
 tests:
   urea-electrolytes:
     essential: Low sodium with high potassium is the key pattern. Vomiting alone would lower potassium.
@@ -225,14 +238,14 @@ tests:
     essential: Hypoglycaemia is a complication, and ketoacidosis a rival.
     alternatives: [glucose, vbg]
     nudge: Do a finger-prick test.
-  ecg: {reasonable: Her potassium is high., report: Sinus tachycardia at 106 with peaked T waves. Narrow QRS., picture: {peakedT: true}}
+  ecg: {reasonable: "Her potassium is high, and changes on the tracing would need treatment at once."}
   lying-standing-bp: {reasonable: It confirms volume depletion., report: Lying 92/58. Standing 70/44 and she has to lie down.}
   adrenal-antibodies: {reasonable: They establish the cause., report: 21-hydroxylase antibodies positive.}
   thyroid-antibodies: {reasonable: She has known thyroid disease., report: Thyroid peroxidase antibodies positive.}
   ct-abdomen-pelvis: {inappropriate: Her abdomen is soft and she needs treatment before any scan., report: Both adrenal glands are small. Otherwise normal.}
   dexamethasone-suppression: {inappropriate: It tests for too much cortisol.}
   upper-gi-endoscopy: {inappropriate: The vomiting is metabolic and sedation could cause collapse.}
-reasonableTests: [acth, aldosterone-renin, serum-osmolality, urine-electrolytes, capillary-ketones, blood-cultures, urine-culture, chest-xray, coeliac-serology, b12-folate, amylase, lipase, serum-hcg, abg, igra]
+reasonableTests: [acth, aldosterone-renin, serum-osmolality, urine-electrolytes, capillary-ketones, blood-cultures, urine-culture, chest-xray, coeliac-serology, b12-folate, amylase, lipase, serum-hcg, abg, igra, ultrasound-abdomen, anion-gap, ferritin, intrinsic-factor-antibodies, stool-culture]
 diagnosis:
   title: Addison's disease
   code: E27.1

@@ -9,6 +9,18 @@ patient: {name: Phoebe Narang, age: 17, sex: female, manner: guarded}
 setting: GP surgery, 16:50
 briefing: Her mother booked the appointment and has agreed to wait outside. Phoebe is in school uniform and says that she does not need to be here.
 vitals: {heartRate: 48, bloodPressure: 94/60, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.0}
+
+topics:
+  dieting:
+    name: Whether the loss was meant
+    examples: [Are you trying to lose weight?, Was the weight loss intentional?, Did you mean to lose weight?, Have you been dieting?, Is the weight loss deliberate?]
+  amount:
+    name: Amount of weight lost
+    examples: [How much weight have you lost?, How many kilos have you lost?, How much did you weigh before?]
+  laxatives:
+    name: Laxatives and slimming pills
+    examples: [Do you use laxatives?, Have you taken laxatives or diuretics?, Do you take diet pills or slimming tablets?]
+
 symptoms:
   weight-change:
     answer: I've lost a bit of weight. It's not a big deal. | A bit, I suppose.
@@ -27,10 +39,10 @@ symptoms:
     answer: I skip meals, and I have rules about the rest. I'm terrified of gaining weight. When I look in the mirror I still look big. | I skip meals. I'm terrified of gaining, and I feel big.
     onset: About nine months. It started with cutting out snacks. | Since Easter.
     progression: The rules keep getting stricter. I don't think I can stop. | It's got stricter.
-    character: It's only eating less. I never make myself sick or binge. | I never make myself sick. I just don't eat much.
+    character: It's only eating less. I never make myself sick, take laxatives or binge. | I never make myself sick. I just don't eat much.
     timing: Every day. I think about it all the time. | All day, every day.
   periods:
-    answer: My periods have stopped. They used to be regular. | They've stopped.
+    answer: My periods have stopped. It's been five months, and they used to be regular. | They've stopped, for five months now.
     onset: Five months ago. | About five months.
   temperature-intolerance:
     answer: I'm always cold. I wear tights under everything. | Always cold.
@@ -66,6 +78,9 @@ symptoms:
   sleep:
     answer: I wake up early. | Not great.
     onset: A couple of months. | A while.
+  colour-change:
+    answer: My hands go a bit blue. They always do now. | Just bluish hands.
+    onset: A few months. | Since the autumn.
 answers:
   complaint: Mum's worried about my weight. I'm fine. | It was Mum's idea. It's about my weight.
   tell-more: She's overreacting. Are you going to tell her what I say? | I don't really want to talk about it.
@@ -76,8 +91,8 @@ answers:
   appetite: I do get hungry. I just ignore it. | I get hungry, but I ignore it.
   diet: I skip meals. Breakfast and lunch, usually, and a bit of dinner if Mum's there. | I skip meals, mostly.
   exercise: I run every day, and work out in my room. I can't miss it, even if I'm ill. | Every day. I can't miss it.
-  nausea-vomiting: I don't feel sick, and I never make myself sick. | No. I never make myself sick.
-  supplements: No laxatives or diet pills. Nothing. | I've never used laxatives.
+  nausea-vomiting: I don't feel sick. I never make myself sick, or take laxatives. | No. I never make myself sick.
+  supplements: No laxatives or diet pills, and I never make myself sick either. | I've never used laxatives.
   diarrhoea: No diarrhoea. | Never.
   abdominal-pain: No tummy pain. | It doesn't hurt.
   blood-in-stool: No blood. | No.
@@ -117,11 +132,14 @@ answers:
   travel: I've not been abroad. | No travel.
   immunisation: I've had all my jabs. | All of them.
   driving: I've not started lessons. | I don't drive.
+  dieting: I lost it on purpose. I'm just being healthy. | Yes, it's on purpose.
+  amount: About a fifth of what I was, Mum says. It doesn't look like that to me. | Mum says a fifth of my weight.
+  laxatives: No laxatives or diet pills, and I never make myself sick. | I've never used laxatives or anything.
 findings:
   intentional:
     label: The weight loss is deliberate
     weight: 2
-    topics: [weight-change.trigger, weight-change.character]
+    topics: [weight-change.trigger, weight-change.character, dieting]
     tells: [on purpose]
     why: Intention is the first fork in any history of weight loss.
     question: Did anything trigger the weight loss?
@@ -130,8 +148,8 @@ findings:
   restriction:
     label: Restricts her food
     weight: 3
-    topics: [eating-behaviour, diet]
-    tells: [skip meals]
+    topics: [eating-behaviour, diet, appetite]
+    tells: [skip meals, ignore it]
     why: Restriction leading to a low weight is the first criterion.
     question: What do you eat on a typical day?
     nudge: Without judging, go through a day's food.
@@ -166,7 +184,7 @@ findings:
   no-purging:
     label: No purging
     weight: 2
-    topics: [nausea-vomiting, supplements, eating-behaviour.character]
+    topics: [nausea-vomiting, supplements, eating-behaviour.character, laxatives]
     tells: [make myself sick, laxatives]
     why: Vomiting or laxatives would add the danger of low potassium.
     question: Have you been vomiting at all?
@@ -229,7 +247,7 @@ tests:
   gad-7: {reasonable: Anxiety often coexists., report: GAD-7 score 10.}
   ct-abdomen-pelvis: {inappropriate: The history explains the weight loss., report: Very little body fat. No mass.}
   colonoscopy: {inappropriate: She has no sign of bowel disease and the preparation is risky at her weight.}
-reasonableTests: [coeliac-serology, ferritin, b12-folate, vitamin-d, gonadotrophins, prolactin, creatine-kinase, cortisol, capillary-ketones]
+reasonableTests: [coeliac-serology, ferritin, b12-folate, vitamin-d, gonadotrophins, prolactin, creatine-kinase, cortisol, capillary-ketones, faecal-calprotectin, amylase, iron-studies, serum-hcg]
 diagnosis:
   title: Anorexia nervosa
   code: F50.0
@@ -252,7 +270,7 @@ rivals:
     against: {finding.no-purging: No purging, exam.general: Low weight}
 management:
   actions:
-    refer: {label: Refer urgently to the eating disorder service, weight: 3, wordings: [eating disorder service, eating disorders team, CAMHS, eating disorder clinic, specialist referral, CEDS]}
+    refer: {label: Refer urgently to the eating disorder service, weight: 3, wordings: [eating disorder service, eating disorders team, CAMHS, eating disorder clinic, CEDS]}
     therapy: {label: Offer family therapy focused on the eating disorder, weight: 3, wordings: [family therapy, family-based treatment, FT-AN, CBT-ED, CBT, psychological therapy]}
     risk: {label: Assess medical risk and discuss it with paediatrics today, weight: 2, wordings: [MEED, MARSIPAN, paediatrics, medical risk, admit if]}
     nutrition: {label: Restore nutrition with supervision, weight: 2, wordings: [dietitian, meal plan, weight restoration, refeeding, nutritional rehabilitation]}

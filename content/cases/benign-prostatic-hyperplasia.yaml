@@ -9,6 +9,15 @@ patient: {name: Kenneth Bajwa, age: 70, sex: male, manner: chatty}
 setting: GP surgery, 09:10
 briefing: A regular at the flu clinic but seldom seen otherwise. He has been telling the waiting room about his coach holiday.
 vitals: {heartRate: 72, bloodPressure: 138/80, respiratoryRate: 14, oxygenSaturation: 97, temperature: 36.5}
+
+topics:
+  straining:
+    name: Straining to pass water
+    examples: [Do you have to strain?, Do you strain to pass urine?, Do you have to push to get the urine out?]
+  stream:
+    name: Strength of the stream
+    examples: [What is your urine stream like?, How is your stream?, Is the flow of urine weak?]
+
 symptoms:
   urinary:
     answer: The waterworks aren't what they were, doctor. It's all become rather a performance. | I'm having bother passing water.
@@ -86,11 +95,13 @@ answers:
   immobility: Just three hours on a coach, with plenty of stops. | Nothing long.
   immunisation: I have every jab going. | All up to date.
   driving: I still drive. | Yes, no trouble.
+  straining: I do have to push a bit. It's a long wait, and then only a trickle. | A bit of pushing, for a trickle.
+  stream: It takes an age to start, and then it's a trickle that stops and starts. | A long wait, then a feeble trickle.
 findings:
   voiding:
     label: Hesitancy and a poor stream
     weight: 3
-    topics: [urine-flow, urinary.character]
+    topics: [urine-flow, urinary.character, straining, stream]
     tells: [trickle]
     why: Voiding symptoms point to obstruction of the bladder outlet.
     question: What is your urine stream like?
@@ -111,7 +122,7 @@ findings:
     topics: [urinary.onset, urine-flow.onset]
     tells: [three years]
     why: A very slow course favours a benign cause.
-    question: How long have you had trouble with your waterworks?
+    question: When did the trouble with your waterworks start?
     nudge: Find out how far back this goes.
     direction: The pace of a problem hints at its nature.
   no-blood:
@@ -179,11 +190,13 @@ tests:
     nudge: Discuss the blood test that men of his age often ask about.
   bladder-scan: {reasonable: It measures what he leaves behind.}
   uroflowmetry: {reasonable: It documents obstruction., report: A prolonged and flat curve with a peak flow of 9 mL/s.}
-  ultrasound-renal: {reasonable: It is useful if retention or kidney impairment is suspected., report: No hydronephrosis. A mildly thickened bladder wall and a 52 mL prostate., picture: normal}
-  cystoscopy: {inappropriate: He has no haematuria or pain or recurrent infection., report: Bulky lateral lobes narrow the urethra. A trabeculated bladder with no tumour.}
+  ultrasound-renal: {reasonable: It is useful if retention or kidney impairment is suspected., report: No hydronephrosis. A mildly thickened bladder wall and a 52 mL prostate., picture: none}
+  cystoscopy: {inappropriate: "He has no haematuria, pain or recurrent infection.", report: Bulky lateral lobes narrow the urethra. A trabeculated bladder with no tumour.}
   mri-pelvis: {inappropriate: The gland feels smooth and his PSA is normal for his age., report: A 52 mL prostate with a nodular transition zone. No suspicious lesion.}
   bone-scan: {inappropriate: There is no cancer to stage.}
-reasonableTests: [urine-culture]
+  ct-urogram: {inappropriate: He has no haematuria., report: Normal kidneys and ureters. A large prostate indents the base of a thick-walled bladder.}
+  ct-abdomen-pelvis: {inappropriate: A finger and a dipstick answer the question., report: "A large, smooth prostate. No hydronephrosis, mass or enlarged nodes."}
+reasonableTests: [urine-culture, urine-acr]
 diagnosis:
   title: Benign prostatic hyperplasia
   code: N40

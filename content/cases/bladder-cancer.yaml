@@ -9,6 +9,12 @@ patient: {name: Valerie Drummond, age: 69, sex: female, manner: stoical}
 setting: GP surgery, 10:50
 briefing: She asked for a prescription over the telephone, and the receptionist booked her in instead. She has a bus to catch.
 vitals: {heartRate: 76, bloodPressure: 140/82, respiratoryRate: 16, oxygenSaturation: 96, temperature: 36.6}
+
+topics:
+  clots:
+    name: Clots in the urine
+    examples: [Any clots?, Have you passed any clots?, Are there clots in your urine?]
+
 symptoms:
   urinary:
     answer: My water's not been right. I expect it's cystitis. | There's something up with my wee.
@@ -86,16 +92,18 @@ answers:
   travel: I've never been further than Spain. | No recent travel.
   immunisation: I have my flu jab. | I'm up to date.
   driving: I don't drive. | I take the bus.
+  clots: There were little clots last week. That's the fourth time my water's been red. | Small clots, the last time it was red.
+  medication-changes: Nothing new, apart from two lots of antibiotics that didn't cure it. | Only the two lots of antibiotics.
 findings:
   haematuria:
     label: Recurrent visible haematuria
     weight: 3
-    topics: [haematuria, urine-appearance, urinary.character]
+    topics: [haematuria, urine-appearance, urinary.character, clots]
     tells: [red]
     why: Unexplained visible haematuria at 45 or over needs urgent referral, even if it has stopped.
     question: Have you seen any blood in your urine?
     nudge: Ask what her urine has looked like.
-    direction: Do not accept her label until you know what she has seen.
+    direction: Something wrong is not a symptom until you know what she has seen.
   painless:
     label: No pain
     weight: 3
@@ -104,11 +112,11 @@ findings:
     why: Infection and stones hurt. Bleeding without pain is a tumour until shown otherwise.
     question: Does it hurt when you pass urine?
     nudge: Check whether passing water is uncomfortable.
-    direction: Her own diagnosis has a cardinal symptom.
+    direction: Infection, the usual assumption, has a cardinal symptom.
   antibiotics:
     label: Two courses of antibiotics have failed
     weight: 2
-    topics: [antibiotics, previous-care, urinary.treatments-tried]
+    topics: [antibiotics, previous-care, urinary.treatments-tried, medication-changes]
     tells: [lots of antibiotics]
     why: Repeated treatment for presumed infection is why women are diagnosed late.
     question: Have you tried any treatment for this?
@@ -160,7 +168,7 @@ examination:
     required: It looks for a renal mass and for clot retention.
     nudge: Palpate the loins and above the pubis.
   pelvic: {finding: With a chaperone. Mild atrophy. No blood in the vagina and no urethral caruncle. No pelvic mass.}
-values: {haemoglobin: 121, ferritin: 28}
+values: {haemoglobin: 121, ferritin: 41}
 tests:
   urinalysis:
     essential: It confirms blood, without the markers of infection or glomerular disease.
@@ -178,11 +186,12 @@ tests:
   ultrasound-renal: {reasonable: It may show a mass but cannot exclude one., report: Normal kidneys. A 3 cm fixed mass projects from the left bladder wall., picture: none}
   ultrasound-pelvis: {reasonable: It helps if the source is uncertain., report: A thin endometrium and normal ovaries. A 3 cm mass projects into the bladder., picture: none}
   urine-cytology: {reasonable: It can support the diagnosis but not exclude it., report: Atypical urothelial cells suspicious of a high-grade lesion.}
-  ct-abdomen-pelvis: {reasonable: It shows the lesion though a urogram is better., report: A 3 cm enhancing mass on the left bladder wall. No spread.}
+  ct-abdomen-pelvis: {reasonable: It shows the lesion though a urogram is better., report: A 3 cm enhancing mass on the left bladder wall. No spread. The gallbladder has been removed.}
   ct-kub: {inappropriate: She has no colic and an unenhanced scan can miss tumours., report: No stone or hydronephrosis. Possible thickening of the left bladder wall., picture: normal}
   ct-staging: {inappropriate: Staging follows resection and is needed only for invasive disease., report: A 3 cm bladder wall mass. No nodes or metastases.}
   mri-pelvis: {inappropriate: It is for staging after cystoscopy., report: A 3 cm growth on the left bladder wall. The muscle layer looks intact.}
-reasonableTests: [urine-acr, ferritin, bladder-scan, chest-xray]
+  ultrasound-abdomen: {reasonable: It may show a kidney tumour., report: "The gallbladder has been removed. Liver, spleen and kidneys look normal.", picture: none}
+reasonableTests: [urine-acr, ferritin, bladder-scan, chest-xray, urine-pcr, iron-studies]
 diagnosis:
   title: Bladder cancer
   code: C67
@@ -217,7 +226,7 @@ management:
   modelPlan: Explain that this is not infection and raise the possibility of cancer. Refer today to the haematuria clinic on the suspected cancer pathway, for cystoscopy and CT urogram, with TURBT if a tumour is seen. Offer smoking cessation support. Safety net for heavy bleeding or clot retention.
 hints:
   thinking:
-    - {needs: [], leadsTo: finding.haematuria, text: She has given you a diagnosis rather than a symptom. Ask what she has actually noticed.}
+    - {needs: [], leadsTo: finding.haematuria, text: She has asked for a remedy without describing a symptom. Ask what she has actually noticed.}
     - {needs: [finding.haematuria], leadsTo: finding.painless, text: The causes of this divide by whether it hurts.}
     - {needs: [finding.haematuria, finding.painless], leadsTo: finding.smoking, text: Something is bleeding without inflammation. Ask what that lining has been exposed to over her life.}
   historyDone: Bleeding that comes and goes, never hurts and ignores antibiotics, after decades of two exposures. Frequency hints at the level.

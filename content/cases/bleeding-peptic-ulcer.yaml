@@ -81,6 +81,9 @@ symptoms:
   palpitations:
     answer: My heart does feel a bit quick, but it's steady. | It's fast but regular.
     onset: I've noticed it since yesterday. | A day or so.
+  thirst:
+    answer: I've been a bit dry this morning. | A little thirsty today.
+    onset: Only since I got up. | Just today.
 
 answers:
   complaint: I came over dizzy at work and nearly went down. I'm sure it's nothing, but they made me come. | It's these dizzy turns. I nearly went over at work.
@@ -131,6 +134,7 @@ answers:
   immunisation: I've had all my jabs, as far as I know. | I'm up to date with my jabs.
   sexual-history: There's only my wife, and that's been so for thirty years. | Just my wife.
   driving: I do drive, but a mate brought me in today. | Yes, though not today.
+  stiffness: My right knee's stiff for a few minutes first thing, that's all. | Only the one knee, and it soon wears off.
 
 findings:
   postural:
@@ -232,8 +236,10 @@ examination:
     finding: Black, tarry, offensive stool on the glove. No fresh blood or mass.
     required: It confirms melaena, which a description alone cannot.
     nudge: A rectal examination is easy to put off, and can settle a question in seconds.
+  hydration: {finding: "Slightly dry tongue. Cool, clammy hands, with capillary refill of 3 seconds."}
+  joints: {finding: Crepitus and mild tenderness at the inner side of the right knee. No effusion or warmth. Other joints normal.}
 
-values: {haemoglobin: 76, mcv: 86, urea: 15.8, creatinine: 88, lactate: 2.3}
+values: {haemoglobin: 76, mcv: 86, urea: 15.8, creatinine: 88, lactate: 2.3, reticulocytes: 128, faecal-haemoglobin: 64}
 
 tests:
   fbc:
@@ -256,7 +262,9 @@ tests:
     report: Lying 108/70, pulse 104. Standing 84/56, pulse 128, with light-headedness.
   ct-head:
     inappropriate: He has no head injury or neurological sign, and the scan would delay resuscitation.
-reasonableTests: [vbg, troponin, ferritin, chest-xray]
+  knee-xray: {inappropriate: His knee is not today's problem., report: "Narrowing of the medial joint space of the right knee, with osteophytes.", picture: {side: right, osteoarthritis: true}}
+  fit: {inappropriate: "It is a test for hidden bleeding from the colon, and this bleeding is in plain sight."}
+reasonableTests: [vbg, troponin, ferritin, chest-xray, crossmatch, h-pylori-test, iron-studies, b12-folate, reticulocytes, blood-film, fibrinogen, abg, amylase, lipase]
 
 diagnosis:
   title: Bleeding peptic ulcer

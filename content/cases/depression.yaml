@@ -9,6 +9,15 @@ patient: {name: Andrew Sokolov, age: 43, sex: male, manner: guarded}
 setting: GP surgery, 15:20
 briefing: He has cancelled this appointment twice. He told the receptionist that he needs a blood test for tiredness.
 vitals: {heartRate: 70, bloodPressure: 124/78, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.6}
+
+topics:
+  future:
+    name: View of the future
+    examples: [How do you see the future?, Do you think things will get better?, Is there anything you look forward to?]
+  protective:
+    name: What keeps him going
+    examples: [What stops you?, What keeps you going?, What would stop you acting on those thoughts?]
+
 symptoms:
   fatigue:
     answer: I'm tired. I've nothing in the tank. | No energy at all.
@@ -98,6 +107,8 @@ answers:
   travel: I've not been abroad. | No travel.
   immunisation: I've had the usual jabs. | All of them.
   driving: I drive. It's not been a problem. | Yes, the school run.
+  future: I can't picture things getting better. I'd like to be wrong. | It looks pretty bleak from here.
+  protective: The kids, and my wife. They're what keeps me going. | My family.
 findings:
   mood:
     label: Persistent low mood
@@ -181,11 +192,9 @@ examination:
     required: A physical cause should be looked for once.
     nudge: He came with a physical complaint, so look him over.
   cognition: {finding: Alert and oriented. Slow on the months backwards but accurate. Recall intact.}
+  abdominal: {finding: "Soft and not tender, with an old appendix scar. No mass or enlarged organ."}
 tests:
-  phq-9:
-    essential: It supports the assessment of severity and gives a baseline.
-    nudge: A nine-item questionnaire would give you a baseline.
-    report: PHQ-9 score 19 out of 27. The item on thoughts of death is marked for several days.
+  phq-9: {reasonable: "The diagnosis is clinical, but a score gives a baseline.", report: PHQ-9 score 19 out of 27. The item on thoughts of death is marked for several days.}
   tft:
     essential: One simple screen for a physical cause of four months' fatigue is warranted.
     alternatives: [fbc]
@@ -193,11 +202,11 @@ tests:
   gad-7: {reasonable: Anxiety often coexists., report: GAD-7 score 7.}
   ct-head: {inappropriate: He has no neurological symptom or sign.}
   ct-staging: {inappropriate: His small weight loss is explained by eating less.}
-reasonableTests: [ferritin, b12-folate, vitamin-d, coeliac-serology, alcohol-audit, epworth, testosterone, ggt]
+reasonableTests: [ferritin, b12-folate, vitamin-d, coeliac-serology, alcohol-audit, epworth, testosterone, ggt, iron-studies, cortisol]
 diagnosis:
   title: Depression
   code: F32
-  synonyms: [major depression, depressive episode, major depressive disorder, MDD, clinical depression, unipolar depression, depressive disorder]
+  synonyms: [major depression, depressive episode, major depressive disorder, MDD, clinical depression, unipolar depression, depressive disorder, depressive illness, reactive depression]
   giveaways: [antidepressant]
   for:
     finding.mood: Months of low mood
@@ -219,7 +228,7 @@ management:
     therapy: {label: Offer psychological therapy, weight: 3, wordings: [CBT, talking therapy, cognitive behavioural therapy, behavioural activation, IAPT, counselling, psychotherapy]}
     ssri: {label: Offer an antidepressant, weight: 3, wordings: [SSRI, sertraline, antidepressant, fluoxetine, citalopram, mirtazapine]}
     safety: {label: Agree a safety plan with crisis contacts, weight: 3, wordings: [safety plan, crisis line, crisis number, Samaritans, crisis team, suicide risk]}
-    review: {label: Review within one to two weeks, weight: 2, wordings: [review in one week, review in 2 weeks, early review, follow up]}
+    review: {label: Review within one to two weeks, weight: 2, wordings: [review in one week, review in 2 weeks, early review, follow up in 2 weeks]}
     counsel: {label: Explain delayed benefit and early side effects, weight: 1, wordings: [side effects, weeks to work, initial worsening, six months]}
     social: {label: Address money and support, weight: 1, wordings: [social prescribing, debt advice, involve wife, employment support, Citizens Advice]}
     routine: {label: Encourage activity and routine, weight: 1, wordings: [exercise, sleep hygiene, daily routine, physical activity]}
@@ -229,10 +238,10 @@ management:
   modelPlan: Explain the diagnosis and that it is treatable. Offer CBT together with sertraline 50 mg, explaining side effects and that it takes weeks to work. Write a safety plan with him, including the crisis line, and involve his wife if he agrees. Social prescribing and debt advice. Gentle exercise and a daily routine. Review in one week.
 hints:
   thinking:
-    - {needs: [], leadsTo: finding.mood, text: Tiredness that is worst on waking and unrelated to effort often begins in the mind. Ask about his spirits.}
+    - {needs: [], leadsTo: finding.mood, text: Tiredness begins in the mind as often as in the body. Ask about his spirits.}
     - {needs: [finding.mood], leadsTo: finding.anhedonia, text: Sadness is not always illness. Find out whether anything still lifts him.}
     - {needs: [finding.mood], leadsTo: finding.suicide, text: He believes he has failed people. Ask how dark his thoughts have become.}
   historyDone: Count the core and the biological symptoms, and how long they have lasted. Then weigh risk against what protects him.
   examinationDone: The body is sound. His speech, affect and thoughts are the signs.
-  investigationsDone: The blood is normal and the questionnaire is not. Use the score to judge how much treatment to offer.
+  investigationsDone: One normal screen is enough. No further test will add to what he can tell you.
 teaching: Depression often presents as tiredness, especially in men. Two questions, on mood and on enjoyment, screen for it. Always ask about suicide and about past elation. For a more severe episode, offer therapy and an antidepressant together, agree a safety plan, and review within a week when there are suicidal thoughts.

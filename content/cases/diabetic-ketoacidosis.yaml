@@ -72,6 +72,12 @@ symptoms:
   headache:
     answer: I've a slight headache. | Just a dull one.
     onset: Today. | Since this morning.
+  palpitations:
+    answer: My heart's going really fast. Is that bad? | It's pounding, but it's regular.
+    onset: Since this afternoon. | Just today.
+  calf-pain:
+    answer: I keep getting cramp in both calves. They're not swollen. | Only cramp.
+    onset: A few days. | This week.
 answers:
   complaint: I can't stop being sick. I feel awful. | I keep vomiting.
   tell-more: I thought it was a bug, but I've never felt this ill. I'm scared. | Something's really wrong, I can tell.
@@ -131,14 +137,14 @@ findings:
     nudge: Ask about her drinking of fluids, before today as well.
     direction: The illness may be older than the vomiting.
   polyuria:
-    label: Polyuria and nocturia
+    label: Passing a great deal of urine for weeks
     weight: 3
     topics: [urinary-frequency, urinary]
     tells: [weeing loads]
     why: A dehydrated person who still passes plenty has an osmotic diuresis.
     question: Have you been passing urine more often?
     nudge: Ask about her urine output over recent weeks.
-    direction: See whether it fits with how dry she is.
+    direction: Vomiting alone should make it fall.
   weight:
     label: Rapid weight loss despite eating
     weight: 3
@@ -209,6 +215,7 @@ examination:
   respiratory: {finding: Deep and rapid breaths. The chest is resonant and clear.}
   cardiovascular: {finding: Pulse 122 and regular but thready. JVP not visible. Heart sounds normal.}
   genital: {finding: With a chaperone. A red vulva with curdy white discharge.}
+  pelvic: {finding: "With a chaperone. She has never had sex, so only the vulva is inspected. It is red, with a curdy white discharge."}
 values: {glucose: 29.4, ketones: 6.1, ph: 7.14, pco2: 2.5, sodium: 131, potassium: 5.2, chloride: 97, urea: 10.4, creatinine: 108, lactate: 2.1, white-cells: 15.2, crp: 4, hba1c: 118, haemoglobin: 152, amylase: 128, triglycerides: 4.2}
 tests:
   capillary-glucose:
@@ -231,7 +238,7 @@ tests:
   high-vaginal-swab: {reasonable: She has symptoms of thrush., report: Candida albicans grown.}
   ct-abdomen-pelvis: {inappropriate: The pain is metabolic and should settle with treatment.}
   ctpa: {inappropriate: Her fast breathing is compensation and her saturation is normal.}
-reasonableTests: [anion-gap, serum-osmolality, blood-cultures, urine-culture, chest-xray, amylase, lipase, coeliac-serology, salicylate-level, paracetamol-level, cortisol, serum-hcg]
+reasonableTests: [anion-gap, serum-osmolality, blood-cultures, urine-culture, chest-xray, amylase, lipase, coeliac-serology, salicylate-level, paracetamol-level, cortisol, serum-hcg, ultrasound-abdomen, ethanol-level, urine-drug-screen, lipids, thyroid-antibodies, respiratory-virus-swab]
 diagnosis:
   title: Diabetic ketoacidosis
   code: E10.1
@@ -252,6 +259,9 @@ rivals:
   - title: Addison's disease
     for: {finding.weight: Weight loss and vomiting}
     against: {test.capillary-glucose: Very high glucose, exam.general: No pigmentation}
+  - title: Starvation ketoacidosis
+    for: {test.capillary-ketones: Ketones after a day of vomiting}
+    against: {test.capillary-glucose: Very high glucose, finding.thirst: Thirst came first}
 management:
   actions:
     fluids: {label: Start 0.9% saline at once, weight: 2, wordings: [IV fluids, saline, sodium chloride, fluid resuscitation, crystalloid]}
@@ -265,13 +275,13 @@ management:
   harmful:
     bicarbonate: {label: Giving bicarbonate, penalty: 2, why: It lowers potassium and may worsen cerebral acidosis., wordings: [sodium bicarbonate, IV bicarbonate, bicarbonate infusion]}
     oral: {label: Treating with tablets or sending her home, penalty: 3, why: She will die without insulin., wordings: [metformin, gliclazide, send home]}
-  modelPlan: Senior review and a monitored bed. One litre of 0.9% saline over an hour, then further bags with potassium chloride 40 mmol/L while potassium is 3.5 to 5.5. Fixed rate insulin at 0.1 units/kg/hour, and start basal insulin. Add 10% glucose below 14 mmol/L. Hourly ketones and glucose, repeat VBG at one and two hours, and watch her conscious level. LMWH. Diabetes team within 24 hours.
+  modelPlan: Senior review and a high-dependency bed. One litre of 0.9% saline over an hour, then further bags with potassium chloride 40 mmol/L while potassium is 3.5 to 5.5. Fixed rate insulin at 0.1 units/kg/hour, and start basal insulin. Add 10% glucose below 14 mmol/L, and consider halving the insulin rate. Hourly ketones and glucose, repeat VBG at one and two hours, and watch her conscious level. LMWH. Diabetes team within 24 hours.
 hints:
   thinking:
     - {needs: [], leadsTo: finding.no-diarrhoea, text: A stomach bug usually affects both ends. Check before you accept the label.}
     - {needs: [finding.no-diarrhoea], leadsTo: finding.thirst, text: Vomiting alone often has a cause outside the gut. Ask how much she wanted to drink before it began.}
     - {needs: [finding.breathing], leadsTo: test.vbg, text: Deep breathing with normal oxygen means that she is blowing off acid. Measure it.}
-  historyDone: For weeks she has been losing water and fuel. Today she began to lose the fight with an acid.
+  historyDone: For weeks she has been losing water and fuel. Ask what would now add vomiting, pain and deep breathing to that.
   examinationDone: The smell and the breathing have one source, and the abdomen is a bystander.
   investigationsDone: Three numbers define this. The potassium looks ample, but think what treatment will do to it.
 teaching: Check glucose in everyone who is vomiting, since ketoacidosis is often the first sign of type 1 diabetes. It is defined by glucose above 11 mmol/L, ketones above 3 mmol/L and a pH below 7.3 or bicarbonate below 15 mmol/L. Give fluid first, then fixed-rate insulin, with potassium. Keep the insulin going until the ketones clear, adding glucose to make that safe.

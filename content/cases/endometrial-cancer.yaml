@@ -9,6 +9,15 @@ patient: {name: Susan Tahir, age: 62, sex: female, manner: guarded}
 setting: GP surgery, 16:30
 briefing: She would not tell the receptionist what the appointment was for. She checks that the door is shut before sitting down.
 vitals: {heartRate: 78, bloodPressure: 144/86, respiratoryRate: 16, oxygenSaturation: 97, temperature: 36.6}
+
+topics:
+  tamoxifen:
+    name: Tamoxifen
+    examples: [Have you taken tamoxifen?, Have you ever been on tamoxifen?, Are you on tamoxifen for breast cancer?]
+  after-sex:
+    name: Bleeding after sex
+    examples: [Any bleeding after sex?, Do you bleed after intercourse?, Any postcoital bleeding?]
+
 symptoms:
   vaginal-bleeding:
     answer: I've had a little bleeding. From the front. | Some bleeding, down below.
@@ -36,7 +45,7 @@ answers:
   expectations: I'd like to be told it's normal. | Reassurance, I suppose.
   impact: I've stopped going swimming with my friend. | I'm always checking.
   periods: My periods stopped six years ago, at fifty-six. They were always few and far between. | They stopped six years ago.
-  last-period: My last proper period was six years ago. | Six years ago, at fifty-six.
+  last-period: My last proper period was six years ago, when I was fifty-six. | Six years ago, at fifty-six.
   contraception: I've never taken HRT, or the pill. | No HRT, ever.
   obstetric-history: I never fell pregnant. We did try. | I never fell pregnant.
   pregnancy: Hardly, at my age. | No.
@@ -76,6 +85,8 @@ answers:
   travel: I've not been abroad lately. | No travel.
   immunisation: I have my flu jab each year. | Up to date.
   driving: I drive. | Yes.
+  tamoxifen: I've never taken tamoxifen. | No, never that.
+  after-sex: The bleeding isn't after sex. We haven't, for some years. | It has nothing to do with that.
 findings:
   menopause:
     label: Six years past a late menopause
@@ -170,14 +181,14 @@ tests:
   fbc:
     essential: It checks for anaemia after three months of bleeding.
     nudge: Check her blood count.
-  hysteroscopy: {reasonable: It gives the tissue diagnosis., report: A friable and irregular growth at the fundus. Biopsy shows grade 1 endometrioid adenocarcinoma.}
+  hysteroscopy: {reasonable: It gives the tissue diagnosis., report: "A friable, irregular growth at the fundus. Biopsy shows grade 1 endometrioid adenocarcinoma."}
   mri-pelvis: {reasonable: It stages the disease after biopsy., report: A mass in the cavity invades less than half of the myometrium. Cervix and nodes clear.}
   urinalysis: {reasonable: It helps to check the source., report: A trace of blood that may be contamination. Otherwise negative.}
   cervical-screening: {inappropriate: A screening test does not investigate symptoms and hers is in date.}
   gonadotrophins: {inappropriate: Six years without periods already establishes the menopause.}
   ct-abdomen-pelvis: {inappropriate: It is not the first test and shows the lining poorly., report: A thickened uterine cavity. No enlarged nodes or ascites.}
   ct-staging: {inappropriate: Staging follows the biopsy., report: A thickened uterine cavity. No nodes or metastases.}
-reasonableTests: [ferritin, ca-125, high-vaginal-swab, sti-screen, urine-culture, chest-xray]
+reasonableTests: [ferritin, ca-125, high-vaginal-swab, sti-screen, urine-culture, chest-xray, ultrasound-abdomen, iron-studies, group-and-save]
 diagnosis:
   title: Endometrial cancer
   code: C54.1

@@ -91,6 +91,7 @@ answers:
   support: I've good friends nearby. | I can call on friends.
   travel: I've not been abroad this year. | No travel.
   driving: I drive, but not often. | Yes, occasionally.
+  sleep: I'm sleeping less well, as it hurts when I turn over. | A bit broken, this week.
 findings:
   gradual:
     label: Built up over days
@@ -183,6 +184,7 @@ tests:
     report: Chlamydia trachomatis detected in first-void urine. Neisseria gonorrhoeae not detected.
   urinalysis:
     essential: Leucocytes support infection, and nitrites would suggest a gut organism.
+    alternatives: [urine-culture]
     nudge: Dip his urine.
     report: Leucocytes ++. Nitrites, blood, protein and glucose negative.
   urine-culture: {reasonable: It looks for a urinary pathogen., report: White cells are increased. No growth on routine culture.}
@@ -192,7 +194,7 @@ tests:
     picture: {increasedFlow: right}
   ct-kub: {inappropriate: He has no loin pain or haematuria.}
   psa: {inappropriate: It has no place at 33 and infection makes it unreliable.}
-reasonableTests: [syphilis-serology, hepatitis-serology, blood-cultures, bladder-scan]
+reasonableTests: [syphilis-serology, hepatitis-serology, blood-cultures, bladder-scan, afp, serum-hcg, ldh]
 diagnosis:
   title: Epididymo-orchitis
   code: N45

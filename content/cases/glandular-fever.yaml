@@ -9,6 +9,15 @@ patient: {name: Esme Chowdhury, age: 18, sex: female, manner: chatty}
 setting: GP surgery, 10:40
 briefing: A first-year student, newly registered with the practice. She is wrapped in a scarf and carries a bottle of water.
 vitals: {heartRate: 92, bloodPressure: 110/68, respiratoryRate: 16, oxygenSaturation: 99, temperature: 38.1}
+
+topics:
+  mouth-opening:
+    name: Opening the mouth
+    examples: [Can you open your mouth?, Can you open your mouth fully?, Any difficulty opening your jaw?]
+  kissing:
+    name: Close contact
+    examples: [Have you kissed anyone?, Have you been kissing anybody recently?, Have you shared drinks or cutlery with anyone?]
+
 symptoms:
   sore-throat:
     answer: My throat is so sore, and my tonsils look absolutely disgusting. | It's a really nasty sore throat.
@@ -107,6 +116,9 @@ answers:
   travel: I've not been abroad for over a year. | No travel.
   immunisation: I've had all my jabs, including the meningitis one. | All up to date.
   driving: I haven't passed my test yet. | I don't drive.
+  mouth-opening: I can open my mouth as wide as you like. | It opens fine.
+  kissing: I kissed a boy at a party about six weeks ago, and he was off ill afterwards! | I kissed someone six weeks ago, and he got ill.
+  confusion: I'm not muddled or anything, I just want to be in bed. | Sleepy, but not confused.
 findings:
   prolonged:
     label: Sore throat for ten days
@@ -118,7 +130,7 @@ findings:
     nudge: Count the days since this began.
     direction: Common sore throats have a well-known natural course.
   exhaustion:
-    label: Profound fatigue
+    label: Sleeps fourteen hours and is still exhausted
     weight: 2
     topics: [fatigue, sleep]
     tells: [fourteen hours]
@@ -147,7 +159,7 @@ findings:
   contact:
     label: Kissed someone who became ill, six weeks ago
     weight: 2
-    topics: [sick-contacts, sexual-history]
+    topics: [sick-contacts, sexual-history, kissing]
     tells: [kissed]
     why: The virus passes in saliva and incubates for four to seven weeks.
     question: Have you been in contact with anyone who was ill?
@@ -194,6 +206,7 @@ examination:
     finding: Soft. The spleen tip is palpable 2 cm below the costal margin and slightly tender. The liver edge is just palpable. No guarding.
     required: Splenomegaly supports the diagnosis and governs advice on sport.
     nudge: Gently palpate her abdomen.
+  neck: {finding: Tender nodes down both sides of the neck. Thyroid not enlarged. No diffuse swelling.}
 values: {white-cells: 13.4, neutrophils: 3.6, lymphocytes: 8.7, platelets: 142, alt: 128, alp: 118, bilirubin: 17, crp: 22, ldh: 380}
 tests:
   ebv-test:
@@ -210,7 +223,9 @@ tests:
   ct-neck: {inappropriate: There is no sign of a deep infection., report: Symmetrically large tonsils and cervical nodes. No collection. The airway is patent.}
   lymph-node-biopsy: {inappropriate: It is invasive and the result can be mistaken for lymphoma., report: Reactive paracortical expansion.}
   ct-abdomen-pelvis: {inappropriate: It is needed only if rupture is suspected., report: An enlarged and intact spleen. No free fluid.}
-reasonableTests: [throat-swab, cmv-serology, respiratory-virus-swab, asot, ferritin, ast, ggt, hepatitis-serology]
+  nasendoscopy: {inappropriate: Her airway is clear and her throat can be seen with a torch., report: "Large, coated tonsils and adenoids. The larynx is normal."}
+  ct-staging: {inappropriate: A blood test explains the nodes., report: "Enlarged nodes in the neck, axillae and groins, and a large spleen. No mass."}
+reasonableTests: [throat-swab, cmv-serology, respiratory-virus-swab, asot, ferritin, ast, ggt, hepatitis-serology, b12-folate, ldh]
 diagnosis:
   title: Glandular fever
   code: B27

@@ -9,6 +9,12 @@ patient: {name: Nathan Eze, age: 40, sex: male, manner: anxious}
 setting: Acute medical unit, 18:20
 briefing: Sent in by the out-of-hours GP. He was wheeled from the car park, and keeps flexing his hands as he talks.
 vitals: {heartRate: 104, bloodPressure: 152/94, respiratoryRate: 20, oxygenSaturation: 97, temperature: 36.8}
+
+topics:
+  arms:
+    name: Arms and hands
+    examples: [Are your arms affected?, Any weakness in your arms or hands?, Is your grip weak?]
+
 symptoms:
   weakness:
     answer: My legs are so weak. I'm a fit man, I don't understand it. | There's no strength in my legs.
@@ -58,6 +64,9 @@ symptoms:
   sleep:
     answer: I've barely slept, with the aching and the worry. | Hardly at all.
     onset: Three nights. | A few nights.
+  dizziness:
+    answer: I go a bit light-headed when they sit me up. Nothing spins. | Slightly faint on sitting up.
+    onset: Only today. | Since this morning.
 answers:
   complaint: My legs have gone weak. Something's seriously wrong, isn't it? | I'm losing the strength in my legs.
   tell-more: I thought I'd overdone it, but this isn't that. I'm really scared. | I've never felt anything like it.
@@ -107,6 +116,8 @@ answers:
   travel: I've not been abroad this year. | No travel.
   immunisation: I had all the childhood jabs, and none lately. | Nothing recent.
   driving: I drive, but I couldn't work the pedals now. | Normally, yes.
+  arms: Since today both hands are weak, the same as both legs. | Both hands now, as well as both legs.
+  joint-mechanics: My knees buckle, but only because there's no strength. Nothing locks or clicks. | They just give way under me.
 findings:
   ascending:
     label: Weakness is ascending day by day
@@ -120,7 +131,7 @@ findings:
   symmetrical:
     label: Symmetrical, in legs and hands
     weight: 2
-    topics: [weakness.site]
+    topics: [weakness.site, arms]
     tells: [both hands]
     why: Involvement of the hands rules out the cauda equina.
     question: Where exactly is the weakness?
@@ -217,7 +228,7 @@ tests:
   lying-standing-bp: {reasonable: It looks for autonomic failure., report: He cannot stand. Lying 152/94 and sitting 124/80.}
   ct-head: {inappropriate: Symmetrical weakness with absent reflexes does not come from the brain.}
   spine-xray: {inappropriate: It cannot show cord or nerves.}
-reasonableTests: [abg, creatine-kinase, b12-folate, stool-culture, chest-xray, immunoglobulins, lyme-serology, cmv-serology, ebv-test, bladder-scan, syphilis-serology, hepatitis-serology, achr-antibodies]
+reasonableTests: [abg, creatine-kinase, b12-folate, stool-culture, chest-xray, immunoglobulins, lyme-serology, cmv-serology, ebv-test, bladder-scan, syphilis-serology, hepatitis-serology, achr-antibodies, mri-head, peak-flow, ana, protein-electrophoresis, urine-culture]
 diagnosis:
   title: Guillain-Barré syndrome
   code: G61.0
@@ -250,7 +261,7 @@ management:
   harmful:
     steroids: {label: Treating with corticosteroids, penalty: 1, why: They do not help and may slow recovery., wordings: [prednisolone, methylprednisolone, steroids]}
     sedation: {label: Sedating him for anxiety, penalty: 3, why: His breathlessness is muscle weakness and sedation may stop his breathing., wordings: [diazepam, lorazepam, benzodiazepine]}
-  modelPlan: Ask intensive care to see him now, as he may need intubation. Measure FVC every two to four hours, with cardiac monitoring. Discuss with neurology and start IVIG 0.4 g/kg daily for five days. LMWH and stockings. Swallow assessment, gabapentin for pain, and physiotherapy. Explain that most people recover well.
+  modelPlan: Ask intensive care to see him now, as he may need intubation. Measure FVC every two to four hours, with cardiac monitoring. Discuss with neurology and start IVIG 0.4 g/kg daily for five days. LMWH and stockings. Swallow assessment and physiotherapy. Treat his pain, with care over any drug that could depress breathing. Explain that most people recover well.
 hints:
   thinking:
     - {needs: [], leadsTo: finding.symmetrical, text: "Weakness comes from brain, cord, nerve, junction or muscle. Start with its distribution."}

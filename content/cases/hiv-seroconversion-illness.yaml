@@ -9,6 +9,12 @@ patient: {name: Julian Mercer, age: 41, sex: male, manner: guarded}
 setting: GP surgery, 08:50
 briefing: He rarely attends. He has come on his way to work and says that this should only take a minute.
 vitals: {heartRate: 94, bloodPressure: 124/78, respiratoryRate: 16, oxygenSaturation: 98, temperature: 38.3}
+
+topics:
+  prevention:
+    name: Preventive tablets
+    examples: [Do you take PrEP?, Have you ever taken PrEP or PEP?, Did you take post-exposure prophylaxis?]
+
 symptoms:
   sore-throat:
     answer: Yes, my throat's sore. | I have a sore throat.
@@ -113,6 +119,7 @@ answers:
   diet: I eat reasonably well. | An ordinary diet.
   immunisation: I had the childhood jabs, measles included. Never hepatitis. | Just the childhood ones.
   driving: I drive. | Yes, I have a car.
+  prevention: I've never taken PrEP, or anything afterwards. | No, nothing of that kind.
 findings:
   exposure:
     label: Condomless anal sex with a new partner a month ago
@@ -200,6 +207,7 @@ examination:
     finding: A symmetrical, blanching, pink maculopapular rash on the upper trunk and face. Palms and soles clear. No purpura or needle marks.
     required: The rash is a major clue, and must be shown to blanch.
     nudge: In any unexplained fever, look at the skin under the shirt.
+  neck: {finding: "Small, mobile nodes on both sides. Thyroid not enlarged."}
 values: {white-cells: 3.4, neutrophils: 2.1, lymphocytes: 0.8, platelets: 118, alt: 72, crp: 18}
 tests:
   hiv-test:
@@ -219,7 +227,8 @@ tests:
   blood-film: {reasonable: Two cell lines are low., report: A few reactive lymphocytes and mildly reduced platelets. No blasts.}
   lymph-node-biopsy: {inappropriate: Blood tests explain nodes that have been up for five days., report: Reactive follicular hyperplasia.}
   ct-staging: {inappropriate: This is an acute infection., report: Mildly enlarged nodes in the neck and in both axillae and groins. No mass.}
-reasonableTests: [ebv-test, cmv-serology, hepatitis-serology, sti-screen, throat-swab, respiratory-virus-swab, blood-cultures, stool-culture, viral-skin-swab, chest-xray, asot, igra]
+  ultrasound-neck: {inappropriate: Nodes that have been up for five days in a fever need no imaging., report: Several mildly enlarged nodes with preserved hila. The thyroid is normal.}
+reasonableTests: [ebv-test, cmv-serology, hepatitis-serology, sti-screen, throat-swab, respiratory-virus-swab, blood-cultures, stool-culture, viral-skin-swab, chest-xray, asot, igra, ldh, ast, ggt]
 diagnosis:
   title: HIV seroconversion illness
   code: B20
@@ -250,7 +259,6 @@ management:
     screen: {label: Screen for other infections and vaccinate, weight: 1, wordings: [STI screen, syphilis, hepatitis B, hepatitis screen]}
     support: {label: Break the news with care and offer support, weight: 1, wordings: [counselling, peer support, psychological support, confidentiality, normal life expectancy]}
   harmful:
-    prophylaxis: {label: Prescribing pre-exposure prophylaxis, penalty: 2, why: Two drugs in established infection select for resistance., wordings: [start PrEP, prescribe PrEP, give PrEP]}
     amoxicillin: {label: Treating it as bacterial tonsillitis, penalty: 1, why: It cannot help and confuses the rash., wordings: [amoxicillin, phenoxymethylpenicillin, penicillin V]}
   modelPlan: Tell him in person, stressing confidentiality and a normal life expectancy on treatment, and offer peer support. Telephone the HIV clinic today so that antiretroviral therapy starts within days. Send a second sample with viral load, CD4 count and resistance testing. Full STI screen and hepatitis B vaccination. Advise safer sex with condoms until undetectable. Partner notification through the clinic.
 hints:
@@ -260,6 +268,6 @@ hints:
     - {needs: [finding.rash, finding.nodes], leadsTo: finding.exposure, text: This looks like a first encounter with a systemic infection. Ask privately how he might have met one in the past few weeks.}
     - {needs: [finding.exposure], leadsTo: test.hiv-test, text: Count the weeks from that encounter to the fever. Choose a test that finds antigen as well as antibody.}
   historyDone: Three weeks passed between one encounter and an illness of skin, mouth, nodes and gut. Think what incubates for that long.
-  examinationDone: It resembles the teenager's lingering sore throat, but with ulcers and a rash in place of exudate.
+  examinationDone: Nodes everywhere mean a general infection. Ask which one brings ulcers and a rash rather than exudate.
   investigationsDone: Antigen without antibody tells you how recent this is.
 teaching: Offer an HIV test to anyone with a glandular fever-like illness, whatever you assume about their risk. Rash and mouth ulcers are the best clues. A combined antigen and antibody test can be negative very early, so request a viral load if suspicion is high. People are most infectious at this stage, and prompt treatment gives a normal life expectancy and prevents sexual transmission.

@@ -9,6 +9,15 @@ patient: {name: Samir Goodwin, age: 25, sex: male, manner: calm}
 setting: Outpatient clinic, 14:30
 briefing: Referred to the general medical clinic with weight loss. He is relaxed, in a roll-neck jumper that is now too big for him.
 vitals: {heartRate: 88, bloodPressure: 118/70, respiratoryRate: 16, oxygenSaturation: 98, temperature: 37.6}
+
+topics:
+  amount:
+    name: Amount of weight lost
+    examples: [How much weight have you lost?, How many kilos have you lost?, How much did you weigh before?]
+  lump-pain:
+    name: Whether the lumps hurt
+    examples: [Are the lumps painful?, Is the lump tender?, Do the lumps hurt?]
+
 symptoms:
   weight-change:
     answer: Yes, I've been getting thinner without meaning to. | I've lost weight, and I wasn't trying.
@@ -31,7 +40,7 @@ symptoms:
     progression: They've slowly grown, and never gone down. | Steadily bigger.
     aggravating: Oddly, they ache within minutes of a beer. | They ache within minutes of a drink.
   night-sweats:
-    answer: I wake up drenched, three or four nights a week. I have to change the sheets. | Drenched, most nights.
+    answer: I wake up drenched, three or four nights a week. I have to change the sheets. | Drenched, about every other night.
     onset: About two months. | A couple of months.
     severity: Right through to the mattress. | Soaking.
   sweating:
@@ -72,7 +81,7 @@ answers:
   chest-pain: No chest pain. | None.
   swallowing: I swallow normally. | No trouble.
   sore-throat: I've had no sore throat or tooth trouble. | My throat's been fine.
-  rash: No rash, only marks where I've scratched. | Just scratch marks.
+  rash: No rash, but I itch all over, and you can see where I've scratched. | No rash. I just itch and scratch.
   bowel-habit: My bowels are normal. | No change.
   abdominal-pain: No tummy pain. | None.
   thirst: I'm not thirsty. | No more than usual.
@@ -105,11 +114,14 @@ answers:
   support: My girlfriend and my parents are close by. | I've good support.
   immunisation: I had all the routine jabs. | Up to date.
   driving: I drive. | Yes.
+  amount: I've lost nine kilos, from seventy-six to sixty-seven. | Nine kilos.
+  lump-pain: The lumps above my collarbone don't hurt when I press them. | They aren't tender, the ones by my collarbone.
+  neck-stiffness: My neck isn't stiff. Oddly, it aches within minutes of a beer. | It only aches within minutes of a drink.
 findings:
   nodes:
     label: Painless lumps in the lower neck
     weight: 3
-    topics: [lumps]
+    topics: [lumps, lump-pain]
     tells: [collarbone]
     why: A supraclavicular node that persists is malignant until biopsied.
     question: Have you noticed any lumps or swollen glands?
@@ -136,16 +148,16 @@ findings:
   amount:
     label: Lost more than a tenth of his weight
     weight: 1
-    topics: [weight-change.severity]
+    topics: [weight-change.severity, amount]
     tells: [nine kilos]
     why: More than 10% in six months is the third B symptom.
-    question: How severe has the weight loss been?
+    question: How much weight have you lost?
     nudge: Quantify the loss.
     direction: The proportion matters.
   itch:
     label: Generalised itch without a rash
     weight: 2
-    topics: [itch]
+    topics: [itch, rash]
     tells: [itch]
     why: Itch can precede the diagnosis by months.
     question: Has your skin been itchy?
@@ -154,7 +166,7 @@ findings:
   alcohol:
     label: Neck pain after alcohol
     weight: 2
-    topics: [alcohol, lumps.aggravating]
+    topics: [alcohol, lumps.aggravating, neck-stiffness]
     tells: [within minutes]
     why: It is rare, but very suggestive of this disease.
     question: Do you drink alcohol?
@@ -211,7 +223,7 @@ tests:
   hiv-test:
     essential: HIV causes the same picture, and also predisposes to this disease.
     nudge: One chronic viral infection should be tested for in anyone with these symptoms.
-  ct-chest: {reasonable: It defines the mass and the airway., report: A 7 cm lobulated anterior mediastinal mass. Trachea and vena cava patent. Lungs clear., picture: {mediastinalMass: true}}
+  ct-chest: {reasonable: It defines the mass and the airway., report: A 10 cm lobulated anterior mediastinal mass. Trachea and vena cava patent. Lungs clear., picture: {mediastinalMass: true}}
   ct-staging: {reasonable: It shows the extent., report: Enlarged left cervical and mediastinal nodes. Nothing below the diaphragm.}
   pet-ct: {reasonable: It is the standard staging test., report: Intense uptake in left cervical and mediastinal nodes. Spleen and marrow normal.}
   ultrasound-neck: {reasonable: It characterises the nodes., report: Several round and hypoechoic nodes that have lost their hila.}
@@ -219,8 +231,8 @@ tests:
   blood-film: {reasonable: It looks for leukaemia., report: Rouleaux and a mild eosinophilia. No blasts.}
   bone-marrow-biopsy: {inappropriate: PET-CT has replaced it for staging this disease.}
   colonoscopy: {inappropriate: He has no bowel symptoms.}
-  ctpa: {inappropriate: Nothing suggests an embolus., report: No embolus. A 7 cm anterior mediastinal mass., picture: {mediastinalMass: true}}
-reasonableTests: [ldh, urate, igra, sputum-tb, ebv-test, cmv-serology, hepatitis-serology, blood-cultures, ferritin, coeliac-serology, ace, afp, serum-hcg, echocardiogram, spirometry, gas-transfer, immunoglobulins, syphilis-serology, ultrasound-abdomen]
+  ctpa: {inappropriate: Nothing suggests an embolus., report: No embolus. A 10 cm anterior mediastinal mass., picture: {mediastinalMass: true}}
+reasonableTests: [ldh, urate, igra, sputum-tb, ebv-test, cmv-serology, hepatitis-serology, blood-cultures, ferritin, coeliac-serology, ace, afp, serum-hcg, echocardiogram, spirometry, gas-transfer, immunoglobulins, syphilis-serology, ultrasound-abdomen, ct-abdomen-pelvis, protein-electrophoresis, flow-cytometry, ultrasound-scrotum, iron-studies, b12-folate, sputum-culture]
 diagnosis:
   title: Hodgkin lymphoma
   code: C81
@@ -256,7 +268,7 @@ management:
   modelPlan: Refer urgently to haematology. Excision biopsy of a neck node, telling the anaesthetist about the mediastinal mass. PET-CT to stage. Echocardiogram, lung function and hepatitis serology, and sperm banking before chemotherapy such as ABVD. Explain with the specialist nurse that it is usually curable. Return at once for facial swelling or breathlessness.
 hints:
   thinking:
-    - {needs: [], leadsTo: finding.sweats, text: He eats and still loses weight. Ask about the other signs of a body that is burning fuel on something.}
+    - {needs: [], leadsTo: finding.sweats, text: Weight can fall because an illness is burning fuel. Ask about the signs of that by day and by night.}
     - {needs: [finding.sweats], leadsTo: finding.nodes, text: That suggests chronic infection or a growth. Both tend to enlarge something that he could feel.}
     - {needs: [finding.nodes], leadsTo: test.chest-xray, text: That corner of the neck drains the chest. Look there next.}
     - {needs: [finding.nodes, finding.sweats], leadsTo: test.lymph-node-biopsy, text: No blood test can separate the remaining causes. You need tissue with its architecture intact.}

@@ -9,6 +9,12 @@ patient: {name: Anneka Rowntree, age: 51, sex: female, manner: calm}
 setting: GP surgery, 11:30
 briefing: A routine appointment, booked three weeks ago. She settles unhurriedly into the chair.
 vitals: {heartRate: 54, bloodPressure: 136/90, respiratoryRate: 12, oxygenSaturation: 98, temperature: 36.1}
+
+topics:
+  flushes:
+    name: Hot flushes
+    examples: [Any hot flushes?, Do you get hot flushes?, Have you been having hot flashes?]
+
 symptoms:
   fatigue:
     answer: I'm tired all the time, however much I rest. | I have no energy at all.
@@ -111,6 +117,8 @@ answers:
   travel: I've not been abroad this year. | No travel.
   immunisation: My vaccinations are up to date. | All done.
   driving: I drive, and I've never felt sleepy at the wheel. | Yes, without trouble.
+  flushes: I've had no hot flushes at all. | Not a single flush.
+  confusion: I'm slow and sleepy, but never muddled. | Not confused, only slow.
 findings:
   cold:
     label: Cold intolerance
@@ -208,7 +216,8 @@ tests:
   phq-9: {reasonable: It screens for depression., report: "PHQ-9 score 6, all from the items on energy, sleep and concentration."}
   ultrasound-neck: {inappropriate: A smooth small goitre needs no scan., report: A mildly enlarged and uniformly coarse gland of low echogenicity. No nodule.}
   thyroid-uptake-scan: {inappropriate: Uptake scans are for an overactive gland., report: Low and patchy uptake.}
-reasonableTests: [ferritin, iron-studies, b12-folate, lipids, coeliac-serology, vitamin-d, creatine-kinase, gonadotrophins, cortisol, fit, ca-125]
+  nerve-conduction: {inappropriate: Her tingling should settle once the cause is treated., report: Mild slowing of both median nerves at the wrist.}
+reasonableTests: [ferritin, iron-studies, b12-folate, lipids, coeliac-serology, vitamin-d, creatine-kinase, gonadotrophins, cortisol, fit, ca-125, prolactin, epworth, gad-7, ultrasound-pelvis]
 diagnosis:
   title: Hypothyroidism
   code: E03.9

@@ -9,6 +9,21 @@ patient: {name: Gloria Hutchins, age: 73, sex: female, manner: anxious}
 setting: Emergency department, 10:05
 briefing: Her husband drove her straight here and is parking the car. She is frightened, and is holding one arm in her lap with the other.
 vitals: {heartRate: 94, bloodPressure: 168/92, respiratoryRate: 18, oxygenSaturation: 97, temperature: 36.7}
+
+topics:
+  last-well:
+    name: When she was last well
+    examples: [When were you last well?, What time were you last completely normal?, When were you last seen well?]
+  face:
+    name: Drooping of the face
+    examples: [Any facial droop?, Has your face drooped?, Is one side of your mouth drooping?, Any facial weakness?]
+  earlier-attacks:
+    name: Earlier attacks
+    examples: [Have you had a stroke or TIA before?, Have you ever had a mini-stroke?, Any previous TIAs?, Have you ever had a stroke?]
+  relatives:
+    name: Similar illness in relatives
+    examples: [Any family history of stroke?, Has anyone in your family had a stroke?, Did either of your parents have a stroke?]
+
 symptoms:
   weakness:
     answer: My arm won't do what I tell it. Oh, what's happening to me? | My arm's gone weak.
@@ -44,6 +59,9 @@ symptoms:
   swallowing:
     answer: I spluttered on a sip of water in the car. | Water made me splutter.
     onset: Only this morning. | Just today.
+  voice-change:
+    answer: I'm not hoarse, but I'm slurring, aren't I? | Only the slurring.
+    onset: At the same moment as the arm. | It came with the arm.
 answers:
   complaint: My arm isn't working. Please help me. | I can't use my arm.
   tell-more: I've never been so frightened. Bill just put me in the car. | I don't understand it. It won't move properly.
@@ -92,11 +110,15 @@ answers:
   travel: We've not been abroad. | No travel.
   immunisation: I've had all my jabs. | Up to date.
   driving: I do drive. Will I have to stop? | Yes, most days.
+  last-well: I was perfectly well until ten to nine this morning. | Right up to ten to nine.
+  face: Bill says my mouth has dropped on the left. It's the same side as my arm and leg. | My mouth has dropped, on the left.
+  earlier-attacks: I've never been told so. But two weeks ago that hand went clumsy for ten minutes. | Only that clumsy hand for ten minutes, a fortnight ago.
+  relatives: My mother was paralysed down one side at eighty. | Mother lost the use of one side.
 findings:
   time:
     label: Began at 08:50, when she was well
     weight: 3
-    topics: [weakness.onset]
+    topics: [weakness.onset, last-well]
     tells: [ten to nine]
     why: At 75 minutes she is within the window for both thrombolysis and thrombectomy.
     question: Exactly when did the weakness start?
@@ -105,8 +127,8 @@ findings:
   sudden:
     label: Instant onset
     weight: 3
-    topics: [weakness.onset-speed, weakness.trigger]
-    tells: [instant]
+    topics: [weakness.onset-speed, weakness.trigger, weakness.radiation]
+    tells: [instant, all there at once]
     why: A deficit that is complete at once is vascular.
     question: Did it come on suddenly or gradually?
     nudge: Ask how quickly it developed.
@@ -114,7 +136,7 @@ findings:
   side:
     label: Left face, arm and leg affected
     weight: 2
-    topics: [weakness.site]
+    topics: [weakness.site, face]
     tells: [has dropped]
     why: Face, arm and leg on one side localise to the opposite hemisphere.
     question: Which parts of you are weak?
@@ -123,7 +145,7 @@ findings:
   speech:
     label: Slurred speech
     weight: 1
-    topics: [speech]
+    topics: [speech, voice-change]
     tells: [slurring]
     why: Dysarthria with intact language fits the non-dominant hemisphere.
     question: Has your speech changed?
@@ -132,7 +154,7 @@ findings:
   warning:
     label: A brief similar episode two weeks ago
     weight: 1
-    topics: [weakness.previous-episodes]
+    topics: [weakness.previous-episodes, earlier-attacks]
     tells: [ten minutes]
     why: That was a transient ischaemic attack.
     question: Has anything like this happened before?
@@ -190,6 +212,8 @@ examination:
     nudge: Feel her pulse for a full half minute.
   gait: {finding: She cannot stand unaided and leans to the left. Right-sided coordination is normal.}
   cognition: {finding: Alert and oriented with GCS 15. Naming and comprehension intact. She tends to neglect her left side.}
+  abdominal: {finding: "Soft and not tender, with an old low transverse scar. No mass. Bladder not palpable."}
+  pelvic: {finding: "With a chaperone. The uterus and cervix have been removed. The vault is healthy, with no mass."}
 values: {glucose: 6.3, total-cholesterol: 4.9, nt-probnp: 620}
 tests:
   ct-head:
@@ -216,6 +240,7 @@ tests:
   ambulatory-ecg: {reasonable: It adds little once the ECG has shown the rhythm., report: Long runs of atrial fibrillation.}
   lumbar-puncture: {inappropriate: It has no role and would prevent thrombolysis.}
   eeg: {inappropriate: There was no seizure and it wastes the treatment window., report: Slowing over the right hemisphere. No epileptiform activity.}
+  ultrasound-pelvis: {inappropriate: "She has no pelvic symptom, and every minute counts.", report: The uterus has been removed. No adnexal mass or free fluid., picture: none}
 reasonableTests: [lipids, troponin, carotid-doppler, chest-xray, group-and-save]
 diagnosis:
   title: Ischaemic stroke
@@ -224,7 +249,7 @@ diagnosis:
   giveaways: [infarct, thrombolysis, thrombectomy]
   for:
     finding.sudden: Instant onset
-    finding.side: Face and arm and leg
+    finding.side: "Face, arm and leg"
     test.ecg: Atrial fibrillation
     test.ct-head: Dense artery and no bleed
 rivals:
@@ -259,4 +284,4 @@ hints:
   historyDone: One side failed at once, little more than an hour ago, after a warning and months of an uneven heartbeat.
   examinationDone: A spared forehead and inattention put this in the cortex. The pulse suggests where it came from.
   investigationsDone: There is no blood, and the brain still looks normal while an artery is shut. That is tissue that you can save.
-teaching: Sudden focal weakness is a stroke until shown otherwise. Establish when the patient was last well, check glucose and scan at once. An early CT is done to exclude bleeding and is often normal. Give thrombolysis within 4.5 hours and refer a large-vessel occlusion for thrombectomy as well. Screen the swallow before anything is given by mouth.
+teaching: Sudden focal weakness is a stroke until shown otherwise. Establish when the patient was last well, check glucose and scan at once. An early CT is done to exclude bleeding and is often normal. Give thrombolysis within 4.5 hours and refer a large-vessel occlusion for thrombectomy as well. After thrombolysis, aspirin waits 24 hours. Screen the swallow before anything is given by mouth.

@@ -9,6 +9,12 @@ patient: {name: Geoffrey Almeida, age: 60, sex: male, manner: chatty}
 setting: Acute medical unit, 15:30
 briefing: Sent up by his GP, whom he had not seen for years. He is joking with the nurses, and his trousers are held up by braces.
 vitals: {heartRate: 88, bloodPressure: 108/64, respiratoryRate: 18, oxygenSaturation: 96, temperature: 36.7}
+
+topics:
+  cutting-down:
+    name: Trying to drink less
+    examples: [Have you ever tried to cut down?, Have you tried to stop drinking?, Do you feel guilty about your drinking?, Do you get withdrawal symptoms?]
+
 symptoms:
   bloating:
     answer: My belly's blown up like a beach ball. People keep asking when it's due! | My stomach's swollen right up.
@@ -110,6 +116,8 @@ answers:
   sexual-history: There's been nobody since my wife. | No partner.
   immunisation: I had the Covid jabs, nothing else lately. | Just Covid.
   driving: I've a licence, but I sold the car. | I don't drive now.
+  cutting-down: I tried to stop once, and shook like a leaf. I need a drink first thing, and I'm not proud of it. | I've tried, but I shake unless I have one first thing.
+  hair-nails: I've less hair on my chest than I had, and my nails look pale. | Less body hair, and whitish nails.
 findings:
   alcohol:
     label: Heavy daily drinking for twenty years
@@ -121,11 +129,11 @@ findings:
     nudge: Ask about drink, and get actual amounts.
     direction: A habit of many years may explain a problem of two months.
   dependence:
-    label: Morning shakes relieved by a drink
+    label: Needs a drink first thing in the morning
     weight: 2
-    topics: [tremor]
-    tells: [had a drink]
-    why: He is dependent, and will withdraw in hospital unless treated.
+    topics: [tremor, alcohol, cutting-down]
+    tells: [first thing]
+    why: Drinking to stop the morning shakes means that he is dependent, and will withdraw in hospital unless treated.
     question: Do your hands ever shake?
     nudge: Ask how steady his hands are.
     direction: It predicts what may happen on his first night in hospital.
@@ -184,7 +192,7 @@ findings:
     nudge: Check whether the swelling hurts.
     direction: Tenderness would suggest a complication.
   no-needles:
-    label: No blood-borne virus risks
+    label: No exposure to needles
     weight: 1
     topics: [blood-exposure, recreational-drugs]
     tells: [needle]
@@ -211,8 +219,9 @@ examination:
   legs: {finding: Pitting oedema to mid-shin on both sides. Calves not tender. Pulses present.}
   breast: {finding: Soft gynaecomastia on both sides. No lump.}
   genital: {finding: With a chaperone. Both testes are small and soft.}
-  eyes: {finding: Yellow sclerae. Acuity and movements and fundi normal.}
-  limb-neurology: {finding: A fine tremor of the outstretched hands with no flap. Wasted shoulder muscles. Power and reflexes and sensation normal.}
+  eyes: {finding: "Yellow sclerae. Acuity, eye movements and fundi normal."}
+  limb-neurology: {finding: "A fine tremor of the outstretched hands, with no flap. Wasted shoulder muscles. Power, reflexes and sensation normal."}
+  joints: {finding: Thickened cords in both palms bend the ring fingers. No joint swelling or tenderness.}
 values: {haemoglobin: 116, mcv: 104, platelets: 84, sodium: 132, urea: 2.4, creatinine: 62, bilirubin: 58, alt: 48, ast: 112, alp: 148, ggt: 340, albumin: 26, inr: 1.6, crp: 7, magnesium: 0.66, folate: 2.7, ferritin: 470, iga: 5.6, igg: 17.5, testosterone: 5.8, ammonia: 56, ethanol: 320, ca-125: 210, d-dimer: 1100}
 tests:
   ascitic-tap:
@@ -240,17 +249,17 @@ tests:
   alcohol-audit: {reasonable: It grades his drinking., report: AUDIT score 29.}
   ciwa: {reasonable: It guides treatment of withdrawal., report: CIWA-Ar score 6 with mild tremor.}
   fast-scan: {reasonable: It confirms fluid before a tap., report: Free fluid in all quadrants. No pericardial fluid.}
-  urinalysis: {reasonable: It excludes protein loss., report: Bilirubin +. Protein and blood and leucocytes and nitrites negative.}
+  urinalysis: {reasonable: It excludes protein loss., report: "Bilirubin +. Protein, blood, leucocytes and nitrites negative."}
   blood-film: {reasonable: His count is abnormal., report: Round macrocytes and target cells. Platelets reduced.}
   liver-biopsy: {inappropriate: It risks bleeding and the answer is already clear., report: Regenerative nodules ringed by fibrous bands with some fat.}
   abdominal-xray: {inappropriate: It says little about fluid and he is not obstructed., report: A hazy abdomen with central loops of normal calibre., picture: none}
   ct-staging: {inappropriate: Ultrasound and the fluid give the answer., report: A nodular liver with a large spleen and ascites. No mass or metastases.}
   mrcp: {inappropriate: The ducts are not dilated on ultrasound., report: Normal ducts within a nodular liver. Ascites.}
-reasonableTests: [ggt, ast, afp, hepatitis-serology, liver-autoantibodies, immunoglobulins, ana, ferritin, iron-studies, caeruloplasmin, alpha-1-antitrypsin, b12-folate, blood-cultures, urine-culture, chest-xray, bnp, echocardiogram, group-and-save, ammonia, ethanol-level, split-bilirubin, urine-pcr, urine-electrolytes, amylase]
+reasonableTests: [ggt, ast, afp, hepatitis-serology, liver-autoantibodies, immunoglobulins, ana, ferritin, iron-studies, caeruloplasmin, alpha-1-antitrypsin, b12-folate, blood-cultures, urine-culture, chest-xray, bnp, echocardiogram, group-and-save, ammonia, ethanol-level, split-bilirubin, urine-pcr, urine-electrolytes, amylase, lipase, lipids, vitamin-d, coeliac-serology, delirium-screen, ultrasound-renal, urine-acr, fibrinogen]
 diagnosis:
   title: Liver cirrhosis
   code: K74.6
-  synonyms: [cirrhosis, decompensated cirrhosis, alcoholic cirrhosis, alcohol-related liver disease, alcoholic liver disease, decompensated liver disease, chronic liver disease, ARLD]
+  synonyms: [cirrhosis, decompensated cirrhosis, alcoholic cirrhosis, alcohol-related liver disease, alcoholic liver disease, decompensated liver disease, chronic liver disease, ARLD, chronic liver failure]
   giveaways: [cirrhotic, portal hypertension]
   for:
     finding.alcohol: Twenty years of heavy drinking

@@ -27,7 +27,7 @@ symptoms:
     treatments-tried: Two physio sessions. She tapped my knee and went very quiet. | Just physio.
     previous-episodes: Not in my leg. Though I did lose the sight in one eye for a few weeks, two years ago. | Only that time I lost the sight in one eye.
   numbness:
-    answer: My other leg feels odd, numb up to the waist. And there's a tight band round my middle. | Numb on the left, with a band round my middle.
+    answer: My other leg feels odd, numb right up to the ribs. And there's a tight band round my middle. | Numb on the left, with a band round my middle.
     onset: About the same time as the weakness. | Twelve days.
     site: The left leg and up to my ribs. | From the ribs down, on the left.
   neck-stiffness:
@@ -109,7 +109,7 @@ answers:
   driving: I've stopped driving. I don't trust my foot on the brake. | Not at the moment.
 findings:
   optic:
-    label: Painful loss of vision two years ago, which recovered
+    label: Lost the sight in one eye for some weeks, two years ago
     weight: 3
     topics: [vision, eye-pain, medical-history, weakness.previous-episodes]
     tells: [lost the sight, lose the sight]
@@ -189,7 +189,7 @@ examination:
     finding: Acuity 6/6 on the right and 6/9 on the left, where red looks faded. A left relative afferent pupillary defect and a pale left disc. No papilloedema.
     required: It gives objective evidence of a second, older lesion.
     nudge: Swing a torch between her pupils, and look at the discs.
-  cranial-nerves: {finding: A left relative afferent pupillary defect. Eye movements full. Face and palate and tongue normal.}
+  cranial-nerves: {finding: "A left relative afferent pupillary defect. Eye movements full. Face, palate and tongue normal."}
   gait:
     finding: She circumducts a stiff right leg and scuffs the toe. Unsteady heel to toe. Finger-nose test accurate. No nystagmus.
     required: It shows the disability and tests the cerebellum.
@@ -200,22 +200,20 @@ tests:
   mri-head:
     essential: It shows lesions of different ages in typical places.
     nudge: Image the brain with the method that shows white matter best.
-    report: Several ovoid bright lesions lie at right angles to the ventricles, with others beside the cortex. One enhances and the rest do not.
+    report: Several ovoid bright lesions lie at right angles to the ventricles, with others in the right temporal lobe and the left cerebellum. After contrast, one enhances and the rest do not.
     picture: {plaques: true}
   mri-spine:
     essential: Cord compression must be excluded urgently.
     nudge: Image the level that her leg signs point to.
     report: A short, enhancing lesion in the right half of the cord at T6, and an older dorsal one at C3. No compression.
-  b12-folate:
-    essential: Deficiency is a treatable cause of cord and optic nerve disease.
-    nudge: Exclude a vitamin deficiency that damages the cord.
+  b12-folate: {reasonable: Deficiency is a treatable cause of cord and optic nerve disease.}
   lumbar-puncture: {reasonable: It adds support if imaging leaves doubt., report: Clear fluid with a few lymphocytes. Oligoclonal bands are present in the fluid and absent from serum. No organisms.}
   evoked-potentials: {reasonable: They can confirm an old optic lesion., report: The left visual response is delayed with a preserved waveform.}
   dilated-fundoscopy: {reasonable: It documents the disc., report: Temporal pallor of the left disc. Retinas normal.}
   ct-head: {inappropriate: It cannot show these lesions.}
   nerve-conduction: {inappropriate: Her signs are central.}
   spine-xray: {inappropriate: It does not show the cord.}
-reasonableTests: [neuronal-antibodies, ana, syphilis-serology, vitamin-d, bladder-scan, urine-culture, ace, lyme-serology, visual-fields, antiphospholipid, chest-xray]
+reasonableTests: [neuronal-antibodies, ana, syphilis-serology, vitamin-d, bladder-scan, urine-culture, ace, lyme-serology, visual-fields, antiphospholipid, chest-xray, anti-dsdna, anca, hepatitis-serology, igra, immunoglobulins]
 diagnosis:
   title: Multiple sclerosis
   code: G35

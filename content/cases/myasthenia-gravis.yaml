@@ -9,6 +9,15 @@ patient: {name: Yasmin Calloway, age: 31, sex: female, manner: calm}
 setting: Outpatient clinic, 15:50
 briefing: Referred to the neurology clinic. The letter says that her GP found nothing on examination and wonders about stress.
 vitals: {heartRate: 74, bloodPressure: 118/72, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.7}
+
+topics:
+  lids:
+    name: Drooping eyelids
+    examples: [Do your eyelids droop?, Any drooping of the eyelids?, Do you struggle to keep your eyes open?, Any ptosis?]
+  chewing:
+    name: Chewing
+    examples: [Any trouble chewing?, Does your jaw get tired when you chew?, Is it hard to chew your food?]
+
 symptoms:
   weakness:
     answer: Yes, my muscles just don't have the strength they did. | I've become weak.
@@ -100,6 +109,8 @@ answers:
   travel: I've not been abroad this year. | No travel.
   immunisation: I'm up to date. | All my jabs.
   driving: I drive, but only in the mornings now. | Mornings only.
+  lids: My eyelids do droop, the left more than the right. | Yes, both eyelids, and the left is worse.
+  chewing: Chewing gets hard halfway through a meal, and so does swallowing. | I tire halfway through a meal.
 findings:
   fatigable:
     label: Weakness grows with use and recovers with rest
@@ -131,16 +142,16 @@ findings:
   ptosis:
     label: Drooping eyelids
     weight: 2
-    topics: [weakness.site, vision]
+    topics: [weakness.site, vision, lids]
     tells: [eyelids]
     why: Ptosis with normal pupils and proximal weakness is a characteristic pattern.
-    question: Which parts of you are weak?
-    nudge: Have her list every part that is affected.
+    question: Do your eyelids droop?
+    nudge: Ask about the small muscles around her eyes as well as her limbs.
     direction: She may think only of her limbs.
   bulbar:
-    label: Chewing and swallowing tire
+    label: Tires partway through a meal
     weight: 3
-    topics: [swallowing, jaw-scalp]
+    topics: [swallowing, jaw-scalp, chewing]
     tells: [halfway through]
     why: Bulbar weakness risks aspiration and can precede a crisis.
     question: Have you had any trouble swallowing?
@@ -196,7 +207,7 @@ examination:
     required: Respiratory reserve decides whether she is safe at home.
     nudge: Judge the strength of her breathing.
   general: {finding: Well. Both eyelids droop and she tilts her head back to look at you.}
-  eyes: {finding: Bilateral ptosis with no proptosis or redness. Acuity and pupils and discs normal.}
+  eyes: {finding: "Bilateral ptosis, with no proptosis or redness. Acuity, pupils and discs normal."}
 values: {fvc: 88, fev1: 90}
 tests:
   achr-antibodies:
@@ -205,20 +216,22 @@ tests:
     report: Acetylcholine receptor antibodies strongly positive. MuSK antibodies negative.
   ct-chest:
     essential: Everyone with this diagnosis needs the thymus imaged.
+    alternatives: [ct-staging]
     nudge: A gland behind the sternum needs imaging in this sort of weakness.
-    report: A smooth 4 cm soft-tissue mass in the anterior mediastinum, with no invasion. Lungs clear.
+    report: A lobulated soft-tissue mass, 9 cm across, in the anterior mediastinum, with no invasion. Lungs clear.
     picture: {mediastinalMass: true}
   tft:
     essential: Thyroid disease coexists, and can both mimic and worsen it.
     nudge: Check the hormone that can affect both eyes and proximal muscles.
   nerve-conduction: {reasonable: It confirms a disorder of transmission., report: Normal conduction. Repetitive stimulation at 3 Hz gives an 18% decrement. Jitter is increased.}
   ice-pack-test: {reasonable: It is a quick bedside check., report: The left lid rises by 3 mm after two minutes of cooling.}
-  chest-xray: {reasonable: It may show a mass but cannot exclude one., report: A smooth bulge of the mediastinal contour. Lungs clear., picture: {mediastinalMass: true}}
+  chest-xray: {reasonable: It may show a mass but cannot exclude one., report: A lobulated mass widens the upper mediastinum. Lungs clear., picture: {mediastinalMass: true}}
   thyroid-antibodies: {reasonable: She has had Graves' disease., report: Peroxidase antibodies weakly positive. TSH receptor antibodies negative.}
   lumbar-puncture: {inappropriate: Nothing suggests disease of the roots or central nervous system.}
   mri-spine: {inappropriate: A cord lesion cannot cause ptosis.}
-  ct-staging: {reasonable: It shows the thymus though the chest alone would do., report: A smooth 4 cm anterior mediastinal mass. Nothing elsewhere.}
-reasonableTests: [spirometry, creatine-kinase, mri-head, b12-folate, ana, neuronal-antibodies, vitamin-d, ferritin]
+  ct-staging: {reasonable: It shows the thymus though the chest alone would do., report: A lobulated 9 cm anterior mediastinal mass. Nothing elsewhere.}
+  ctpa: {inappropriate: Nothing suggests an embolus., report: No embolus. A 9 cm anterior mediastinal mass., picture: {mediastinalMass: true}}
+reasonableTests: [spirometry, creatine-kinase, mri-head, b12-folate, ana, neuronal-antibodies, vitamin-d, ferritin, ct-head, abg, peak-flow, immunoglobulins, hepatitis-serology, igra]
 diagnosis:
   title: Myasthenia gravis
   code: G70.0

@@ -49,6 +49,9 @@ symptoms:
   local-swelling:
     answer: Both ankles are swollen, but they aren't red or hot. | Just the swelling of the legs.
     onset: Six weeks. | About six weeks.
+  testicular:
+    answer: My scrotum has become a little puffy. It isn't painful. | Slightly swollen there, but not sore.
+    onset: In the past week. | About a week.
 answers:
   complaint: My ankles have swollen, and it doesn't seem to be going away. | I've come about my swollen ankles.
   tell-more: I don't feel especially ill, which is the puzzling part. | It's more inconvenient than anything.
@@ -161,7 +164,7 @@ findings:
     nudge: Ask about long-term conditions.
     direction: A common chronic illness can end in this picture.
   no-drugs:
-    label: Takes no NSAIDs or other medicines
+    label: Takes no NSAIDs
     weight: 1
     topics: [medication, anti-inflammatories, supplements]
     tells: [ibuprofen]
@@ -206,14 +209,16 @@ tests:
   pla2r-antibodies: {reasonable: It identifies the commonest primary cause at his age., report: Strongly positive.}
   kidney-biopsy: {reasonable: A nephrologist may use it to find the cause., report: Thickened capillary walls with subepithelial spikes and granular IgG. No crescents or amyloid.}
   chest-xray: {reasonable: It looks for heart failure and an underlying tumour., report: Small effusions on both sides. Normal heart size and clear lungs., picture: {effusion: {side: both, size: small}}}
-  ultrasound-abdomen: {reasonable: It checks the liver., report: A smooth liver and normal spleen and kidneys. A little free fluid., picture: {ascites: true}}
+  ultrasound-abdomen: {reasonable: It checks the liver., report: A smooth liver and normal spleen and kidneys. Free fluid around the liver., picture: {ascites: true}}
   protein-electrophoresis: {reasonable: It screens for amyloid and myeloma., report: Low albumin and a raised alpha-2 band. No paraprotein.}
   urine-culture: {reasonable: Microscopy looks for an active sediment., report: Fatty casts and oval fat bodies. No red cell casts. No growth.}
   d-dimer: {inappropriate: It is often raised in this condition and he has no sign of a clot.}
-  ct-abdomen-pelvis: {inappropriate: Urine and blood tests answer the question without contrast., report: A little ascites and small pleural effusions. The renal veins are patent. No mass.}
+  ct-abdomen-pelvis: {inappropriate: Urine and blood tests answer the question without contrast., report: Ascites and small pleural effusions. The renal veins are patent. No mass.}
   ctpa: {inappropriate: He is not breathless and has no chest pain., report: No embolus. Small effusions on both sides., picture: {effusion: {side: both, size: small}}}
   ct-chest: {reasonable: It may be part of a later search for an underlying tumour., report: Small effusions on both sides. No mass., picture: {effusion: {side: both, size: small}}}
-reasonableTests: [lipids, bnp, echocardiogram, ultrasound-renal, ana, anti-dsdna, complement, anca, hepatitis-serology, syphilis-serology, free-light-chains, immunoglobulins, bence-jones, vitamin-d, ggt]
+  fast-scan: {reasonable: It shows the fluid quickly., report: Free fluid around the liver and in the pelvis. No pericardial fluid.}
+  ct-staging: {inappropriate: "Urine and blood tests come first, and nothing suggests a tumour.", report: Ascites and small pleural effusions. No mass or enlarged nodes.}
+reasonableTests: [lipids, bnp, echocardiogram, ultrasound-renal, ana, anti-dsdna, complement, anca, hepatitis-serology, syphilis-serology, free-light-chains, immunoglobulins, bence-jones, vitamin-d, ggt, ultrasound-leg-veins, urine-electrolytes, asot]
 diagnosis:
   title: Nephrotic syndrome
   code: N04

@@ -9,6 +9,15 @@ patient: {name: Wayne Suleiman, age: 49, sex: male, manner: guarded}
 setting: GP surgery, 18:00
 briefing: His partner made the appointment. He sits with his arms folded and asks what gets written down.
 vitals: {heartRate: 78, bloodPressure: 156/96, respiratoryRate: 15, oxygenSaturation: 96, temperature: 36.6}
+
+topics:
+  daytime-sleep:
+    name: Sleepiness by day
+    examples: [Do you fall asleep during the day?, Do you feel sleepy in the daytime?, Do you doze off watching television?, Do you nap during the day?]
+  collar:
+    name: Collar size
+    examples: [What is your collar size?, What size shirt collar do you wear?, Has your neck size gone up?]
+
 symptoms:
   fatigue:
     answer: I'm tired. All the time. | Exhausted, if you must know.
@@ -98,6 +107,9 @@ answers:
   sexual-history: Only my partner. | Just her.
   travel: I've not been abroad. | UK only.
   immunisation: Had the usual jabs. | The usual.
+  daytime-sleep: I nod off whenever I sit still. Even mid-conversation. | I nod off as soon as I sit down.
+  confusion: Not confused. Drowsy, yes. I nod off whenever I sit still. | Not muddled. I just nod off.
+  collar: I'm a nineteen collar. It's gone up, along with three stone. | Nineteen, since I put on three stone.
 findings:
   apnoeas:
     label: Loud snoring with witnessed pauses
@@ -111,7 +123,7 @@ findings:
   sleepiness:
     label: Falls asleep whenever inactive
     weight: 3
-    topics: [fatigue.character, fatigue.aggravating, impact]
+    topics: [fatigue.character, fatigue.aggravating, impact, daytime-sleep, confusion]
     tells: [nod off]
     why: True sleepiness points to disturbed sleep rather than to anaemia or low mood.
     question: What does the tiredness feel like?
@@ -156,7 +168,7 @@ findings:
   weight:
     label: Large weight gain and collar size
     weight: 2
-    topics: [weight-change]
+    topics: [weight-change, collar]
     tells: [three stone]
     why: Fat around the pharynx is the main reversible cause.
     question: Has your weight changed?
@@ -200,7 +212,8 @@ tests:
   phq-9: {reasonable: It screens for depression., report: "PHQ-9 score 6, from sleep, energy and concentration."}
   ct-head: {inappropriate: The headache is mild and brief with no neurological feature.}
   eeg: {inappropriate: He is falling asleep rather than having seizures.}
-reasonableTests: [lipids, ferritin, b12-folate, urine-acr, spirometry, abg, testosterone, coeliac-serology, vitamin-d, nasendoscopy, aldosterone-renin]
+  nasendoscopy: {reasonable: It looks for a correctable narrowing., report: A narrow airway behind the palate and tongue. No mass. Larynx normal.}
+reasonableTests: [lipids, ferritin, b12-folate, urine-acr, spirometry, abg, testosterone, coeliac-serology, vitamin-d, nasendoscopy, aldosterone-renin, chest-xray, echocardiogram, igf-1, gad-7, cortisol, ggt]
 diagnosis:
   title: Obstructive sleep apnoea
   code: G47.33

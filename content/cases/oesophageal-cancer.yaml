@@ -9,6 +9,18 @@ patient: {name: Terence Vidal, age: 67, sex: male, manner: stoical}
 setting: Outpatient clinic, 09:40
 briefing: Referred to the rapid diagnostic clinic after a practice nurse weighed him. He has made a new hole in his belt.
 vitals: {heartRate: 82, bloodPressure: 128/76, respiratoryRate: 15, oxygenSaturation: 97, temperature: 36.5}
+
+topics:
+  amount:
+    name: Amount of weight lost
+    examples: [How much weight have you lost?, How many kilos have you lost?, How much did you weigh before?]
+  dieting:
+    name: Whether the loss was meant
+    examples: [Are you trying to lose weight?, Was the weight loss intentional?, Did you mean to lose weight?, Have you been dieting?]
+  consistency:
+    name: Solids or liquids
+    examples: [Is it solids or liquids that stick?, Is it worse with solids or liquids?, Can you manage solid food?, Which foods get stuck?]
+
 symptoms:
   weight-change:
     answer: I've lost some weight. I had it to lose, mind. | The weight's been coming off.
@@ -97,32 +109,35 @@ answers:
   travel: I've not been abroad in years. | No travel.
   immunisation: I get my jabs every autumn. | Up to date.
   driving: I drive. | Yes.
+  amount: I've lost two stone. I was fifteen and now I'm thirteen. | Two stone, the nurse says.
+  dieting: I've not been trying to lose it. | I wasn't dieting.
+  consistency: Anything solid sticks. It began with meat and bread, and now I live on soup. Drinks go down. | Solid food sticks, so it's soup and drinks.
 findings:
   dysphagia:
     label: Food sticks
     weight: 3
-    topics: [swallowing, appetite, diet, chest-pain]
+    topics: [swallowing, appetite, diet, chest-pain, consistency]
     tells: [sticks]
     why: Dysphagia at any age needs urgent endoscopy. Patients adapt their diet and do not mention it.
     question: Have you had any difficulty swallowing?
-    nudge: Find out why he is eating less.
+    nudge: Ask about the act of eating, from mouth to stomach.
     direction: Not wanting food differs from not being able to take it.
   progressive:
     label: Now manages only soft or liquid food
     weight: 3
-    topics: [swallowing.progression, swallowing.character, swallowing.severity, diet]
+    topics: [swallowing.progression, swallowing.character, swallowing.severity, diet, consistency]
     tells: [soup]
     why: Steady progression from solids towards liquids means a growing mechanical obstruction.
     question: What is your diet like now?
-    nudge: Ask which foods he can still manage.
+    nudge: Go through what he eats now, and whether that has changed.
     direction: The order in which foods were given up shows the mechanism.
   amount:
     label: Lost two stone
     weight: 2
-    topics: [weight-change.severity]
+    topics: [weight-change.severity, amount]
     tells: [two stone]
     why: Losing 13% of body weight suggests malignancy and needs nutritional support.
-    question: How severe has the weight loss been?
+    question: How much weight have you lost?
     nudge: Put a figure on the loss.
     direction: The amount sets both suspicion and nutritional risk.
   reflux:
@@ -153,11 +168,11 @@ findings:
     nudge: Cover tobacco.
     direction: It changes the odds in any weight loss.
   no-invasion:
-    label: No hoarseness or cough on drinking
+    label: No hoarseness
     weight: 1
-    topics: [voice-change, cough]
-    tells: [hoarse, splutter]
-    why: Either would suggest invasion of the recurrent laryngeal nerve or airway.
+    topics: [voice-change]
+    tells: [hoarse]
+    why: It would suggest invasion of the recurrent laryngeal nerve.
     question: Has your voice changed?
     nudge: Ask about his voice.
     direction: A nerve in the chest can report on its neighbours.
@@ -190,8 +205,8 @@ tests:
   barium-swallow: {reasonable: It shows a narrowing but gives no tissue., report: An irregular 4 cm stricture with shouldered edges in the lower third.}
   blood-film: {reasonable: He is anaemic., report: Mildly small and pale red cells.}
   oesophageal-ph: {inappropriate: Physiology tests have no place until a tumour is excluded., report: The probe will not pass the lower oesophagus.}
-  colonoscopy: {inappropriate: His symptoms point to the upper gut.}
-reasonableTests: [ferritin, iron-studies, b12-folate, chest-xray, coeliac-serology, fit, group-and-save, spirometry, ultrasound-abdomen]
+  colonoscopy: {reasonable: "Iron deficiency at 67 can call for it, though his symptoms point to the upper gut."}
+reasonableTests: [ferritin, iron-studies, b12-folate, chest-xray, coeliac-serology, fit, group-and-save, spirometry, ultrasound-abdomen, h-pylori-test, cea, ca-19-9, psa, protein-electrophoresis]
 diagnosis:
   title: Oesophageal cancer
   code: C15
@@ -222,7 +237,7 @@ management:
     news: {label: Tell him honestly with a specialist nurse present, weight: 1, wordings: [specialist nurse, breaking bad news, Macmillan, CNS, explain diagnosis]}
     smoking: {label: Help him to stop smoking, weight: 1, wordings: [smoking cessation, stop smoking, nicotine replacement, quit smoking]}
   harmful:
-    trial: {label: Trying acid suppression instead of investigating, penalty: 3, why: It delays diagnosis while the tumour is still operable., wordings: [PPI trial, trial of PPI, trial of omeprazole, routine endoscopy]}
+    delay: {label: Putting off investigation, penalty: 3, why: It delays diagnosis while the tumour is still operable., wordings: [routine endoscopy, routine referral, watch and wait]}
   modelPlan: Urgent endoscopy with biopsy. Explain the diagnosis honestly with the specialist nurse, and ask about help for his wife. Staging CT, then PET-CT, and upper GI MDT. If operable, chemotherapy and oesophagectomy, and otherwise a stent. Dietitian now for supplement drinks, with a feeding tube if needed. Smoking cessation. Return at once if he cannot swallow fluids.
 hints:
   thinking:

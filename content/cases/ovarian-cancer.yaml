@@ -155,7 +155,7 @@ findings:
     nudge: Do not assume that tighter clothes tell you her weight.
     direction: The scales and the waistband may disagree.
   family:
-    label: Mother and sister had early breast cancer
+    label: Mother and sister had breast cancer
     weight: 2
     topics: [family-history]
     tells: [my sister]
@@ -197,7 +197,7 @@ tests:
   fbc:
     essential: Anaemia and a high platelet count both raise the likelihood of cancer.
     nudge: A blood count is a useful screen with vague symptoms.
-  ultrasound-abdomen: {reasonable: It confirms fluid and checks the liver., report: Moderate free fluid and a thickened omentum. The liver is smooth and the spleen normal., picture: {ascites: true}}
+  ultrasound-abdomen: {reasonable: It confirms fluid and checks the liver., report: Moderate free fluid and a thickened omentum. A complex mass rises from the pelvis. The liver is smooth and the spleen normal., picture: {ascites: true}}
   ct-abdomen-pelvis: {reasonable: The specialist team will need it., report: "An 11 cm solid and cystic right adnexal mass, with ascites, peritoneal nodules and an omental cake."}
   ct-staging: {reasonable: It shows the extent., report: A complex right adnexal mass with ascites and omental deposits. Liver and chest clear.}
   ascitic-tap: {inappropriate: Sampling is for the specialist team after imaging., report: Albumin gradient 6 g/L. Clusters of adenocarcinoma cells.}
@@ -206,7 +206,8 @@ tests:
   fast-scan: {reasonable: It confirms fluid quickly., report: Free fluid in the pelvis and both flanks.}
   laparoscopy: {inappropriate: Surgery is planned by the specialist team after staging., report: A right adnexal tumour with peritoneal and omental deposits.}
   pet-ct: {inappropriate: CT is the staging test., report: Intense uptake in a right pelvic mass and the omentum.}
-reasonableTests: [fit, coeliac-serology, ferritin, urine-culture, cea, ca-19-9, chest-xray, faecal-calprotectin]
+  ct-colonography: {reasonable: Her bowels have changed and she has lost weight., report: "No lesion within the colon. A large right adnexal mass presses on it, with ascites."}
+reasonableTests: [fit, coeliac-serology, ferritin, urine-culture, cea, ca-19-9, chest-xray, faecal-calprotectin, colonoscopy, bladder-scan, iron-studies, b12-folate, mammogram]
 diagnosis:
   title: Ovarian cancer
   code: C56

@@ -9,6 +9,24 @@ patient: {name: Alex Pemberton, age: 22, sex: male, manner: guarded}
 setting: Emergency department, 17:10
 briefing: His housemate persuaded him to come and is in the waiting room. He told the triage nurse that it was probably something he ate.
 vitals: {heartRate: 96, bloodPressure: 118/72, respiratoryRate: 17, oxygenSaturation: 99, temperature: 36.7}
+
+topics:
+  tablets-taken:
+    name: Tablets taken
+    examples: [Have you taken any paracetamol?, Have you taken any painkillers?, Have you taken any tablets?, Did you take anything last night?, Have you taken anything you should not have?, How many did you take?, How many tablets did you take?, How much paracetamol did you take?, When did you take them?, What time did you take the tablets?, Was it all at once?, Did you take them all in one go?]
+  taken-with:
+    name: Anything taken with it
+    examples: [Did you take anything else with it?, Did you take any other tablets as well?, Did you mix them with anything else?]
+  reason:
+    name: Why he took them
+    examples: [Why did you take them?, Why did you take the tablets?, What made you take so many?, Did you take them on purpose?]
+  planning:
+    name: Planning
+    examples: [Did you leave a note?, Did you write a suicide note?, Had you planned it?, Was it planned or impulsive?]
+  last-night:
+    name: Last night
+    examples: [What happened last night?, Did something happen last night?, Tell me about yesterday evening]
+
 symptoms:
   nausea-vomiting:
     answer: I've been throwing up. That's all. | I keep being sick.
@@ -21,7 +39,7 @@ symptoms:
     progression: It eased at lunchtime, then came back. | Not really better.
     aggravating: Drinking anything. | Trying to eat or drink.
     relieving: Nothing. | Lying still, maybe.
-    treatments-tried: Just water, for the sickness. | Nothing, really.
+    treatments-tried: For the sickness, just water. Nothing since it started. | Nothing for the sickness.
     previous-episodes: No. Not like this. | Never.
   abdominal-pain:
     answer: It's started aching under my right ribs. | An ache under my right ribs.
@@ -105,11 +123,17 @@ answers:
   travel: I've not been abroad. | No travel.
   immunisation: I've had the usual jabs. | All of them.
   driving: I don't drive. | No car.
+  tablets-taken: I took about sixteen grams of paracetamol at nine last night. All at once, and none since. | Paracetamol, about sixteen grams, all in one go at nine last night.
+  taken-with: No other tablets. Only the paracetamol at nine last night, a lot of it. | Just the paracetamol.
+  reason: I took all that paracetamol at nine last night because I wanted to die. I'm not sure now. | I wanted to die, then. Now I don't know.
+  planning: I hadn't planned anything, and I didn't write a note. | No plan, and no note.
+  last-night: It was a bad night. I did something stupid. You can ask me straight. | A bad night. I'll tell you, if you ask me straight.
+  medication-changes: Nothing's been prescribed. But I took a lot of paracetamol at nine last night. | Only all that paracetamol, at nine last night.
 findings:
   ingestion:
     label: Took a large amount of paracetamol 20 hours ago
     weight: 3
-    topics: [self-harm, medication, supplements]
+    topics: [self-harm, medication, supplements, tablets-taken, taken-with, reason, medication-changes]
     tells: [paracetamol]
     why: More than eight hours have passed, so the antidote must start before any result is back.
     question: Have you taken any tablets or medicines?
@@ -118,7 +142,7 @@ findings:
   intent:
     label: Intended to end his life, and is now ambivalent
     weight: 3
-    topics: [self-harm]
+    topics: [self-harm, reason]
     tells: [wanted to die]
     why: He needs a safe place and a psychosocial assessment as well as an antidote.
     question: Have you had any thoughts of harming yourself?
@@ -205,7 +229,7 @@ tests:
   phq-9: {reasonable: It describes mood but must not be used to predict risk., report: PHQ-9 score 20.}
   ct-abdomen-pelvis: {inappropriate: The history explains the pain and a scan delays the antidote.}
   upper-gi-endoscopy: {inappropriate: He has not bled.}
-reasonableTests: [salicylate-level, ethanol-level, amylase, lipase, capillary-ketones, hepatitis-serology, ast, ammonia, ultrasound-abdomen, urine-drug-screen, creatine-kinase, group-and-save, anion-gap]
+reasonableTests: [salicylate-level, ethanol-level, amylase, lipase, capillary-ketones, hepatitis-serology, ast, ammonia, ultrasound-abdomen, urine-drug-screen, creatine-kinase, group-and-save, anion-gap, ggt, split-bilirubin, gad-7, alcohol-audit, fibrinogen, ebv-test]
 diagnosis:
   title: Paracetamol overdose
   code: T39.1
@@ -236,7 +260,7 @@ management:
     supportive: {label: Give an antiemetic and fluids, weight: 1, wordings: [antiemetic, ondansetron, IV fluids, cyclizine]}
   harmful:
     discharge: {label: Sending him home, penalty: 3, why: He may develop liver failure and remains at risk of suicide., wordings: [send home, discharge home, discharge with antiemetics]}
-    lavage: {label: Trying to empty his stomach, penalty: 1, why: The drug was absorbed long ago and he is vomiting., wordings: [gastric lavage, activated charcoal, stomach pump]}
+    lavage: {label: Trying to empty his stomach, penalty: 1, why: The drug was absorbed long ago and he is vomiting., wordings: [gastric lavage, stomach pump, induce vomiting]}
   modelPlan: Admit and start acetylcysteine now, without waiting for the level. Antiemetic and IV fluids, watching his glucose. Repeat INR, ALT, creatinine and gas before the infusion ends, and continue it while they worsen. Follow TOXBASE and call the liver unit for a rising INR, acidosis, kidney injury or confusion. Close observation in a safe place. Liaison psychiatry to see him now for a psychosocial assessment and safety plan.
 hints:
   thinking:

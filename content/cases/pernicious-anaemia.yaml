@@ -107,6 +107,7 @@ answers:
   travel: I've not been abroad for years. | No travel.
   immunisation: I've had whatever I've been offered. | All up to date.
   driving: I drive, but only locally. | Short trips.
+  hair-nails: My hair went white at forty, but that's old news. My nails are as ever. | Only that I went white early.
 findings:
   paraesthesia:
     label: Symmetrical tingling of feet and fingers
@@ -145,7 +146,7 @@ findings:
     nudge: Ask what others have said about her complexion.
     direction: Relatives notice slow changes of colour.
   autoimmune:
-    label: Autoimmune thyroid disease
+    label: Treated for thyroid disease
     weight: 2
     topics: [medical-history, medication]
     tells: [thyroid]
@@ -226,7 +227,7 @@ tests:
   cognitive-test: {reasonable: She has noticed forgetfulness., report: MoCA 25 out of 30. Points lost on recall and attention.}
   bone-marrow-biopsy: {inappropriate: Blood tests explain the counts., report: A hypercellular marrow with megaloblasts and giant metamyelocytes.}
   colonoscopy: {inappropriate: She is not iron deficient and has no bowel symptoms.}
-reasonableTests: [ferritin, iron-studies, reticulocytes, ldh, haptoglobin, direct-antiglobulin, split-bilirubin, coeliac-serology, protein-electrophoresis, group-and-save, fit, chest-xray, bnp, syphilis-serology, vitamin-d]
+reasonableTests: [ferritin, iron-studies, reticulocytes, ldh, haptoglobin, direct-antiglobulin, split-bilirubin, coeliac-serology, protein-electrophoresis, group-and-save, fit, chest-xray, bnp, syphilis-serology, vitamin-d, ultrasound-abdomen, ggt, ast, mri-head, immunoglobulins, free-light-chains, h-pylori-test, echocardiogram]
 diagnosis:
   title: Pernicious anaemia
   code: D51.0
@@ -262,9 +263,9 @@ management:
   modelPlan: Start hydroxocobalamin 1 mg IM today, on alternate days until there is no further neurological improvement, then every 2 months for life. Discuss with haematology. Repeat FBC and reticulocytes in a week and at eight weeks. Physiotherapy and falls prevention. Arrange gastroscopy if she develops dyspepsia or weight loss.
 hints:
   thinking:
-    - {needs: [], leadsTo: finding.tinge, text: Tiredness that worsens with effort suggests a problem of oxygen delivery. Ask about her colour.}
+    - {needs: [], leadsTo: finding.tinge, text: One common cause of long tiredness is poor oxygen delivery. Ask about her colour.}
     - {needs: [finding.tinge], leadsTo: finding.paraesthesia, text: "If the blood is thin, the next question is why. One cause also attacks the nerves."}
-    - {needs: [finding.paraesthesia], leadsTo: finding.diet, text: Marrow and myelin share a nutrient. Find out whether she eats enough of it.}
+    - {needs: [finding.tinge, finding.paraesthesia], leadsTo: finding.diet, text: Marrow and myelin share a nutrient. Find out whether she eats enough of it.}
     - {needs: [finding.diet, finding.paraesthesia], leadsTo: finding.autoimmune, text: "She eats it but may not absorb it. Her other illnesses could suggest a mechanism."}
   historyDone: Blood, tongue and nerves are all short of something that her diet supplies. Her own history and her mother's suggest why.
   examinationDone: Absent ankle jerks with upgoing plantars mean that both nerves and cord are affected. Few things do that and cause pallor.

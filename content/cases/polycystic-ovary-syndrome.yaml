@@ -9,6 +9,18 @@ patient: {name: Bronwen Asante, age: 24, sex: female, manner: anxious}
 setting: GP surgery, 12:00
 briefing: She arrived twenty minutes early and has an app open on her phone, ready to show you.
 vitals: {heartRate: 80, bloodPressure: 126/80, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.7}
+
+topics:
+  flushes:
+    name: Hot flushes
+    examples: [Any hot flushes?, Do you get hot flushes?, Have you been having hot flashes?]
+  spots:
+    name: Spots
+    examples: [Do you have acne?, Do you get spots?, Is your skin oily or spotty?]
+  menarche:
+    name: First period
+    examples: [How old were you when your periods started?, At what age did you have your first period?, Have your periods always been irregular?]
+
 symptoms:
   vaginal-bleeding:
     answer: I never know when I'm going to bleed. It's only ever a proper period, though, never in between or after sex. | Only with an actual period, but I can't predict them.
@@ -93,6 +105,9 @@ answers:
   travel: I've not been abroad this year. | No travel.
   immunisation: I had all my jabs, HPV too. | Up to date.
   driving: I drive. | Yes.
+  flushes: No, I've had no hot flushes. That's good, isn't it? | No flushes.
+  spots: I still get acne along my jaw and on my back. At twenty-four! | Acne, yes, since my teens.
+  menarche: I started at thirteen, and they've never been regular, except on the pill. | Thirteen, and they were irregular from the start.
 findings:
   oligomenorrhoea:
     label: Only four periods a year
@@ -106,7 +121,7 @@ findings:
   lifelong:
     label: Irregular since menarche
     weight: 1
-    topics: [periods.onset, vaginal-bleeding.onset, vaginal-bleeding.previous-episodes]
+    topics: [periods.onset, vaginal-bleeding.onset, vaginal-bleeding.previous-episodes, menarche]
     tells: [thirteen]
     why: Onset at puberty is typical. A new change would suggest another cause.
     question: When did the problem with your periods start?
@@ -124,7 +139,7 @@ findings:
   acne:
     label: Persistent acne
     weight: 2
-    topics: [rash]
+    topics: [rash, spots]
     tells: [acne]
     why: Adult acne supports androgen excess.
     question: Have you had any problems with your skin?
@@ -151,7 +166,7 @@ findings:
   no-flushes:
     label: No hot flushes
     weight: 1
-    topics: [sweating, night-sweats, temperature-intolerance]
+    topics: [sweating, night-sweats, temperature-intolerance, flushes]
     tells: [flushes]
     why: Flushes would suggest premature ovarian insufficiency.
     question: Have you had any sweats?
@@ -210,7 +225,8 @@ tests:
   phq-9: {reasonable: Low mood is common in this condition., report: PHQ-9 score 5.}
   mri-head: {inappropriate: Her prolactin is normal and she has no pituitary symptoms.}
   laparoscopy: {inappropriate: She has no pain and the diagnosis needs no operation., report: Both ovaries are bulky with smooth pearly capsules.}
-reasonableTests: [lipids, ferritin, sti-screen, dexamethasone-suppression, cortisol]
+  mri-pelvis: {inappropriate: Ultrasound shows the ovaries well enough., report: "Both ovaries are enlarged, with many small peripheral follicles. No mass."}
+reasonableTests: [lipids, ferritin, sti-screen, dexamethasone-suppression, cortisol, high-vaginal-swab, vitamin-d]
 diagnosis:
   title: Polycystic ovary syndrome
   code: E28.2

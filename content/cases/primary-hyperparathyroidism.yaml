@@ -9,6 +9,15 @@ patient: {name: Claudette Iqbal, age: 61, sex: female, manner: chatty}
 setting: Outpatient clinic, 13:45
 briefing: Referred to the general medical clinic after three visits to her GP with tiredness. She has written a list, and left it on the bus.
 vitals: {heartRate: 74, bloodPressure: 148/88, respiratoryRate: 14, oxygenSaturation: 98, temperature: 36.7}
+
+topics:
+  bone-pain:
+    name: Pain in the bones
+    examples: [Any bone pain?, Do your bones ache?, Have you had any pain in your bones?]
+  breaks:
+    name: Broken bones
+    examples: [Any broken bones?, Have you broken any bones?, Have you had any fractures?]
+
 symptoms:
   fatigue:
     answer: Oh, I'm weary, my dear. Weary to my soul, and I used to dance till midnight. | I'm tired out, and not myself.
@@ -24,14 +33,14 @@ symptoms:
     treatments-tried: Ginseng, yoga, you name it. None of it helped. | All sorts, to no avail.
     previous-episodes: Never, I was a dynamo. | No, not before this.
   thirst:
-    answer: I'm parched! I carry a bottle everywhere, like a teenager. | Always parched.
+    answer: I'm parched! I carry a bottle everywhere, like a teenager, and I pass gallons. | Always parched, and passing gallons.
     onset: About a year. | A year or so.
     progression: More so lately. | It's increased.
   urinary-frequency:
-    answer: I pass gallons, and I'm up twice every night. | Gallons, day and night.
+    answer: I pass gallons, and I'm up twice every night. And I'm always parched. | Gallons, day and night.
     onset: A year or so. | About a year.
   urinary:
-    answer: I pass gallons, but it doesn't sting. | Just gallons of it.
+    answer: I pass gallons, and I'm always parched. It doesn't sting. | Just gallons of it.
     onset: About a year. | A year, roughly.
   constipation:
     answer: I'm terribly bunged up. Every third day, and like pebbles. | Bunged up, despite the prunes.
@@ -85,7 +94,7 @@ answers:
   temperature-intolerance: I don't feel the cold. | No, I'm not a chilly person.
   enjoyment: I still love company, when I've the energy. | I do still enjoy things.
   sleep: I sleep well between trips to the bathroom. | Not badly.
-  fluid-intake: I'm so parched that I drink three litres a day. | Three litres, and still parched.
+  fluid-intake: I'm so parched that I drink three litres a day, and pass it all again. | Three litres, and still parched.
   injury: I broke my wrist last winter, just tripping on the carpet. | A broken wrist, from a little trip. I broke it on carpet!
   medical-history: Blood pressure, and a kidney stone last year. And I broke my wrist tripping on the carpet. | Blood pressure, a kidney stone, and I broke my wrist.
   admissions: I was in overnight with a kidney stone last year. | Only for the kidney stone.
@@ -113,6 +122,8 @@ answers:
   travel: I've not been abroad for two years. | No recent trips.
   immunisation: I've had all my jabs. | Up to date.
   driving: I don't drive. Hence the bus! | No licence.
+  bone-pain: I do ache deep in my bones, the shins and hips mostly. | A deep ache in my bones, yes.
+  breaks: I broke my wrist last winter, just tripping on the carpet. | I broke my wrist, from a little trip.
 findings:
   stone:
     label: Kidney stone last year
@@ -126,7 +137,7 @@ findings:
   fracture:
     label: Wrist fracture after a simple trip
     weight: 2
-    topics: [injury, medical-history]
+    topics: [injury, medical-history, breaks]
     tells: [broke]
     why: The hormone strips cortical bone, especially at the distal radius.
     question: Have you had any falls or injuries?
@@ -153,7 +164,7 @@ findings:
   bones:
     label: Aching bones
     weight: 2
-    topics: [muscle-aches, joint-pain, calf-pain]
+    topics: [muscle-aches, joint-pain, calf-pain, bone-pain]
     tells: [my bones]
     why: It reflects increased bone turnover.
     question: Have you had any aches in your muscles or joints?
@@ -214,19 +225,20 @@ tests:
     essential: Kidney function is at risk, and is one criterion for surgery.
     nudge: Check her kidney function.
   urine-calcium: {reasonable: It excludes familial hypocalciuric hypercalcaemia and is best measured off the diuretic., report: "Calcium excretion is raised at 9.4 mmol a day, with a clearance ratio of 0.024."}
-  dexa: {reasonable: It measures the damage to bone., report: T-score −2.9 at the distal radius and −2.5 at the hip and −1.8 at the spine.}
-  ultrasound-renal: {reasonable: It looks for further stones., report: A 4 mm stone in the lower pole of the left kidney. No hydronephrosis., picture: none}
-  ct-kub: {reasonable: It looks for further stones., report: A 4 mm non-obstructing stone in the left kidney., picture: {stone: {side: left, site: kidney}}}
+  dexa: {reasonable: It measures the damage to bone., report: "T-score −2.9 at the distal radius, −2.5 at the hip and −1.8 at the spine."}
+  ultrasound-renal: {reasonable: It looks for further stones., report: A 7 mm stone in the lower pole of the left kidney. No hydronephrosis., picture: none}
+  ct-kub: {reasonable: It looks for further stones., report: A 7 mm non-obstructing stone in the left kidney., picture: {stone: {side: left, site: kidney}}}
   ultrasound-neck: {reasonable: It guides surgery once the biochemistry is clear., report: A 14 mm hypoechoic nodule behind the lower pole of the right thyroid lobe.}
   sestamibi-scan: {reasonable: It guides surgery., report: A single focus of retained tracer below the right thyroid lobe.}
   ecg: {reasonable: Calcium affects repolarisation., report: Sinus rhythm at 74. The QTc is short at 355 ms., picture: {qtc: 355}}
   phq-9: {reasonable: Her mood is flat., report: PHQ-9 score 8.}
-  ct-staging: {inappropriate: The hormone level makes a search for cancer unnecessary., report: A small left renal stone. No mass or nodes or metastases.}
+  ct-staging: {inappropriate: The hormone level makes a search for cancer unnecessary., report: "A small left renal stone. No mass, enlarged nodes or metastases."}
   ct-head: {inappropriate: Her fogginess has a metabolic cause.}
-  ct-abdomen-pelvis: {inappropriate: Her abdominal symptoms are metabolic., report: A 4 mm left renal stone and a loaded colon. No mass.}
+  ct-abdomen-pelvis: {inappropriate: Her abdominal symptoms are metabolic., report: A 7 mm left renal stone and a loaded colon. No mass.}
   abdominal-xray: {inappropriate: Constipation needs no X-ray., report: Faecal loading and a small opacity over the left kidney., picture: {faecalLoading: true, stone: {side: left, site: kidney}}}
   hand-xray: {inappropriate: It adds nothing to the biochemistry., report: Thin cortices and a healed fracture of the left distal radius.}
-reasonableTests: [vitamin-d, protein-electrophoresis, free-light-chains, chest-xray, ferritin, b12-folate, coeliac-serology, ace, fit, serum-osmolality, urine-electrolytes, cognitive-test]
+  ultrasound-abdomen: {reasonable: It looks at the kidneys as well as the rest., report: "A 7 mm stone in the left kidney, with no hydronephrosis. Liver and gallbladder normal.", picture: none}
+reasonableTests: [vitamin-d, protein-electrophoresis, free-light-chains, chest-xray, ferritin, b12-folate, coeliac-serology, ace, fit, serum-osmolality, urine-electrolytes, cognitive-test, bence-jones, immunoglobulins, urine-culture, lipids, ggt, cortisol, ca-125, gad-7, urate, creatine-kinase]
 diagnosis:
   title: Primary hyperparathyroidism
   code: E21.0

@@ -9,6 +9,24 @@ patient: {name: Adrian Toure, age: 34, sex: male, manner: guarded}
 setting: GP surgery, 17:40
 briefing: He booked the last appointment of the day and told reception only that it was about his skin. He has kept his jacket on.
 vitals: {heartRate: 72, bloodPressure: 132/82, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.7}
+
+topics:
+  flaking:
+    name: Flaking of the skin
+    examples: [Is it scaly?, Does the rash flake?, Is the skin flaky or scaly?, Does it bleed if you scratch it?]
+  sunlight:
+    name: Effect of sunlight
+    examples: [Does sunlight help?, Is it better in the sun?, Does sunshine make a difference to the rash?]
+  soreness:
+    name: Whether the rash hurts
+    examples: [Is it painful?, Is the rash painful?, Is the rash sore?, Does the rash hurt?]
+  spread:
+    name: Spread of the rash
+    examples: [Is the rash spreading?, Has the rash spread?, Is the rash getting bigger?]
+  scalp:
+    name: Scalp
+    examples: [Is it on your scalp?, Is your scalp affected?, Do you have it in your hair?]
+
 symptoms:
   rash:
     answer: I've got a rash, in patches. It won't go. | Patches of rash that won't shift.
@@ -76,11 +94,16 @@ answers:
   immunisation: I had the usual jabs. | All the routine ones.
   sexual-history: I've not slept with anyone for about a year. | No partner at present.
   driving: I drive to work. | Yes, I drive.
+  flaking: The patches are thick, with a sharp edge and silvery flakes. They bleed a bit if I pick them. | Thick, and they shed silvery flakes.
+  sunlight: The patches faded a lot in the summer sun, then came back. | Sunshine helps, while it lasts.
+  soreness: The rash doesn't hurt. It's the look of it. | It's not sore.
+  spread: The patches slowly get wider, but they keep to the same few places. | They only grow at the edges.
+  scalp: It's in my hair, yes. And on the backs of my elbows and the fronts of my knees. | Scalp, elbows and knees.
 findings:
   distribution:
     label: Affects extensor surfaces and scalp
     weight: 3
-    topics: [rash.site]
+    topics: [rash.site, scalp]
     tells: [elbows]
     why: Symmetrical disease of the elbows, knees, sacrum and scalp is typical. Eczema prefers the flexures.
     question: Where on your body is the rash?
@@ -89,7 +112,7 @@ findings:
   scale:
     label: Thick, sharply edged patches with silvery scale
     weight: 3
-    topics: [rash.character]
+    topics: [rash.character, flaking]
     tells: [silvery]
     why: A sharp border and loose scale that bleeds when lifted reflect rapid epidermal turnover.
     question: What does the rash look like?
@@ -159,18 +182,16 @@ examination:
     finding: No synovitis, dactylitis or tenderness at the heels. Full, painless movement.
     required: Everyone with this rash should be screened for arthritis.
     nudge: Add a brief musculoskeletal screen.
+  legs: {finding: "Scaly plaques over both knees. Calves soft, with no oedema or ulcers. Pulses present."}
 values: {total-cholesterol: 5.4, hdl-cholesterol: 1.1, triglycerides: 2.1, ggt: 64}
 tests:
-  lipids:
-    essential: No test is needed for the diagnosis, but it raises cardiovascular risk, and he smokes and is overweight.
-    alternatives: [hba1c, skin-scrapings, dermoscopy, phq-9]
-    nudge: The rash needs no laboratory, but think about his long-term cardiovascular risk.
+  lipids: {reasonable: "The rash needs no test, but it raises cardiovascular risk, and he smokes and is overweight."}
   dermoscopy: {reasonable: It can support the clinical impression., report: Evenly spaced dotted vessels on a pale red ground with white scale.}
   alcohol-audit: {reasonable: He drinks most nights., report: "AUDIT score 10, in the increasing-risk range."}
   phq-9: {reasonable: Visible skin disease often lowers mood., report: "PHQ-9 score 6, with no thoughts of self-harm."}
   skin-biopsy: {inappropriate: The appearance is typical and a biopsy would leave a scar and perhaps a new plaque., report: "Regular acanthosis with parakeratosis, a thin granular layer and neutrophils in the stratum corneum."}
   specific-ige: {inappropriate: Nothing suggests allergy.}
-reasonableTests: [skin-scrapings, ggt, gad-7, wound-swab]
+reasonableTests: [skin-scrapings, ggt, gad-7, wound-swab, throat-swab, syphilis-serology]
 diagnosis:
   title: Psoriasis
   code: L40.0
@@ -210,5 +231,5 @@ hints:
     - {needs: [finding.scale], leadsTo: finding.nails, text: Heaped scale means skin that is turning over too fast. His nails grow from the same kind of tissue.}
   historyDone: Combine the sites, the surface, the nails and his father. One inherited inflammatory condition covers them all.
   examinationDone: Note the symmetry, the sharp borders and the lack of central clearing. Quiet joints decide who can manage this.
-  investigationsDone: The results speak to his general risk. The answer comes from what you saw and heard.
+  investigationsDone: No test is needed to name this rash. The answer comes from what you saw and heard.
 teaching: Chronic plaque psoriasis is a clinical diagnosis, made from well-defined scaly plaques on extensor surfaces and the scalp. On darker skin the plaques look violet or brown rather than red. Always ask about joints, mood and cardiovascular risk. Start with an emollient, a potent topical corticosteroid and a vitamin D analogue, and avoid oral steroids.

@@ -7,8 +7,14 @@ presentation: sore-throat
 hintPool: 4
 patient: {name: Bilal Fenwick, age: 25, sex: male, manner: in-pain}
 setting: Urgent treatment centre, 19:05
-briefing: Dropped off by his girlfriend. He looks miserable and keeps his answers short.
+briefing: Brought in by his girlfriend. He looks miserable and keeps his answers short.
 vitals: {heartRate: 106, bloodPressure: 122/74, respiratoryRate: 18, oxygenSaturation: 98, temperature: 38.7}
+
+topics:
+  mouth-opening:
+    name: Opening the mouth
+    examples: [Can you open your mouth?, Can you open your mouth fully?, How wide can you open your mouth?, Is it hard to open your mouth?, Any trismus?]
+
 symptoms:
   sore-throat:
     answer: Throat's agony. | Worst sore throat I've had.
@@ -76,6 +82,9 @@ symptoms:
   urinary:
     answer: Only peed twice today. Dark. Doesn't hurt. | Not much, and dark.
     onset: Today. | Just today.
+  smell-taste:
+    answer: Foul taste in my mouth. | Tastes rotten.
+    onset: Two days. | Since it got bad.
 answers:
   complaint: My throat. It's killing me. | Really bad throat.
   tell-more: Never had pain like it. Sorry. Hurts to talk. | It's just really bad.
@@ -117,6 +126,9 @@ answers:
   travel: Not been abroad. | No travel.
   immunisation: Had all my jabs. | All of them.
   driving: I drive. Not tonight. | Yeah, normally.
+  mouth-opening: Can't open my mouth properly. Two fingers, about. | Can't open my mouth wide.
+  movement: Can't open my mouth properly. Everything else moves. | Just can't open my mouth.
+  facial-pain: Not my sinuses. Just sore round the jaw. | Only by the jaw.
 findings:
   unilateral:
     label: Pain has become one-sided
@@ -130,7 +142,7 @@ findings:
   trismus:
     label: Cannot open his mouth fully
     weight: 3
-    topics: [mouth, jaw-scalp]
+    topics: [mouth, jaw-scalp, mouth-opening, movement]
     tells: [open my mouth]
     why: Trismus means that inflammation has reached the pterygoid muscles, beyond the tonsil.
     question: Have you had any problems with your mouth or teeth?
@@ -221,7 +233,7 @@ tests:
   ultrasound-neck: {reasonable: It can show a collection., report: A 25 mm fluid pocket lateral to the left tonsil with reactive nodes.}
   neck-xray: {inappropriate: It cannot show this problem and delays his transfer.}
   ct-head: {inappropriate: His ear pain is referred and he has no neurological sign.}
-reasonableTests: [ebv-test, blood-cultures, capillary-ketones, wound-swab]
+reasonableTests: [ebv-test, blood-cultures, capillary-ketones, wound-swab, group-and-save, asot]
 diagnosis:
   title: Quinsy
   code: J36
@@ -246,7 +258,8 @@ management:
   actions:
     ent: {label: Send him to ENT tonight, weight: 2, wordings: [ENT, otolaryngology, ear nose and throat, emergency admission]}
     drain: {label: Drain the collection, weight: 3, wordings: [needle aspiration, incision and drainage, aspirate, drainage, drain]}
-    antibiotics: {label: Give an intravenous antibiotic that is not a penicillin, weight: 3, wordings: [clindamycin, clarithromycin, metronidazole, IV antibiotics, macrolide]}
+    antibiotics: {label: Give intravenous antibiotics, weight: 2, wordings: [IV antibiotics, clindamycin, clarithromycin, metronidazole, macrolide]}
+    allergy: {label: Choose an antibiotic that is not a penicillin, weight: 2, wordings: [clindamycin, clarithromycin, macrolide, avoid penicillin]}
     steroid: {label: Give a dose of dexamethasone, weight: 1, wordings: [dexamethasone, steroid, corticosteroid, dex]}
     fluids: {label: Give intravenous fluids, weight: 1, wordings: [IV fluids, rehydrate, saline, crystalloid]}
     analgesia: {label: Relieve his pain, weight: 1, wordings: [analgesia, paracetamol, Difflam, pain relief]}

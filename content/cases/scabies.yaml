@@ -9,6 +9,12 @@ patient: {name: Megan Aziz, age: 21, sex: female, manner: chatty}
 setting: GP surgery, 09:30
 briefing: A university student who has come about her skin. She talks quickly and rubs at her sleeves as she sits down.
 vitals: {heartRate: 74, bloodPressure: 114/70, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.8}
+
+topics:
+  tracks:
+    name: Marks on the skin
+    examples: [Have you seen any burrows or tracks?, Are there any little lines on your skin?, Have you noticed any tracks under the skin?]
+
 symptoms:
   itch:
     answer: Oh my God, I'm so itchy! I could tear my skin off. | I'm itching like mad.
@@ -86,6 +92,8 @@ answers:
   travel: I've not been abroad since last summer. | No recent trips.
   immunisation: I had all my jabs, including the one for freshers. | Fully vaccinated.
   driving: I don't drive, I cycle. | No licence yet.
+  tracks: There are some funny wiggly grey lines, like pencil marks! | Little wiggly lines, yes.
+  vaginal-bleeding: I get the odd bit of spotting, but I always have on the implant. | Only random spotting, from the implant.
 findings:
   nocturnal:
     label: Itch is much worse at night
@@ -108,7 +116,7 @@ findings:
   lines:
     label: Fine wavy lines on the skin
     weight: 2
-    topics: [rash.character]
+    topics: [rash.character, tracks]
     tells: [wiggly]
     why: These are burrows, which no other common rash produces.
     question: What does the rash look like?
@@ -124,10 +132,10 @@ findings:
     nudge: Ask about the health of the people close to her.
     direction: Whether she is the only one divides the causes in two.
   household:
-    label: Lives in a shared student house
+    label: Shares a house
     weight: 1
-    topics: [living-situation]
-    tells: [shared house]
+    topics: [living-situation, sick-contacts]
+    tells: [shared house, housemates]
     why: Everyone in the household needs treating on the same day.
     question: Who do you live with?
     nudge: Find out about her home set-up.
@@ -162,15 +170,11 @@ examination:
   breast: {finding: With a chaperone. Scratched papules around both areolae. No lump or discharge.}
 values: {eosinophils: 0.6}
 tests:
-  dermoscopy:
-    essential: The diagnosis is clinical, but a magnified look confirms it before a whole household is treated.
-    alternatives: [skin-scrapings]
-    nudge: Magnify a fresh, unscratched lesion.
-    report: A small dark triangle lies at the leading end of a fine, wavy, scaly track.
+  dermoscopy: {reasonable: "The diagnosis is clinical, but a magnified look can confirm it.", report: "A small dark triangle lies at the leading end of a fine, wavy, scaly track."}
   skin-scrapings: {reasonable: Microscopy can confirm the cause., report: One eight-legged mite and several oval eggs. No fungi.}
   skin-biopsy: {inappropriate: It is invasive and adds nothing to a close look., report: "An eosinophil-rich dermal infiltrate, with mite parts in the stratum corneum."}
   specific-ige: {inappropriate: Allergy tests do not explain an itch that is spreading between people.}
-reasonableTests: [sti-screen, syphilis-serology, ferritin, wound-swab]
+reasonableTests: [sti-screen, syphilis-serology, ferritin, wound-swab, b12-folate, iron-studies]
 diagnosis:
   title: Scabies
   code: B86
@@ -196,7 +200,7 @@ management:
     repeat: {label: Repeat the treatment after a week, weight: 2, wordings: [repeat in 7 days, repeat after a week, second application, two applications, a week apart, reapply]}
     contacts: {label: Treat household and sexual contacts on the same day, weight: 3, wordings: [treat contacts, treat household, treat housemates, treat boyfriend, treat partner, close contacts]}
     laundry: {label: Hot-wash or bag bedding and clothes, weight: 2, wordings: [wash bedding, hot wash, wash clothes, launder, 60 degrees]}
-    itch: {label: Relieve the itch and warn that it may last a month, weight: 1, wordings: [crotamiton, antihistamine, chlorphenamine, itch may persist, emollient]}
+    itch: {label: Relieve the itch and warn that it may last a month, weight: 1, wordings: [crotamiton, antihistamine, chlorphenamine, itch may persist, emollient, hydrocortisone cream]}
     sexual-health: {label: Offer a sexual health screen, weight: 1, wordings: [STI screen, sexual health, GUM clinic, chlamydia test]}
   harmful:
     steroids: {label: Giving oral or very potent steroids, penalty: 2, why: They mask the itch while the mites multiply., wordings: [prednisolone, oral steroids, clobetasol, Dermovate]}
@@ -208,5 +212,5 @@ hints:
     - {needs: [finding.contacts], leadsTo: exam.skin, text: Allergies do not pass between people. Search her skin for a lesion that scratching did not make.}
   historyDone: Three people in close touch began to itch weeks apart. Think what spreads that slowly and favours the hands.
   examinationDone: Most of what you see is scratching. Ask yourself what would leave a short, winding track.
-  investigationsDone: Something sits at the head of that track, and it made the track itself.
+  investigationsDone: No test is needed when the story and the skin agree. Magnification would only confirm what a close look shows.
 teaching: Severe itch that is worse at night, in someone whose contacts also itch, is scabies until shown otherwise. Look for burrows in the finger webs and on the wrists. Treatment fails when contacts are missed or the second application is forgotten, and itch can outlast a cure by a month.

@@ -9,6 +9,24 @@ patient: {name: Ivor Nakagawa, age: 71, sex: male, manner: stoical}
 setting: GP surgery, 11:10
 briefing: His wife rang for a same-day appointment after seeing his skin. He takes off his coat rather carefully.
 vitals: {heartRate: 80, bloodPressure: 142/80, respiratoryRate: 15, oxygenSaturation: 97, temperature: 37.4}
+
+topics:
+  rash-pain:
+    name: Whether the rash hurts
+    examples: [Is it painful?, Is the rash painful?, Does the rash hurt?, Is the rash sore?, Did you have pain before the rash appeared?, Did the pain come before the rash?]
+  spots:
+    name: Blistering
+    examples: [Any blisters?, Does the rash have blisters?, Are the spots filled with fluid?, Is it weeping or crusting?]
+  vulnerable-contacts:
+    name: Vulnerable people around him
+    examples: [Are you in contact with anyone pregnant?, Is anyone in your family pregnant?, Do you spend time with babies or anyone vulnerable?]
+  spread:
+    name: Spread of the rash
+    examples: [Is the rash spreading?, Has the rash spread?, Does it cross the midline?]
+  childhood-pox:
+    name: Childhood infections
+    examples: [Have you had chickenpox?, Did you have chickenpox as a child?, Have you ever had chicken pox?]
+
 symptoms:
   rash:
     answer: I've come out in a rash. My wife doesn't like the look of it. | There's a rash, yes.
@@ -93,11 +111,16 @@ answers:
   travel: I've not been abroad this year. | No travel.
   sexual-history: Only my wife, these forty-five years. | Just my wife.
   driving: I still drive. | Yes, I drove here.
+  rash-pain: It's a burning pain, with jabs. That began three days before there was anything to see. | A burning, which came before the rash.
+  spots: There are clusters of little blisters, full of clear water. None has crusted yet. | Small blisters, in bunches.
+  vulnerable-contacts: Our daughter is expecting her first, and she visits on Sundays. | Only our daughter, who's expecting.
+  spread: It's crept round in a band on the right, and stops dead at the middle. | Just along that one band.
+  childhood-pox: I had chickenpox as a boy, like everyone. | Chickenpox, yes, as a child.
 findings:
   dermatomal:
     label: One-sided band that stops at the midline
     weight: 3
-    topics: [rash.site, rash.radiation]
+    topics: [rash.site, rash.radiation, spread]
     tells: [band]
     why: A rash confined to one dermatome has come down a sensory nerve.
     question: Where is the rash?
@@ -106,7 +129,7 @@ findings:
   vesicles:
     label: Clustered blisters
     weight: 2
-    topics: [rash.character]
+    topics: [rash.character, spots]
     tells: [blisters]
     why: Grouped vesicles on a red base are the mark of a herpes virus.
     question: What does the rash look like?
@@ -115,7 +138,7 @@ findings:
   prodrome:
     label: Burning pain came before the rash
     weight: 3
-    topics: [chest-pain, back-pain, numbness]
+    topics: [chest-pain, back-pain, numbness, rash-pain]
     tells: [burning]
     why: Neuropathic pain precedes the eruption by a few days, and can mimic disease in the chest.
     question: Have you had any tingling or numbness?
@@ -133,7 +156,7 @@ findings:
   varicella:
     label: Had chickenpox as a child
     weight: 1
-    topics: [medical-history, immunisation]
+    topics: [medical-history, immunisation, childhood-pox]
     tells: [chickenpox]
     why: The virus has lain in a dorsal root ganglion ever since.
     question: What illnesses have you had in the past?
@@ -160,7 +183,7 @@ findings:
   pregnant-contact:
     label: Pregnant daughter visits
     weight: 1
-    topics: [living-situation, sick-contacts]
+    topics: [living-situation, sick-contacts, vulnerable-contacts]
     tells: [expecting]
     why: Blister fluid can give chickenpox to a pregnant woman who is not immune.
     question: Who is at home with you?
@@ -176,17 +199,15 @@ examination:
     required: The appearance and distribution make the diagnosis.
     nudge: Have his shirt off, and look front and back.
   lymph-nodes: {finding: "One small, tender, mobile node in the right axilla. None elsewhere."}
+  abdominal: {finding: Soft and not tender. An old scar in the right groin. No mass or enlarged organ.}
 values: {crp: 8, creatinine: 92}
 tests:
-  urea-electrolytes:
-    essential: The diagnosis is clinical, but antivirals and neuropathic painkillers are cleared by the kidney. Do not delay treatment for the result.
-    alternatives: [viral-skin-swab]
-    nudge: At 71, check the organ that will clear the drugs you are about to prescribe.
+  urea-electrolytes: {reasonable: "Antivirals and neuropathic painkillers are cleared by the kidney, but treatment should not wait for the result."}
   viral-skin-swab: {reasonable: It confirms the cause if there is doubt., report: Varicella zoster virus DNA detected. Herpes simplex not detected.}
   dermoscopy: {reasonable: Harmless but not needed., report: Grouped cloudy vesicles with a red rim. No burrows.}
   skin-biopsy: {inappropriate: It is painful and the appearance is typical., report: An intraepidermal vesicle with multinucleated keratinocytes.}
   ct-chest: {inappropriate: The skin explains his pain.}
-reasonableTests: [wound-swab]
+reasonableTests: [wound-swab, troponin, chest-xray]
 diagnosis:
   title: Shingles
   code: B02.9
@@ -225,5 +246,5 @@ hints:
     - {needs: [finding.prodrome], leadsTo: finding.window, text: A nerve was irritated before the skin broke out. How old the rash is decides what you can still do.}
   historyDone: Nerve pain came first, then blisters in that nerve's territory. Consider what his boyhood left behind.
   examinationDone: Map the strip on to a chart of sensory nerve roots.
-  investigationsDone: Nothing in the results stands in the way of full-dose treatment. The answer is on his skin.
+  investigationsDone: No test is needed, and none should delay treatment. The answer is on his skin.
 teaching: Pain followed by grouped vesicles in one dermatome is shingles. Give an oral antiviral within 72 hours of the rash to anyone over 50. Check for eye involvement and immunosuppression, treat the pain properly, and remember that it can give chickenpox to people who have never had it until the last blister crusts.

@@ -63,7 +63,7 @@ answers:
   bowel-habit: I had a normal poo yesterday. | Bowels are normal.
   facial-swelling: My face hasn't swollen up. | No, my cheeks are normal.
   injury: I haven't been hit or kicked. No knocks at all. | No knocks.
-  sleep: I was sleeping fine until this. | Normally fine.
+  sleep: I was fast asleep, and it woke me all of a sudden. | Fine, until the sudden pain woke me.
   movement: I can move everything. Walking just hurts down there. | I can walk, slowly.
   fluid-intake: I had a sip of water at five. Nothing since. | Just a sip with the tablets.
   recent-food: I last ate at eight last night. Pizza. | Nothing since eight last night.
@@ -89,7 +89,7 @@ findings:
   sudden:
     label: Abrupt onset during sleep
     weight: 3
-    topics: [testicular.onset-speed, testicular.trigger]
+    topics: [testicular.onset-speed, testicular.trigger, sleep]
     tells: [sudden]
     why: Pain that is maximal at once suggests ischaemia. Infection builds over days.
     question: Did the pain come on suddenly or gradually?
@@ -155,7 +155,7 @@ findings:
     topics: [injury]
     tells: [knocks]
     why: It excludes a haematoma or rupture.
-    question: Have you had any injury?
+    question: Have you had any injuries or falls?
     nudge: Ask about any recent blow.
     direction: Boys do not always own up to how they were hurt.
 examination:
@@ -171,19 +171,17 @@ examination:
   gait: {finding: Walks slowly with his legs apart because of pain. Coordination normal.}
 values: {white-cells: 11.6}
 tests:
-  urinalysis:
-    essential: A dipstick takes a minute and counts against infection, but must never delay theatre.
-    nudge: One bedside test can be done while you telephone the surgeon.
+  urinalysis: {reasonable: "A dipstick takes a minute and counts against infection, but must never delay theatre."}
   ultrasound-scrotum:
     inappropriate: With signs this clear, waiting for a scan costs the testis time, and apparent flow would not exclude the diagnosis.
-    report: The left testis is enlarged and has no Doppler flow. The cord above it forms a whirlpool. Flow on the right is normal.
+    report: The left testis is enlarged and has no Doppler flow. A little fluid surrounds it. Flow on the right is normal.
     picture: {absentFlow: left}
   ct-kub: {inappropriate: It irradiates a boy whose signs are scrotal and delays surgery.}
 reasonableTests: [group-and-save, urine-culture, sti-screen]
 diagnosis:
   title: Testicular torsion
   code: N44.0
-  synonyms: [torsion of the testis, torsion of testicle, torted testis, twisted testicle, spermatic cord torsion, testis torsion]
+  synonyms: [torsion, torsion of the testis, torsion of testicle, torted testis, twisted testicle, spermatic cord torsion, testis torsion]
   giveaways: [torsion, twist, torted, bell clapper]
   for:
     finding.sudden: Abrupt severe pain
@@ -219,5 +217,5 @@ hints:
     - {needs: [finding.sudden, finding.duration], leadsTo: exam.genital, text: There is still time. The position of the testis and one reflex will tell you what to do with it.}
   historyDone: Abrupt pain, vomiting and two earlier attacks that undid themselves suggest something mechanical.
   examinationDone: Ask yourself what would shorten the cord and lift the testis.
-  investigationsDone: Clear urine takes away the comfortable explanation. No further test is worth the wait.
+  investigationsDone: No test is needed, and none is worth the wait. Decide on the story and the examination.
 teaching: Sudden testicular pain in an adolescent is torsion until a surgeon has seen the testis. Vomiting, a high horizontal lie and an absent cremasteric reflex support it. Do not wait for ultrasound, since salvage falls steeply after six hours. Both sides are fixed because the anatomical fault is usually bilateral.

@@ -9,6 +9,12 @@ patient: {name: Douglas Ferreira, age: 55, sex: male, manner: chatty}
 setting: GP surgery, 14:40
 briefing: He has ignored two invitations for a health check, but has now booked for himself. He greets you like an old friend.
 vitals: {heartRate: 78, bloodPressure: 138/84, respiratoryRate: 15, oxygenSaturation: 97, temperature: 36.6}
+
+topics:
+  healing:
+    name: Healing of cuts
+    examples: [Do cuts heal slowly?, Are wounds slow to heal?, Any sores on your feet that won't heal?]
+
 symptoms:
   fatigue:
     answer: I'm whacked, doc. My get-up-and-go has got up and gone. | Tired out, all the time.
@@ -99,6 +105,9 @@ answers:
   travel: I went to Madeira last year, nothing since. | No recent trips.
   immunisation: I've had the usual jabs, but never the flu one. | Just the basics.
   driving: I drive my own car, and I've never nodded off. | Ordinary car licence.
+  recent-illness: No colds, but I keep getting thrush down below. Three times now! | Only the thrush, which keeps coming back.
+  healing: A nick does take longer to heal than it did. No sores on my feet, mind. | Cuts are a bit slow to mend.
+  rash: No rash on my body. The wife says the back of my neck looks grubby, but it won't wash off! | Only some darker skin on my neck.
 findings:
   thirst:
     label: Marked thirst
@@ -121,7 +130,7 @@ findings:
   thrush:
     label: Recurrent genital thrush
     weight: 2
-    topics: [genital-symptoms, itch]
+    topics: [genital-symptoms, itch, recent-illness]
     tells: [thrush]
     why: Candida thrives on glucose in the urine.
     question: Have you had any itching or soreness down below?
@@ -164,7 +173,7 @@ findings:
     nudge: Go through a typical day's food and drink.
     direction: It may be both cause and treatment.
   weight:
-    label: Obese, with no marked weight loss
+    label: Weighs seventeen stone, with no marked loss
     weight: 1
     topics: [weight-change]
     tells: [seventeen stone]
@@ -200,14 +209,16 @@ tests:
     alternatives: [capillary-ketones, capillary-glucose]
     nudge: A dipstick could give you an answer before he leaves.
   dilated-fundoscopy: {reasonable: Retinopathy may already be present., report: A few microaneurysms in each eye. No exudates or new vessels.}
-  diabetes-antibodies: {inappropriate: His age and build and slow onset without ketosis are typical.}
+  diabetes-antibodies: {inappropriate: "His age, build and slow onset without ketosis are typical."}
   ct-abdomen-pelvis: {inappropriate: He has no real weight loss or pain to suggest a pancreatic cause., report: A fatty liver. The pancreas is normal.}
   ultrasound-abdomen: {reasonable: His ALT is slightly raised., report: A bright and fatty liver. Otherwise normal., picture: none}
-reasonableTests: [lipids, urine-acr, ferritin, b12-folate, urine-culture, coeliac-serology, psa, testosterone, epworth, abpi, vitamin-d, phq-9]
+  wound-swab: {reasonable: It confirms the cause of the balanitis., report: Candida albicans grown from under the foreskin.}
+  nerve-conduction: {inappropriate: A monofilament shows the neuropathy., report: "A mild, symmetrical sensory neuropathy in both feet."}
+reasonableTests: [lipids, urine-acr, ferritin, b12-folate, urine-culture, coeliac-serology, psa, testosterone, epworth, abpi, vitamin-d, phq-9, sti-screen, serum-osmolality, ggt, ast, liver-elastography, bladder-scan, ambulatory-bp]
 diagnosis:
   title: Type 2 diabetes
   code: E11.9
-  synonyms: [type 2 diabetes mellitus, T2DM, T2D, type II diabetes, type two diabetes, diabetes mellitus, diabetes type 2, NIDDM]
+  synonyms: [type 2 diabetes mellitus, T2DM, T2D, type II diabetes, type two diabetes, diabetes, diabetes mellitus, diabetes type 2, NIDDM]
   giveaways: [diabetes, diabetic, metformin]
   for:
     finding.thirst: Thirst

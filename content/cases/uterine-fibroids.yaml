@@ -9,6 +9,15 @@ patient: {name: Katarzyna Bell, age: 42, sex: female, manner: stoical}
 setting: Outpatient clinic, 14:00
 briefing: Referred to the gynaecology clinic with a two-line letter. She has come in her work clothes and hopes to be back by three.
 vitals: {heartRate: 86, bloodPressure: 122/74, respiratoryRate: 15, oxygenSaturation: 99, temperature: 36.6}
+
+topics:
+  amount:
+    name: Amount of bleeding
+    examples: [How many pads do you use?, How often do you change your pad or tampon?, Do you pass clots?, Any clots?, Do you flood?]
+  family-plans:
+    name: Plans for children
+    examples: [Do you want more children?, Is your family complete?, Are you planning any more pregnancies?]
+
 symptoms:
   vaginal-bleeding:
     answer: I bleed more than I used to, but only with my periods. There is nothing in between, and nothing after sex. | More than before, but never between periods.
@@ -99,11 +108,14 @@ answers:
   travel: I visited my mother in Poland in the summer. | Only Poland.
   immunisation: My vaccinations are complete. | All done.
   driving: I drive. | Yes.
+  amount: On the bad days I change every hour. I pass clots like plums, and I flood. | A new pad every hour, with clots and flooding.
+  family-plans: I have one daughter, and I want no more children. | One child, and no more.
+  sleep: I sleep well, except on the worst nights of my period. | Well, for most of the month.
 findings:
   heavy:
-    label: Heavy periods with clots and flooding
+    label: Heavy periods with flooding
     weight: 3
-    topics: [periods, vaginal-bleeding.character, vaginal-bleeding.severity, impact]
+    topics: [periods, vaginal-bleeding.character, vaginal-bleeding.severity, impact, amount]
     tells: [flood]
     why: Flooding and clots indicate heavy loss, and its effect on her life is the reason to treat.
     question: How bad are your periods?
@@ -190,11 +202,11 @@ tests:
     picture: {uterus: fibroids}
   mri-pelvis: {reasonable: It maps the uterus before embolisation or surgery., report: Several well-defined masses of low signal in the myometrium up to 8 cm. No suspicious feature.}
   hysteroscopy: {reasonable: It assesses the cavity., report: A smooth and firm 3 cm swelling bulges into the cavity. Benign endometrium.}
-  blood-film: {reasonable: She is anaemic., report: Small and pale red cells with pencil forms.}
+  blood-film: {reasonable: She is anaemic., report: "Small, pale red cells with pencil forms."}
   ct-abdomen-pelvis: {inappropriate: Ultrasound shows the uterus better without radiation., report: A bulky and lobulated uterus. No hydronephrosis or ascites.}
   laparoscopy: {inappropriate: Imaging gives the answer without an operation., report: An enlarged uterus with several smooth and rounded swellings.}
   ultrasound-abdomen: {reasonable: It shows where the mass arises and checks the kidneys., report: A lobulated solid mass arises from the uterus. Liver and kidneys normal. No free fluid., picture: none}
-reasonableTests: [ferritin, iron-studies, group-and-save, ca-125, sti-screen, ultrasound-renal, urine-culture, serum-hcg, b12-folate]
+reasonableTests: [ferritin, iron-studies, group-and-save, ca-125, sti-screen, ultrasound-renal, urine-culture, serum-hcg, b12-folate, high-vaginal-swab, gonadotrophins, bladder-scan, coeliac-serology, reticulocytes]
 diagnosis:
   title: Uterine fibroids
   code: D25
@@ -218,7 +230,7 @@ rivals:
 management:
   actions:
     iron: {label: Replace iron, weight: 2, wordings: [ferrous sulfate, ferrous fumarate, oral iron, iron tablets, iron replacement, iron infusion, iron supplements]}
-    tranexamic: {label: Give tranexamic acid during periods, weight: 3, wordings: [tranexamic acid, TXA, antifibrinolytic, mefenamic acid]}
+    tranexamic: {label: Give tranexamic or mefenamic acid during periods, weight: 3, wordings: [tranexamic acid, TXA, antifibrinolytic, mefenamic acid]}
     hormonal: {label: Discuss hormonal treatment, weight: 2, wordings: [Mirena, IUS, GnRH, relugolix, progestogen, combined pill]}
     procedure: {label: Offer a procedure that keeps the uterus, weight: 3, wordings: [myomectomy, uterine artery embolisation, UAE, hysteroscopic resection, embolisation]}
     choice: {label: Explain that they are benign and decide with her, weight: 1, wordings: [benign, shared decision, discuss options, her preferences]}
