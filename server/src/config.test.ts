@@ -17,6 +17,7 @@ test.each([
   [{ GOOGLE_CLIENT_ID: 'id' }, 'GOOGLE_CLIENT_ID also needs GOOGLE_CLIENT_SECRET, PUBLIC_URL.'],
   [{ SMTP_URL: 'smtp://mail.example' }, 'SMTP_URL also needs MAIL_FROM.'],
   [{ APPLE_KEY_FILE: 'no-such-key.p8' }, /APPLE_KEY_FILE: .*no-such-key/],
+  [{ APP_STORE_ROOT_FILE: import.meta.filename }, /could not be read as a certificate/],
   [{ TRUST_PROXY: 'true' }, /TRUST_PROXY.*CIDR/],
   [{ LIMIT_SCALE: '0' }, /LIMIT_SCALE/],
 ])('%j stops the start with the reason', (env, reason) => {

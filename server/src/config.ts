@@ -1,3 +1,4 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
@@ -15,14 +16,23 @@ const Proxy = z.union(
 );
 
 /** Given as a path and read at once, so that a wrong one stops the start and not a purchase. */
-const FileContents = z.string().transform((path, context) => {
-  try {
-    return readFileSync(path);
-  } catch (error) {
-    context.addIssue((error as Error).message);
-    return z.NEVER;
-  }
-});
+const fileOf = (kind: string, parse: (contents: Buffer) => unknown) =>
+  z.string().transform((path, context) => {
+    try {
+      const contents = readFileSync(path);
+      parse(contents);
+      return contents;
+    } catch {
+      context.addIssue(`${path} could not be read as ${kind}.`);
+      return z.NEVER;
+    }
+  });
+
+const PrivateKeyFile = fileOf('a private key', createPrivateKey);
+const CertificateFile = fileOf('a certificate', (contents) => new X509Certificate(contents));
+const ServiceAccountFile = fileOf("a service account's key", (contents) =>
+  createPrivateKey(JSON.parse(contents.toString()).private_key),
+);
 
 const Settings = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -51,7 +61,7 @@ const Settings = z.object({
   APPLE_CLIENT_ID: z.string().optional(),
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
-  APPLE_KEY_FILE: FileContents.optional(),
+  APPLE_KEY_FILE: PrivateKeyFile.optional(),
 
   SANDBOX_PURCHASES: z.stringbool().optional(),
   STORE_TEST_PURCHASES: z.stringbool().default(false),
@@ -59,10 +69,10 @@ const Settings = z.object({
   APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
   APP_STORE_ISSUER_ID: z.string().optional(),
   APP_STORE_KEY_ID: z.string().optional(),
-  APP_STORE_KEY_FILE: FileContents.optional(),
-  APP_STORE_ROOT_FILE: FileContents.optional(),
+  APP_STORE_KEY_FILE: PrivateKeyFile.optional(),
+  APP_STORE_ROOT_FILE: CertificateFile.optional(),
   GOOGLE_PLAY_PACKAGE: z.string().optional(),
-  GOOGLE_PLAY_KEY_FILE: FileContents.optional(),
+  GOOGLE_PLAY_KEY_FILE: ServiceAccountFile.optional(),
   GOOGLE_PLAY_NOTIFICATION_KEY: z.string().min(20).optional(),
 });
 type Settings = z.infer<typeof Settings>;

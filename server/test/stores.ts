@@ -80,6 +80,7 @@ export async function startStores(folder) {
   afterAll(() => server.close().closeAllConnections());
   const url = `http://127.0.0.1:${server.address().port}`;
 
+  const key = certificate('Key', undefined, []).privateKey.export(PEM);
   function file(name, contents) {
     writeFileSync(join(folder, name), contents);
     return join(folder, name);
@@ -91,13 +92,13 @@ export async function startStores(folder) {
       APP_STORE_APP_ID: String(APP.appAppleId),
       APP_STORE_ISSUER_ID: 'issuer',
       APP_STORE_KEY_ID: 'key',
-      APP_STORE_KEY_FILE: file(
-        'store.p8',
-        certificate('Key', undefined, []).privateKey.export(PEM),
-      ),
+      APP_STORE_KEY_FILE: file('store.p8', key),
       APP_STORE_ROOT_FILE: file('root.cer', root),
       GOOGLE_PLAY_PACKAGE: APP.bundleId,
-      GOOGLE_PLAY_KEY_FILE: file('play.json', '{"client_email":"a@example.com","private_key":"x"}'),
+      GOOGLE_PLAY_KEY_FILE: file(
+        'play.json',
+        JSON.stringify({ client_email: 'a@example.com', private_key: key }),
+      ),
       GOOGLE_PLAY_NOTIFICATION_KEY: 'a-key-of-twenty-letters',
     },
 

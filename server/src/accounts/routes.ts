@@ -64,7 +64,7 @@ export function accountRoutes(api: Api, services: Services): void {
     async (request) => {
       const sendMail = chooseMailer(config, isFromThisMachine(config, request));
       if (!sendMail) {
-        const message = 'This server cannot send email. Ask whoever runs it for help.';
+        const message = 'This server is not set up to send email, so it cannot reset a password.';
         throw new Refusal(403, 'reset_unavailable', message);
       }
       await requestReset(services, { ...request.body, address: clientAddress(request) }, sendMail);
