@@ -11,6 +11,14 @@ setting: Surgical assessment unit, 14:15
 briefing: Sent in by his GP with abdominal pain. He looks flushed and uncomfortable, and his girlfriend is carrying his bag.
 vitals: {heartRate: 98, bloodPressure: 126/76, respiratoryRate: 18, oxygenSaturation: 99, temperature: 37.9}
 
+topics:
+  first-site:
+    name: Where the pain began
+    examples: [Where did the pain start?, Where was the pain at first?, Has the pain always been in the same place?, Did it begin somewhere else?]
+  journey:
+    name: Pain on the journey in
+    examples: [Did the bumps in the road hurt?, Was it painful going over speed bumps?, How was the car journey here?]
+
 symptoms:
   abdominal-pain:
     answer: Yeah, my stomach really hurts. It won't let up. | It's my stomach. It's bad.
@@ -77,7 +85,7 @@ answers:
   sick-contacts: Nobody else is ill. My girlfriend's eaten all the same things. | No one else has it.
   exercise-tolerance: Normally I can run for miles. Today I'm shuffling. | I'm fit, usually.
   medical-history: Nothing. I'm never ill. | No conditions.
-  surgery: No operations, ever. | Never had surgery.
+  surgery: No operations, ever. Never had an anaesthetic. | Never had surgery.
   previous-care: I saw the GP at twelve. She pressed on it and sent me here. | Just the GP today.
   medication: I'm not on any medicines. | Nothing regular.
   supplements: Only the paracetamol this morning. | Just paracetamol.
@@ -94,12 +102,14 @@ answers:
   immunisation: I've had all my jabs. | Up to date.
   sexual-history: Only my girlfriend, for two years. | Just her.
   driving: I drive a van. She drove today. | Yeah, but not today.
+  first-site: It began round my belly button. Overnight it shifted down on the right. | Belly button first, then down on the right.
+  journey: The speed bumps were agony. Every one. | Each bump in the road was agony.
 
 findings:
   right-low:
     label: Pain in the right iliac fossa
     weight: 2
-    topics: [abdominal-pain.site, abdominal-pain.radiation, abdominal-pain.progression]
+    topics: [abdominal-pain.site, abdominal-pain.radiation, abdominal-pain.progression, first-site]
     tells: [down on the right]
     why: Well-localised pain here means that the peritoneum over the appendix is inflamed.
     question: Where exactly is the pain?
@@ -108,16 +118,16 @@ findings:
   migration:
     label: Pain began centrally and then moved
     weight: 3
-    topics: [abdominal-pain.radiation, abdominal-pain.progression]
+    topics: [abdominal-pain.radiation, abdominal-pain.progression, first-site]
     tells: [belly button]
     why: Midgut visceral pain giving way to local somatic pain is the most useful symptom of appendicitis.
     question: Has the pain moved or spread anywhere?
     nudge: Ask whether it has always been in the same place.
     direction: The course of a pain over time can say more than its present position.
   jarring:
-    label: Worse with movement and coughing
+    label: Much worse when jarred or moved
     weight: 2
-    topics: [abdominal-pain.aggravating, abdominal-pain.pleuritic, abdominal-pain.positional, abdominal-pain.exertional]
+    topics: [abdominal-pain.aggravating, abdominal-pain.pleuritic, abdominal-pain.positional, abdominal-pain.exertional, journey]
     tells: [agony]
     why: Pain on jolting is peritonism. People with colic move about instead.
     question: Does anything make the pain worse?
@@ -151,7 +161,7 @@ findings:
     nudge: Ask about his temperature at home.
     direction: Signs of inflammation narrow the list.
   no-urinary:
-    label: No urinary symptoms
+    label: No pain on passing urine
     weight: 1
     topics: [urinary, dysuria]
     tells: [stinging]
@@ -218,7 +228,7 @@ tests:
   colonoscopy:
     inappropriate: It risks perforation in an acute abdomen.
     report: Not performed, because he has peritonism.
-reasonableTests: [amylase, lipase, group-and-save, blood-cultures, urine-culture, chest-xray]
+reasonableTests: [amylase, lipase, group-and-save, blood-cultures, urine-culture, chest-xray, ultrasound-scrotum, ultrasound-renal, stool-culture]
 
 diagnosis:
   title: Acute appendicitis

@@ -88,7 +88,7 @@ answers:
   pregnancy: Pregnant? No, Raj had the snip years ago. | I'm not pregnant.
   contraception: My husband's had a vasectomy. I'm not on the pill or HRT. | He's had the snip.
   obstetric-history: I've had three babies, all normal births. | Three children.
-  medical-history: I've nothing wrong with me as a rule, touch wood. | No conditions.
+  medical-history: I've nothing wrong with me as a rule, touch wood. Nobody's ever told me I have stones or an ulcer. | No conditions that I know of.
   surgery: I had my tonsils out at seven. Nothing on my tummy. | Only tonsils.
   sore-throat: No, my throat's fine. | No sore throat.
   admissions: I've only been in for my tonsils and my babies. | Nothing since the children.
@@ -109,6 +109,8 @@ answers:
   immunisation: I've had all my jabs. | Up to date.
   sexual-history: There's only Raj, twenty-six years now. | Just my husband.
   driving: I drive for work, every day. | Yes, I drive.
+  joint-pain: My joints are all right, but this pain goes round to my right shoulder blade. | Only the shoulder blade, not the joints.
+  eating-behaviour: I'm watching what I eat for the wedding, but I don't binge or make myself sick. | It's only ordinary slimming, love.
 
 findings:
   upper-right:
@@ -123,7 +125,7 @@ findings:
   scapula:
     label: Radiates to the right scapula
     weight: 1
-    topics: [abdominal-pain.radiation, back-pain]
+    topics: [abdominal-pain.radiation, back-pain, joint-pain]
     tells: [shoulder blade]
     why: Biliary pain is referred to the tip of the right scapula.
     question: Does the pain spread anywhere?
@@ -155,7 +157,7 @@ findings:
     why: These were biliary colic, and show that she has stones.
     question: Have you had this pain before?
     nudge: Ask whether this pain is entirely new to her.
-    direction: Today's illness may be a complication of something older.
+    direction: A first attack and a recurring one have different causes.
   feverish:
     label: Fever without rigors
     weight: 2
@@ -166,7 +168,7 @@ findings:
     nudge: Ask about her temperature and any shivering.
     direction: Inflammation changes both the diagnosis and the treatment.
   not-yellow:
-    label: No sign of biliary obstruction
+    label: No colour change to suggest jaundice
     weight: 1
     topics: [jaundice, urine-appearance, stool-appearance]
     tells: [gone yellow, straw colour, ordinary brown]
@@ -182,7 +184,7 @@ findings:
     why: Rapid weight loss promotes cholesterol stones.
     question: Has your weight changed recently?
     nudge: Ask about her weight over recent months.
-    direction: A recent change may explain why this has happened now.
+    direction: A change in either direction can be a cause or a warning.
 
 examination:
   abdominal:
@@ -198,13 +200,13 @@ examination:
   hydration:
     finding: Lips a little dry. Warm hands, with capillary refill under 2 seconds.
 
-values: {white-cells: 15.2, crp: 124, bilirubin: 18, alt: 42, alp: 126, amylase: 64, lactate: 1.4}
+values: {white-cells: 15.2, crp: 124, bilirubin: 18, alt: 32, alp: 126, amylase: 64, lactate: 1.4}
 
 tests:
   ultrasound-abdomen:
     essential: It shows the stones, the inflamed wall and the width of the duct.
     nudge: Choose the imaging that suits the upper abdomen best and uses no radiation.
-    report: A distended gallbladder with several shadowing stones, one fixed in the neck. The wall is 6 mm thick with a rim of fluid, and is tender under the probe. The common duct is 4 mm.
+    report: A distended gallbladder with several shadowing stones. The wall is 6 mm thick with a rim of fluid, and is tender under the probe. The common duct is 4 mm.
     picture: {gallstones: true, thickGallbladder: true}
   lft:
     essential: A cholestatic pattern would suggest a duct stone.
@@ -229,7 +231,7 @@ tests:
   laparoscopy:
     reasonable: It is the route to definitive treatment, once imaging is done.
     report: A tense, red gallbladder wrapped in omentum.
-reasonableTests: [blood-cultures, group-and-save, chest-xray, troponin, ggt, lipase]
+reasonableTests: [blood-cultures, group-and-save, chest-xray, troponin, ggt, lipase, abg, serum-hcg, urine-culture, abdominal-xray]
 
 diagnosis:
   title: Acute cholecystitis

@@ -11,6 +11,11 @@ setting: Surgical assessment unit, 11:45
 briefing: Referred by his GP with abdominal pain that has not settled. He has brought a book, and lowers himself onto the couch with some care.
 vitals: {heartRate: 98, bloodPressure: 134/80, respiratoryRate: 17, oxygenSaturation: 97, temperature: 38.3}
 
+topics:
+  air-in-urine:
+    name: Air in the urine
+    examples: [Any air in your urine?, Do you pass bubbles when you wee?, Is there any debris or stool in your urine?]
+
 symptoms:
   abdominal-pain:
     answer: Yes, my tummy is really quite sore. | I have a sore tummy, yes.
@@ -105,6 +110,7 @@ answers:
   immunisation: My vaccinations are up to date. | I've had them all.
   sexual-history: Only my husband, for twenty-five years. | Just Gareth.
   driving: I drive, though Gareth brought me. | Yes, I drive.
+  air-in-urine: No, there are no bubbles or bits in my urine. | No bubbles, I'm glad to say.
 
 findings:
   left-low:
@@ -151,7 +157,7 @@ findings:
     why: He has known diverticulosis.
     question: Do you have any medical conditions?
     nudge: Ask about past conditions and investigations.
-    direction: Something once dismissed as incidental may matter today.
+    direction: Earlier diagnoses and test results can shorten today's list.
   low-fibre:
     label: A diet low in fibre
     weight: 1
@@ -162,18 +168,18 @@ findings:
     nudge: Find out what he usually eats.
     direction: It bears on both the cause and your advice.
   no-alarm:
-    label: No bleeding or weight loss
+    label: No rectal bleeding
     weight: 1
-    topics: [blood-in-stool, weight-change]
-    tells: [seen no blood, budged]
-    why: Either would raise the chance of cancer or colitis.
+    topics: [blood-in-stool]
+    tells: [seen no blood]
+    why: Bleeding would raise the chance of cancer or colitis.
     question: Have you seen any blood in your stools?
-    nudge: Screen for the alarm symptoms of bowel disease.
+    nudge: Ask about bleeding from the bowel.
     direction: At his age a tumour can present in the same way.
   no-fistula:
-    label: No urinary symptoms or air in the urine
+    label: No air or debris in the urine
     weight: 1
-    topics: [urinary, urine-appearance]
+    topics: [urinary, urine-appearance, air-in-urine]
     tells: [bubbles]
     why: Air or debris in the urine would mean a fistula to the bladder.
     question: Have you had any problems with your waterworks?
@@ -225,7 +231,7 @@ tests:
   ct-colonography:
     inappropriate: It requires inflation of the colon, which is unsafe now.
     report: Not performed, because of local peritonism.
-reasonableTests: [blood-cultures, urine-culture, amylase, lipase, group-and-save, chest-xray, stool-culture, ultrasound-aorta]
+reasonableTests: [blood-cultures, urine-culture, amylase, lipase, group-and-save, chest-xray, stool-culture, ultrasound-aorta, abdominal-xray, c-difficile-test, fit, faecal-calprotectin]
 
 diagnosis:
   title: Acute diverticulitis
@@ -241,7 +247,7 @@ diagnosis:
 rivals:
   - title: Colorectal cancer
     for: {finding.bowels: Altered bowels at 63}
-    against: {finding.no-alarm: No bleeding or weight loss, test.fbc: No anaemia}
+    against: {finding.no-alarm: No bleeding, answer.weight-change: Steady weight, test.fbc: No anaemia}
   - title: Ureteric stone
     for: {finding.left-low: One-sided pain}
     against: {finding.constant: Not colicky, test.urinalysis: No haematuria}
@@ -286,6 +292,11 @@ management:
       penalty: 2
       why: He has no perforation, and would risk a needless stoma.
       wordings: [emergency laparotomy, emergency colectomy, immediate surgery]
+    acute-scope:
+      label: Endoscopy during the attack
+      penalty: 2
+      why: Inflating an acutely inflamed colon may perforate it.
+      wordings: [emergency colonoscopy, emergency sigmoidoscopy]
   modelPlan: He is febrile, so give co-amoxiclav, by mouth once improving, for five days. Regular paracetamol. Clear fluids, then diet as tolerated. Observe overnight and reassess, with repeat CT if he worsens. Consider colonoscopy six to eight weeks after recovery. In the long term advise a high fibre diet, exercise and weight loss.
 
 hints:

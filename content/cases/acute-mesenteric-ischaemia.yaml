@@ -34,14 +34,14 @@ symptoms:
     answer: I was sick twice, straight after it started. | Twice, at the beginning.
     onset: Minutes after the pain. | About a quarter to nine.
   diarrhoea:
-    answer: I had to rush to the toilet just after the pain began. Everything emptied out, twice. Nothing since. | It all emptied out, right at the start.
+    answer: I had to rush to the toilet just after the pain began. Everything emptied out. Once more at ten, and nothing since. | It all emptied out, right at the start.
     onset: Within ten minutes of the pain. | Just after it began.
     character: Loose. Not watery. | Soft and loose.
   bowel-habit:
     answer: My bowels emptied out in a rush, just after the pain came. They were regular before. | They emptied out this morning.
     onset: Only this morning. | Today.
   blood-in-stool:
-    answer: There was a little dark red in the pan, the second time. | A bit of dark red.
+    answer: There was a little dark red in the pan, when I last went. | A bit of dark red.
     onset: About ten o'clock. | Mid-morning.
   stool-appearance:
     answer: It was loose and brown, with a little dark red at the end. | Loose, with some dark red.
@@ -168,7 +168,7 @@ findings:
     why: She has been unprotected for long enough to form an atrial thrombus.
     question: Have any of your medicines changed recently?
     nudge: Go through what she is prescribed and what she really takes.
-    direction: A recent change may explain why this happened today.
+    direction: Medicines that are started or missed can both cause an emergency.
   earlier-embolus:
     label: Previous transient ischaemic attack
     weight: 1
@@ -176,7 +176,7 @@ findings:
     tells: [mini-stroke]
     why: One embolic event makes another much more likely.
     question: Have you ever had a blood clot?
-    nudge: Ask what has put her in hospital before.
+    nudge: Ask about earlier hospital stays, and any trouble with her circulation.
     direction: Illnesses tend to repeat their mechanism in new places.
   no-contacts:
     label: No ill contacts
@@ -207,8 +207,10 @@ examination:
     finding: Deep, rapid breathing. The chest is clear.
   mental-state:
     finding: Terrified and distracted by pain, but coherent and able to make decisions.
+  gait:
+    finding: She is in too much pain to stand. Finger-nose testing is accurate.
 
-values: {white-cells: 19.4, haemoglobin: 149, crp: 18, lactate: 4.8, bicarbonate: 17, pco2: 3.9, amylase: 168, urea: 8.4, creatinine: 92, potassium: 4.7, phosphate: 1.6, glucose: 8.6, d-dimer: 3400, ldh: 390, nt-probnp: 1100, troponin: 16, faecal-haemoglobin: 200}
+values: {white-cells: 19.4, haemoglobin: 149, crp: 18, lactate: 4.8, bicarbonate: 15, pco2: 4.0, amylase: 168, lipase: 92, urea: 8.4, creatinine: 92, potassium: 4.7, phosphate: 1.6, glucose: 8.6, d-dimer: 3400, ldh: 390, nt-probnp: 1100, troponin: 16, faecal-haemoglobin: 200}
 
 tests:
   ct-mesenteric-angiogram:
@@ -253,7 +255,7 @@ tests:
   colonoscopy:
     inappropriate: It cannot reach the affected bowel and wastes the hours that matter.
     report: Not performed, because she is too unwell.
-reasonableTests: [amylase, lipase, troponin, chest-xray, blood-cultures, abg, crossmatch, ultrasound-aorta, fast-scan, d-dimer, ldh]
+reasonableTests: [amylase, lipase, troponin, chest-xray, blood-cultures, abg, crossmatch, ultrasound-aorta, fast-scan, d-dimer, ldh, bnp, fibrinogen, stool-culture]
 
 diagnosis:
   title: Acute mesenteric ischaemia

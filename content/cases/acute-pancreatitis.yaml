@@ -11,6 +11,11 @@ setting: Emergency department, 13:10
 briefing: Came by taxi with abdominal pain that began in the night. He is grey and sweaty, and answers in short bursts.
 vitals: {heartRate: 114, bloodPressure: 112/70, respiratoryRate: 22, oxygenSaturation: 95, temperature: 37.7}
 
+topics:
+  withdrawal:
+    name: Going without a drink
+    examples: [Have you ever had withdrawal symptoms?, What happens if you go without a drink?, Do you get the shakes when you stop drinking?]
+
 symptoms:
   abdominal-pain:
     answer: My stomach. Worst pain I've ever had. | It's my stomach. It's unbearable.
@@ -66,6 +71,9 @@ symptoms:
   colour-change:
     answer: The taxi driver said I looked grey. | Grey, I'm told.
     onset: Today. | This morning.
+  dizziness:
+    answer: Light-headed when I stand. | A bit faint, upright.
+    onset: This morning. | Last few hours.
 
 answers:
   complaint: My stomach. It's really bad. Please do something. | Terrible stomach pain.
@@ -114,6 +122,7 @@ answers:
   immunisation: Had the usual jabs. Mumps as a kid. | Up to date, I think.
   sexual-history: No partner since the divorce. | Nobody.
   driving: I drive for work. Not today. | Yes, usually.
+  withdrawal: My hands shake some mornings, until I've had a drink. Never had a fit. | Shaky mornings, nothing worse.
 
 findings:
   epigastric:
@@ -153,23 +162,23 @@ findings:
     nudge: Ask about sickness, and how much.
     direction: You need to estimate what he has lost.
   drinking:
-    label: Heavy daily drinking with a recent binge
+    label: Heavy drinking, with a recent binge
     weight: 3
     topics: [alcohol, abdominal-pain.trigger]
     tells: [whisky]
     why: Alcohol and gallstones cause most attacks, and he is also at risk of withdrawal.
     question: How much alcohol do you drink?
     nudge: Take a proper history of his drinking, with amounts.
-    direction: His habits may be both the cause and a second problem on the ward.
+    direction: Habits bear on both the cause of a pain and his care in hospital.
   shakes:
     label: Morning tremor
     weight: 1
-    topics: [tremor]
+    topics: [tremor, withdrawal]
     tells: [hands shake]
     why: It shows physical dependence, so withdrawal must be anticipated.
     question: Do you ever get a tremor?
     nudge: Ask how steady his hands are on an ordinary day.
-    direction: It predicts a complication of simply being in hospital.
+    direction: The answer can change what you prescribe on admission.
   no-stones:
     label: No known gallstones
     weight: 1
@@ -209,7 +218,7 @@ examination:
   limb-neurology:
     finding: A fine tremor of the outstretched hands. Tone, power, reflexes and sensation normal.
 
-values: {amylase: 1240, lipase: 1860, white-cells: 16.4, haemoglobin: 168, mcv: 102, crp: 72, urea: 9.6, creatinine: 112, potassium: 3.6, adjusted-calcium: 2.12, magnesium: 0.66, glucose: 9.1, alt: 54, ast: 96, ggt: 248, bilirubin: 19, albumin: 37, lactate: 2.4, ldh: 340, triglycerides: 2.9, d-dimer: 1100}
+values: {amylase: 1240, lipase: 1860, white-cells: 16.4, haemoglobin: 168, mcv: 102, crp: 72, urea: 9.6, creatinine: 112, potassium: 3.6, adjusted-calcium: 2.12, magnesium: 0.66, glucose: 9.1, alt: 54, ast: 96, ggt: 248, bilirubin: 19, albumin: 37, lactate: 2.4, ldh: 340, triglycerides: 2.9, d-dimer: 1100, pco2: 4.8, bicarbonate: 22}
 
 tests:
   lipase:
@@ -248,7 +257,15 @@ tests:
     report: Lying 112/70, standing 92/62.
   ercp:
     inappropriate: There is no cholangitis or obstruction, and it could worsen the attack.
-reasonableTests: [amylase, abg, ldh, lipids, troponin, ggt, ast, group-and-save, blood-cultures, ethanol-level, ultrasound-aorta]
+  ct-chest:
+    inappropriate: A plain film shows all that is needed in the chest.
+    report: A small left pleural effusion. The lungs are clear.
+    picture: {effusion: {side: left, size: small}}
+  ctpa:
+    inappropriate: The abdominal illness explains his breathing, and contrast would strain his kidneys.
+    report: No embolus. A small left pleural effusion.
+    picture: {effusion: {side: left, size: small}}
+reasonableTests: [amylase, abg, ldh, lipids, troponin, ggt, ast, group-and-save, blood-cultures, ethanol-level, ultrasound-aorta, abdominal-xray, fast-scan, b12-folate]
 
 diagnosis:
   title: Acute pancreatitis
@@ -325,7 +342,7 @@ hints:
       text: The source seems to lie behind the stomach. Think what commonly injures the structures there, and ask about his habits.
     - needs: [finding.to-back, finding.drinking]
       leadsTo: test.lipase
-      text: A deep pain after a binge suggests a gland that leaks its enzymes into the blood when it is injured.
+      text: A deep pain after a binge shortens the list. One blood test would confirm or dismiss the leading cause.
   historyDone: The pain is high, deep and eased by taking the weight off the back of the abdomen. Link that to his weekend.
   examinationDone: He is dry and very tender, yet not rigid. Fluid is going somewhere, and some has reached his chest.
   investigationsDone: One value is many times normal and names the organ. The others tell you about the cause and the severity.

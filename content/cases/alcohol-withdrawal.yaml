@@ -28,7 +28,7 @@ symptoms:
   tremor:
     answer: My hands are shaking. They do most mornings, as it happens, but it's normally gone by eleven. | They shake most mornings, though never this badly.
     onset: This badly, since this morning. A little, for about a year. | A year, and far worse today.
-    relieving: If you must know, a glass of wine steadies them. | The first glass of wine.
+    relieving: If you must know, wine steadies them. I have two bottles a day, and I've had none for two days. | The first glass of wine.
     site: Both hands. | Both.
   sweating:
     answer: I'm drenched. They've changed the sheets twice. | I'm soaking the sheets.
@@ -138,6 +138,7 @@ answers:
   immunisation: My vaccinations are up to date. | All done.
   sexual-history: There's been no one since my husband. | Nobody.
   driving: I drive most days, in the mornings. | Yes, I drive.
+  leg-swelling: Only the broken ankle is swollen, under its plaster. The other leg is normal. | Just the ankle I broke.
 
 findings:
   intake:
@@ -157,7 +158,7 @@ findings:
     why: A tremor each morning is a daily, minor withdrawal, and shows dependence.
     question: Have your hands been shaking?
     nudge: Ask about her hands, at home as well as here.
-    direction: Tonight may be a larger version of something familiar.
+    direction: A physical symptom, and its history, can explain a change in behaviour.
   sweats:
     label: Drenching sweats
     weight: 1
@@ -168,7 +169,7 @@ findings:
     nudge: Ask about physical symptoms that go with that pulse, such as perspiration.
     direction: Restlessness can begin in the body rather than the mind.
   misperceptions:
-    label: Sees or feels things crawling, with insight
+    label: Sees or feels insects that are not there
     weight: 2
     topics: [psychosis, itch]
     tells: [insects]
@@ -193,7 +194,7 @@ findings:
     why: The symptoms recur whenever her supply is interrupted.
     question: Have you felt like this before?
     nudge: Ask whether she has ever felt this way, and where.
-    direction: Two occasions may have one thing in common.
+    direction: An earlier episode, if there was one, gives you something to compare.
   poor-diet:
     label: Eats very little
     weight: 1
@@ -278,7 +279,7 @@ tests:
     report: AUDIT score 29.
   delirium-screen:
     reasonable: It checks for delirium.
-    report: 4AT score 0. She is agitated but attentive and oriented.
+    report: 4AT score 4, all of it for the acute change in behaviour and perception. She is oriented and attentive.
   gad-7:
     inappropriate: An anxiety score would mislabel a physical emergency.
     report: GAD-7 score 9.
@@ -297,7 +298,7 @@ tests:
     inappropriate: She is not breathless or hypoxic, and the tachycardia has a better explanation.
   lumbar-puncture:
     inappropriate: She is oriented, with no meningism.
-reasonableTests: [ggt, ast, b12-folate, ethanol-level, urine-drug-screen, chest-xray, blood-cultures, urine-culture, ct-head, ammonia, creatine-kinase, troponin, bladder-scan, cognitive-test]
+reasonableTests: [ggt, ast, b12-folate, ethanol-level, urine-drug-screen, chest-xray, blood-cultures, urine-culture, ct-head, ammonia, creatine-kinase, troponin, bladder-scan, cognitive-test, abg, phq-9]
 
 diagnosis:
   title: Alcohol withdrawal

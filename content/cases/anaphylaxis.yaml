@@ -79,6 +79,9 @@ symptoms:
   colour-change:
     answer: My friend said I went bright red. | Flushed.
     onset: At the start. | Twenty minutes ago.
+  red-eye:
+    answer: My eyes are streaming. And itchy. | Red and watery.
+    onset: Since this began. | Twenty minutes.
 
 answers:
   complaint: I can't breathe properly. Help me. | It's my breathing. Please.
@@ -87,8 +90,8 @@ answers:
   concerns: Am I going to die? | That I'll die.
   expectations: Do something. Now. Please. | Help me breathe.
   impact: I can't even stand. | I can't do anything.
-  recent-food: A korma. Half an hour ago. The waiter said it had cashews. | Curry, with cashews.
-  allergies: No medicines. Nothing's been tested. But my mouth tingled after pesto once. | Nothing proven. Just that pesto.
+  recent-food: A korma. I was eating it when this started. The waiter said it had cashews. | Curry, with cashews.
+  allergies: No medicines. Never tested, and I've no pen. But my mouth tingled after pesto once. | Nothing proven. Just that pesto.
   fainting: I haven't blacked out. Nearly. | Not quite.
   exercise-tolerance: I couldn't walk in. I run, normally. | Nowhere, right now.
   orthopnoea: I can lie back a bit. Not normally a problem. | Usually fine flat.
@@ -147,7 +150,7 @@ findings:
     why: Tree nuts are among the commonest causes of fatal food reactions.
     question: What were you doing when it started?
     nudge: Ask what she was doing in the moments before.
-    direction: Something may have just entered her body.
+    direction: When an illness is this sudden, the circumstances often give the cause.
   swelling:
     label: Swollen lips and tongue
     weight: 3
@@ -201,7 +204,7 @@ findings:
     why: Pesto often contains cashew, so she was already sensitised.
     question: Do you have any allergies?
     nudge: Ask whether anything has ever disagreed with her.
-    direction: A small earlier warning may have gone unheeded.
+    direction: You need to know before you give her any drug.
 
 examination:
   respiratory:
@@ -230,6 +233,8 @@ examination:
     finding: Puffy lids and watery, pink conjunctivae. Pupils normal.
   mental-state:
     finding: Very frightened, with a sense of doom. Coherent.
+  cranial-nerves:
+    finding: Pupils equal and reactive. Eye movements and face symmetrical. The tongue and uvula are swollen, and her voice is hoarse.
 
 values: {tryptase: 38, lactate: 3.1, pco2: 4.3, peak-flow: 42, fev1: 45, fvc: 75, haemoglobin: 152}
 
@@ -317,6 +322,11 @@ management:
       penalty: 3
       why: One depresses her breathing, and the other blocks the drug that will save her.
       wordings: [diazepam, lorazepam, propranolol, beta blocker]
+    intravenous:
+      label: Giving adrenaline as an intravenous bolus
+      penalty: 3
+      why: In a patient with a pulse it can cause a fatal arrhythmia. The first doses go into the thigh.
+      wordings: [IV adrenaline bolus, IV adrenaline push]
   modelPlan: Call for help, including an anaesthetist. Give IM adrenaline 500 micrograms into the outer thigh now, and a second dose after five minutes if needed. Keep her semi-recumbent with legs raised. Give high-flow oxygen and a 1 litre fluid bolus. Add nebulised salbutamol. Take timed tryptase samples and observe for at least 12 hours. Before she leaves, supply two auto-injectors with training, advise her to avoid nuts and refer to the allergy clinic.
 
 hints:

@@ -11,6 +11,14 @@ setting: GP surgery, 08:40
 briefing: Newly registered, and asking whether he could have some more physiotherapy for his back. He looks fit, and says that he would rather stand.
 vitals: {heartRate: 68, bloodPressure: 120/74, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.8}
 
+topics:
+  heel-pain:
+    name: Heel and tendon pain
+    examples: [Any heel pain?, Do your heels hurt?, Any trouble with your Achilles tendons?, Any pain in the soles of your feet?]
+  uveitis:
+    name: Past inflammation of the eye
+    examples: [Have you had uveitis?, Have you ever had iritis?, Have you ever had an inflamed eye?]
+
 symptoms:
   back-pain:
     answer: Yes, my back aches most days. I've more or less got used to it. | It's a nagging backache.
@@ -101,13 +109,15 @@ answers:
   immunisation: I've had all the routine vaccines. | Up to date.
   sexual-history: I've had one partner for five years. | Just my girlfriend.
   driving: I drive, with plenty of stops. | Yes, I drive.
+  heel-pain: The back of my right heel has been sore for about four months, where the tendon joins. | Yes, my right heel.
+  uveitis: My left eye was red and painful last year, and I needed steroid drops. Iritis, I think they called it. | Once, last year, and it cleared with drops.
 
 findings:
   young-chronic:
-    label: Three years of pain from his mid-twenties
+    label: Three years of back pain
     weight: 1
-    topics: [back-pain.onset]
-    tells: [twenty-four]
+    topics: [back-pain.onset, back-pain.previous-episodes]
+    tells: [twenty-four, three years]
     why: Back pain that starts before 45 and lasts over three months should be screened for inflammation.
     question: When did the back pain start?
     nudge: Establish how long this has really been going on.
@@ -129,7 +139,7 @@ findings:
     why: This is the reverse of mechanical pain.
     question: What makes the pain better?
     nudge: Compare how his back responds to rest and to exercise.
-    direction: It tests the postural explanation that he has been given.
+    direction: The answer divides back pain into two broad kinds.
   night:
     label: Wakes in the second half of the night
     weight: 2
@@ -151,7 +161,7 @@ findings:
   eye:
     label: A painful red eye last year
     weight: 2
-    topics: [red-eye, eye-pain, medical-history]
+    topics: [red-eye, eye-pain, medical-history, uveitis]
     tells: [drops]
     why: Anterior uveitis is the commonest feature outside the skeleton.
     question: Have you ever had a red or painful eye?
@@ -160,7 +170,7 @@ findings:
   heel:
     label: Pain at the Achilles insertion
     weight: 1
-    topics: [joint-pain]
+    topics: [joint-pain, heel-pain]
     tells: [heel]
     why: Enthesitis is the basic lesion of spondyloarthritis.
     question: Do you have pain in any other joints?
@@ -183,7 +193,7 @@ findings:
     why: The disease is strongly heritable, largely through HLA-B27.
     question: Does anything run in your family?
     nudge: Ask about his parents' health.
-    direction: A relative may show you the future of an untreated illness.
+    direction: Some causes of back pain are inherited.
 
 examination:
   spine:
@@ -219,20 +229,20 @@ tests:
     report: Marrow oedema at several vertebral corners and around both sacroiliac joints. No disc prolapse or compression.
   spine-xray:
     reasonable: It looks for new bone.
-    report: Squared vertebral bodies, with thin vertical spurs of bone at the edges of the upper lumbar discs.
-    picture: {syndesmophytes: true}
+    report: Slight squaring of the upper lumbar vertebral bodies, with dense corners. No fracture or bridging bone.
+    picture: none
   ultrasound-joint:
     reasonable: It can confirm enthesitis.
     report: The right Achilles insertion is thickened, with increased Doppler flow.
   bone-scan:
     inappropriate: It is insensitive here and carries a large dose of radiation.
     report: Mildly increased uptake at both sacroiliac joints.
-reasonableTests: [rheumatoid-factor, anti-ccp, vitamin-d, faecal-calprotectin]
+reasonableTests: [rheumatoid-factor, anti-ccp, vitamin-d, faecal-calprotectin, ana, urate, sti-screen]
 
 diagnosis:
   title: Ankylosing spondylitis
   code: M45
-  synonyms: [AS, ank spond, axial spondyloarthritis, axial SpA, axSpA, axial spondyloarthropathy, radiographic axial spondyloarthritis, Bechterew's disease]
+  synonyms: [AS, ank spond, axial spondyloarthritis, axial SpA, axSpA, axial spondyloarthropathy, radiographic axial spondyloarthritis, Bechterew's disease, spondyloarthritis, spondyloarthropathy]
   giveaways: [ankylosing, bamboo]
   for:
     finding.morning: Prolonged morning stiffness

@@ -11,6 +11,20 @@ setting: Older people's day unit, 11:00
 briefing: Referred urgently by his GP after a blackout six days ago. He has come in a jacket and tie, feels perfectly well today and has already made friends with the receptionist.
 vitals: {heartRate: 72, bloodPressure: 118/88, respiratoryRate: 16, oxygenSaturation: 96, temperature: 36.5}
 
+topics:
+  witness:
+    name: What a witness saw
+    examples: [Did anyone see what happened?, Were there any witnesses?, Did anyone see you faint?, Did anybody see you collapse?, What did the passer-by see?, Was anyone with you at the time?]
+  warning:
+    name: Warning before the blackout
+    examples: [Did you get any warning?, Were there any warning signs?, Any warning before you fainted?, Did you have any warning before the blackout?, How did you feel just before?, Did you know you were going to pass out?]
+  recovery:
+    name: Recovery from the blackout
+    examples: [How did you feel afterwards?, How quickly did you recover?, What happened when you came round?, How long did it take to get back to normal?]
+  time-out:
+    name: Time unconscious
+    examples: [How long were you out for?, How long were you unconscious?, How long did you black out for?]
+
 symptoms:
   fainting:
     answer: I passed out, yes, flat on the ground, for the first time in my life. | Out cold, I was, just the once.
@@ -97,6 +111,10 @@ answers:
   travel: We've not been abroad for three years. | No trips lately.
   immunisation: I've had my flu, covid and pneumonia jabs. | All my jabs are done.
   sexual-history: There's only ever been Irene, and we're more for crosswords now. | Just my wife.
+  witness: A lady with a pram saw the whole thing. She said I crumpled and lay still, with no jerking. | The lady who helped me said I lay still.
+  warning: I had about five seconds of feeling swimmy, and no other warning. | Only a few swimmy seconds beforehand.
+  recovery: I came round on the pavement and was chatting away in a minute or two. | I was myself again almost at once.
+  time-out: I was out for about half a minute, I'm told. | Thirty seconds or so on the ground.
 
 findings:
   on-effort:
@@ -127,14 +145,14 @@ findings:
     nudge: Compare his breathing and walking now with a year ago.
     direction: People adapt to a slow change and forget to report it.
   old-murmur:
-    label: A murmur that was never investigated
+    label: A doctor once heard a murmur
     weight: 2
     topics: [heart-history, medical-history, previous-care]
     tells: [murmur]
     why: A calcifying valve is audible for years before it causes symptoms.
     question: Have you ever had any heart problems?
     nudge: Ask what doctors have told him in the past.
-    direction: An old loose end may matter now.
+    direction: An earlier examination or test may bear on this one.
   no-palpitations:
     label: No palpitations
     weight: 1
@@ -147,7 +165,7 @@ findings:
   lay-still:
     label: No convulsive movements
     weight: 1
-    topics: [seizure, fainting.character]
+    topics: [seizure, fainting.character, witness]
     tells: [no jerking, lay still]
     why: A brief, limp collapse is syncope rather than a seizure.
     question: Did anyone see you shake or have a fit?
@@ -156,7 +174,7 @@ findings:
   clear-afterwards:
     label: Recovered at once
     weight: 1
-    topics: [confusion, fainting.relieving]
+    topics: [confusion, fainting.relieving, recovery]
     tells: [wasn't muddled, chatting away]
     why: Prompt recovery shows that the brain was only briefly short of blood.
     question: Were you confused when you came round?
@@ -174,6 +192,8 @@ examination:
     nudge: Listen to his lung bases.
   neck:
     finding: The carotid upstroke is delayed, and a harsh systolic noise is heard equally on both sides. Thyroid normal.
+  eyes:
+    finding: Lens implants in both eyes. Acuity, pupils, discs and retinas normal.
 
 values: {nt-probnp: 1480, troponin: 13, haemoglobin: 136, creatinine: 92, total-cholesterol: 4.1}
 
@@ -212,7 +232,7 @@ tests:
     report: Stopped at two minutes for chest tightness, faintness and a 25 mmHg fall in systolic pressure.
   ct-head:
     inappropriate: He had no head injury and has no neurological sign.
-reasonableTests: [bnp, troponin, ambulatory-ecg, lipids]
+reasonableTests: [bnp, troponin, ambulatory-ecg, lipids, d-dimer, carotid-doppler, ambulatory-bp]
 
 diagnosis:
   title: Aortic stenosis

@@ -11,6 +11,11 @@ setting: Urgent treatment centre, 08:15
 briefing: Walked in as the doors opened, short of breath. He is speaking in full sentences, rather quickly, and keeps glancing at the oxygen probe on his finger.
 vitals: {heartRate: 98, bloodPressure: 126/76, respiratoryRate: 22, oxygenSaturation: 96, temperature: 36.8}
 
+topics:
+  between-spells:
+    name: Breathing between spells
+    examples: [Are you well in between?, How is your breathing between episodes?, Do you get back to normal between attacks?]
+
 symptoms:
   breathlessness:
     answer: Yes, I can't get my breath properly. It's really scaring me. | I feel like I can't get enough air.
@@ -65,9 +70,9 @@ answers:
   orthopnoea: I can lie flat, on one pillow. | One pillow.
   exercise-tolerance: On a good day I can walk for miles. Today the stairs were hard. | Unlimited, on good days.
   fever: No, I've not had a temperature. | No temperature.
-  facial-swelling: No, my lips and tongue aren't swollen. | Nothing's swollen.
+  facial-swelling: No, my lips and tongue aren't swollen, and I've no hives. | Nothing's swollen.
   swallowing: I can swallow fine, and my throat doesn't feel tight. | My throat's clear.
-  rash: No, I've no rash or hives. | No rash.
+  rash: No, I've no rash or hives, and nothing's swollen. | No rash.
   calf-pain: No, my calves aren't sore or swollen. | My legs are fine.
   palpitations: My heart's a bit fast because I'm scared, but it doesn't skip. | Only from nerves.
   numbness: No, I get no tingling in my fingers or lips. | No tingling.
@@ -80,10 +85,10 @@ answers:
   admissions: I've never been in hospital. | Never.
   previous-care: I've not seen anyone. It's always gone by the time I get an appointment. | No tests so far.
   surgery: I've had no operations. | None.
-  medication: I'm not prescribed anything. | Nothing regular.
+  medication: I'm not prescribed anything. I borrowed my flatmate's blue inhaler once, and it cleared in five minutes. | Nothing regular, only that borrowed blue inhaler.
   supplements: I buy antihistamines in the summer. | Only antihistamines.
   anti-inflammatories: I've not had ibuprofen or anything like it lately, and it's never upset me. | None recently.
-  allergies: I've no allergies to medicines or food. Pollen makes me sneeze. | Only pollen.
+  allergies: I've no allergies to medicines or food. I do get hay fever, and I had eczema as a kid. | Only hay fever.
   family-history: My sister uses inhalers, and Dad can't go near cut grass. | My sister has inhalers.
   smoking: I've never smoked or vaped. | I've never smoked.
   alcohol: I have a few beers at the weekend. | About six units a week.
@@ -100,12 +105,13 @@ answers:
   immunisation: I had all my childhood jabs. | Up to date.
   sexual-history: I've just the one girlfriend. | Only her.
   driving: I drive, but I walked here. | Yes, I drive.
+  between-spells: In between spells I'm completely normal. They've been coming and going for a year. | Completely normal, until the next one.
 
 findings:
   episodic:
     label: Episodes, with normal breathing between
     weight: 3
-    topics: [breathlessness.previous-episodes]
+    topics: [breathlessness.previous-episodes, between-spells]
     tells: [completely normal]
     why: Variability is the defining feature of asthma.
     question: Has this happened before?
@@ -121,7 +127,7 @@ findings:
     nudge: Ask whether his breathing makes any noise.
     direction: A sound can place the problem in the throat or in the chest.
   nocturnal:
-    label: Worse at night and on waking
+    label: Worst in the small hours
     weight: 2
     topics: [breathlessness.timing, cough, sleep]
     tells: [small hours]
@@ -141,7 +147,7 @@ findings:
   atopic:
     label: Eczema and hay fever
     weight: 2
-    topics: [atopy, medical-history]
+    topics: [atopy, medical-history, allergies]
     tells: [hay fever]
     why: Atopy makes allergic asthma much more likely.
     question: Do you have any other medical conditions?
@@ -150,12 +156,12 @@ findings:
   reversible:
     label: Relieved by a borrowed reliever
     weight: 1
-    topics: [breathlessness.treatments-tried]
+    topics: [breathlessness.treatments-tried, medication]
     tells: [blue inhaler]
     why: Relief within minutes suggests reversible obstruction.
     question: Have you tried anything for it?
     nudge: Find out whether he has ever tried a remedy.
-    direction: He may already have run the experiment for you.
+    direction: A response to treatment is evidence too.
   no-swelling:
     label: No swelling or hives
     weight: 1

@@ -11,6 +11,26 @@ setting: Mental health assessment suite, 17:00
 briefing: Brought by her parents, who say that she has not been herself. She has agreed to see you alone, provided that it does not take long.
 vitals: {heartRate: 92, bloodPressure: 126/78, respiratoryRate: 16, oxygenSaturation: 99, temperature: 36.8}
 
+topics:
+  money:
+    name: Spending
+    examples: [Have you been spending a lot of money?, Have you bought anything expensive?, Have you got into debt?, Any spending sprees?]
+  special-powers:
+    name: Special abilities
+    examples: [Do you have any special powers?, Do you have special abilities or talents?, Do you feel you have a special mission?]
+  thought-speed:
+    name: Speed of thought
+    examples: [Are your thoughts racing?, Is your mind going faster than usual?, Do you have lots of ideas at once?]
+  risk-taking:
+    name: Taking risks
+    examples: [Have you been taking risks?, Have you done anything reckless or impulsive?, Have you done anything out of character?]
+  insight:
+    name: Her view of treatment
+    examples: [Do you think you are unwell?, Do you think you need treatment?, Would you agree to stay in hospital?]
+  past-lows:
+    name: Earlier low moods
+    examples: [Have you ever been depressed?, Have you had low periods in the past?, Have you ever had the opposite of this mood?]
+
 symptoms:
   elevated-mood:
     answer: I feel wonderful, the best I've ever felt, and apparently that's a problem now. | I'm on top of the world, and why shouldn't I be?
@@ -97,6 +117,12 @@ answers:
   driving: I drive brilliantly. I did a hundred and ten on the motorway on Sunday. | Yes, and fast.
   travel: I haven't been abroad, but I've booked New York for Friday. | Not yet.
   immunisation: I've had all my jabs. | Up to date.
+  money: I've spent nine thousand pounds on laptops, all on cards. It's not spending, it's investing. | Nine thousand, and worth every penny.
+  special-powers: I do have a gift, since you ask. I'm going to transform world education, and I've written to the Prime Minister. | It's a gift. Every school on earth will use my plan.
+  thought-speed: My thoughts are racing, ten at once, and every one's a winner. | They're going like a train.
+  risk-taking: I did a hundred and ten on the motorway on Sunday, and I've slept with two strangers this week. I call it living. | Fast driving and two strangers. It's not like me, I suppose.
+  insight: I'm not unwell, I don't need treatment and I'm certainly not staying. | There's nothing to treat, so no.
+  past-lows: I've had depression twice, at nineteen and last winter. But that was a different person. | Twice, for months each time.
 
 findings:
   little-sleep:
@@ -107,20 +133,20 @@ findings:
     why: Sleeping little without tiring is the most telling symptom of mania, and differs from insomnia.
     question: How have you been sleeping?
     nudge: Ask about her nights, and how she feels after them.
-    direction: There is a difference between being unable to sleep and not needing to.
+    direction: Sleep changes in different ways in different mental illnesses.
   fast-thoughts:
     label: Racing thoughts
     weight: 2
-    topics: [elevated-mood.character, speech, concentration]
+    topics: [elevated-mood.character, speech, concentration, thought-speed]
     tells: [thoughts are racing]
     why: This is how flight of ideas feels from the inside.
     question: How is your concentration?
     nudge: Ask what her thinking and concentration are like.
-    direction: The speed of thought is as informative as its content.
+    direction: The form of thought is as informative as its content.
   grand:
     label: Believes she has a world-changing gift
     weight: 2
-    topics: [psychosis]
+    topics: [psychosis, special-powers]
     tells: [gift]
     why: A grandiose delusion that matches her mood makes this mania rather than hypomania.
     question: Have you had any unusual beliefs or experiences?
@@ -129,16 +155,16 @@ findings:
   spending:
     label: Ruinous spending
     weight: 2
-    topics: [impact, stress]
+    topics: [impact, stress, money]
     tells: [nine thousand]
     why: Marked impairment defines mania, and debt outlasts the episode.
     question: How has this affected your work and daily life?
     nudge: Ask what effect this has had on her work and everyday life.
     direction: Consequences measure severity better than her own rating.
   vulnerable:
-    label: Uncharacteristic sexual and driving risks
+    label: Taking dangerous risks
     weight: 2
-    topics: [sexual-history, driving]
+    topics: [sexual-history, driving, risk-taking]
     tells: [strangers, motorway]
     why: Risk in mania includes exploitation, pregnancy and accidents, as well as self-harm.
     question: Have you had any new sexual partners recently?
@@ -147,7 +173,7 @@ findings:
   lows:
     label: Two earlier depressive episodes
     weight: 3
-    topics: [mental-health-history, medical-history]
+    topics: [mental-health-history, medical-history, past-lows]
     tells: [depression]
     why: The illness usually begins with depression, years before the first high.
     question: Have you had any mental health problems in the past?
@@ -161,7 +187,7 @@ findings:
     why: Antidepressants can precipitate and sustain mania.
     question: Do you take any medicines?
     nudge: Check what she is prescribed, and any change to it.
-    direction: Something may be adding fuel.
+    direction: Medicines can change behaviour, for better or worse.
   no-drugs:
     label: No stimulant use
     weight: 1
@@ -172,7 +198,7 @@ findings:
     nudge: Ask about substances.
     direction: A chemical cause must be excluded first.
   family:
-    label: An uncle takes a mood stabiliser
+    label: An uncle takes lithium
     weight: 1
     topics: [family-history]
     tells: [lithium]
@@ -208,7 +234,7 @@ tests:
     inappropriate: She is oriented, with a typical history and no neurological sign.
   lumbar-puncture:
     inappropriate: There is no fever, seizure or clouding of consciousness.
-reasonableTests: [lipids, prolactin, sti-screen, syphilis-serology, hepatitis-serology, b12-folate, ethanol-level, alcohol-audit, phq-9, cognitive-test]
+reasonableTests: [lipids, prolactin, sti-screen, syphilis-serology, hepatitis-serology, b12-folate, ethanol-level, alcohol-audit, phq-9, cognitive-test, mri-head, neuronal-antibodies]
 
 diagnosis:
   title: Bipolar disorder
@@ -279,7 +305,7 @@ hints:
   thinking:
     - needs: []
       leadsTo: finding.little-sleep
-      text: She will not report symptoms, because she is enjoying them. Ask about neutral facts, such as her hours in bed.
+      text: Someone brought by others may not see anything as a symptom. Ask about neutral facts, such as her hours in bed.
     - needs: [finding.little-sleep]
       leadsTo: finding.spending
       text: Her drive is far above normal. Find out what it has cost her, since that sets the severity.

@@ -134,7 +134,7 @@ findings:
     tells: [toilet paper]
     why: Loss of perineal sensation means that the sacral roots are compressed.
     question: Have you had any numbness around your back passage or genitals?
-    nudge: Ask about sensation, including in places he would not mention.
+    nudge: Ask about sensation, from the waist down.
     direction: Embarrassment hides the most important symptoms of back pain.
   voiding:
     label: Difficulty starting and feeling urination
@@ -153,7 +153,7 @@ findings:
     why: Overflow is a late sign, and shows that he is deteriorating.
     question: Have you lost control of your bladder or bowels?
     nudge: Ask tactfully about continence.
-    direction: It shows how far things have gone.
+    direction: Control of the bladder and bowel decides how urgent a bad back is.
   sexual:
     label: New loss of sexual function
     weight: 1
@@ -182,14 +182,23 @@ findings:
     nudge: Find out how it began.
     direction: The mechanism suggests which structure has failed.
   no-sinister:
-    label: No sign of infection or cancer
+    label: No fever
     weight: 1
-    topics: [fever, cancer-history, weight-change]
-    tells: [no fever, never had cancer, not lost any weight]
-    why: An abscess or metastasis can compress the same roots, and is treated differently.
+    topics: [fever]
+    tells: [no fever]
+    why: An abscess can compress the same roots, and is treated differently.
     question: Have you had a fever?
-    nudge: Cover the other red flags, such as temperature and weight.
+    nudge: Screen for infection by asking about his temperature.
     direction: Not everything that presses on a nerve is mechanical.
+  no-cancer:
+    label: No history of cancer
+    weight: 1
+    topics: [cancer-history]
+    tells: [never had cancer]
+    why: A metastasis is the other cause to exclude, and would change both the scan and the treatment.
+    question: Have you ever had cancer?
+    nudge: Ask about any past malignant disease.
+    direction: It is one of the red flags in any back pain.
 
 examination:
   limb-neurology:
@@ -233,7 +242,7 @@ tests:
   uroflowmetry:
     inappropriate: It wastes time in an emergency.
     report: A very poor, interrupted flow produced by straining.
-reasonableTests: [group-and-save, urine-culture]
+reasonableTests: [group-and-save, urine-culture, crossmatch, blood-cultures]
 
 diagnosis:
   title: Cauda equina syndrome

@@ -11,6 +11,11 @@ setting: GP surgery, 16:10
 briefing: Booked a routine appointment about her breathing. She needs a moment after the walk from the waiting room, and then makes up for it.
 vitals: {heartRate: 84, bloodPressure: 134/80, respiratoryRate: 18, oxygenSaturation: 94, temperature: 36.6}
 
+topics:
+  chest-infections:
+    name: Repeated chest infections
+    examples: [Do you get chest infections often?, How many chest infections do you get in a year?, Do you get bronchitis in the winter?]
+
 symptoms:
   breathlessness:
     answer: I do get out of puff, yes. I sound like a steam train. | I'm short of puff, love.
@@ -92,6 +97,7 @@ answers:
   immunisation: I've never had the flu jab, or the pneumonia one. I keep meaning to. | I've not had my jabs.
   sexual-history: There's been nobody since my divorce. | Not for years.
   driving: I don't drive. | I never learned.
+  chest-infections: It goes to my chest every winter, love. I had two bad bouts last time, but none for months. | Once or twice, every winter.
 
 findings:
   slow:
@@ -122,7 +128,7 @@ findings:
     nudge: Put a distance on it.
     direction: A grade of disability guides treatment.
   productive:
-    label: Daily productive cough for years
+    label: Brings up phlegm every morning
     weight: 2
     topics: [cough, sputum]
     tells: [phlegm]
@@ -142,21 +148,21 @@ findings:
   winters:
     label: Chest infections each winter
     weight: 2
-    topics: [recent-illness, antibiotics, medical-history, lung-history]
+    topics: [recent-illness, antibiotics, medical-history, lung-history, chest-infections]
     tells: [every winter]
     why: These were unrecognised exacerbations.
     question: Have you had any chest infections recently?
     nudge: Ask how her chest has fared with colds.
     direction: Separate illnesses may be flares of one condition.
   no-alarm:
-    label: No haemoptysis or weight loss
+    label: No haemoptysis
     weight: 1
-    topics: [haemoptysis, weight-change]
-    tells: [any blood, not shifted]
-    why: Either would call for an urgent search for lung cancer.
+    topics: [haemoptysis]
+    tells: [any blood]
+    why: Haemoptysis would call for an urgent search for lung cancer.
     question: Have you coughed up any blood?
-    nudge: Screen for the red flags of a long-standing chest complaint.
-    direction: You need the answer to address her unspoken fear.
+    nudge: Ask whether she has ever brought up anything alarming.
+    direction: A long-standing chest complaint can hide a newer one.
   lies-flat:
     label: Sleeps flat
     weight: 1
@@ -208,7 +214,7 @@ tests:
   bronchoscopy:
     inappropriate: There is no haemoptysis or lesion to inspect.
     report: Mildly inflamed airways with excess mucus. No tumour.
-reasonableTests: [bnp, peak-flow, feno, alpha-1-antitrypsin, sputum-culture, echocardiogram, lipids]
+reasonableTests: [bnp, peak-flow, feno, alpha-1-antitrypsin, sputum-culture, echocardiogram, lipids, abg]
 
 diagnosis:
   title: Chronic obstructive pulmonary disease
@@ -229,7 +235,7 @@ rivals:
     against: {finding.lies-flat: No orthopnoea, exam.cardiovascular: No congestion}
   - title: Lung cancer
     for: {finding.smoker: A heavy smoker with a cough}
-    against: {finding.no-alarm: No haemoptysis or weight loss, test.chest-xray: No mass}
+    against: {finding.no-alarm: No haemoptysis, answer.weight-change: Steady weight, test.chest-xray: No mass}
 
 management:
   actions:
@@ -281,7 +287,7 @@ hints:
     - needs: [finding.smoker, finding.productive]
       leadsTo: test.spirometry
       text: The story points to her airways. You need to show that they are narrow, and whether they can open.
-  historyDone: She has a long exposure, a daily loose cough and a slow decline with no good days. The red flags are absent.
+  historyDone: She has a long exposure, a daily loose cough and a slow decline with no good days. She has coughed no blood.
   examinationDone: Her chest is too full of air, and she is slow to empty it. The heart seems innocent.
   investigationsDone: Read the ratio first, then whether it improved with the inhaler, then the FEV1 for severity.
 

@@ -177,7 +177,7 @@ findings:
     why: Slowing the colon retains toxin and risks megacolon.
     question: Have you taken anything for the diarrhoea?
     nudge: Find out what she has tried at home.
-    direction: A well-meant remedy can be dangerous.
+    direction: Home remedies can change both the picture and the risk.
   dry:
     label: Passing very little urine
     weight: 1
@@ -188,14 +188,14 @@ findings:
     nudge: Ask about her waterworks.
     direction: It shows whether she is keeping up with her losses.
   not-outbreak:
-    label: No ill contacts or vomiting
+    label: No ill contacts
     weight: 1
-    topics: [sick-contacts, nausea-vomiting]
-    tells: [nobody I know, haven't vomited]
+    topics: [sick-contacts]
+    tells: [nobody I know]
     why: Norovirus causes vomiting, spreads to others and is over in three days.
     question: Has anyone around you had the same thing?
-    nudge: Test her theory by asking about the people around her.
-    direction: A winter bug seldom picks only one person.
+    nudge: Ask about the health of the people around her.
+    direction: A viral infection seldom picks only one person.
 
 examination:
   abdominal:
@@ -215,12 +215,12 @@ examination:
   gait:
     finding: Light-headed on rising, and needs an arm. No ataxia.
 
-values: {white-cells: 19.6, crp: 148, creatinine: 138, urea: 14.6, potassium: 3.3, sodium: 134, albumin: 29, lactate: 1.7, magnesium: 0.64, bicarbonate: 20, calprotectin: 680}
+values: {white-cells: 19.6, crp: 148, creatinine: 138, urea: 14.6, potassium: 3.3, sodium: 134, albumin: 29, lactate: 1.7, magnesium: 0.64, bicarbonate: 20, chloride: 102, calprotectin: 680}
 
 tests:
   c-difficile-test:
     essential: Finding toxin confirms active infection rather than carriage.
-    nudge: Send stool for the toxin that a routine culture would not find.
+    nudge: One stool test has to be requested separately from a routine culture.
     report: GDH antigen positive. Toxins A and B detected.
   fbc:
     essential: A white count above 15 marks severe infection.
@@ -248,7 +248,7 @@ tests:
     inappropriate: It adds nothing to the stool test and a plain film.
     report: The gallbladder has been removed. The colonic wall is thickened.
     picture: none
-reasonableTests: [stool-culture, blood-cultures, chest-xray, urine-culture, bladder-scan, delirium-screen]
+reasonableTests: [stool-culture, blood-cultures, chest-xray, urine-culture, bladder-scan, delirium-screen, faecal-calprotectin, abg, amylase]
 
 diagnosis:
   title: Clostridioides difficile infection
@@ -264,7 +264,7 @@ diagnosis:
 rivals:
   - title: Viral gastroenteritis
     for: {finding.watery: Acute watery diarrhoea}
-    against: {finding.not-outbreak: No contacts or vomiting, test.fbc: Marked neutrophilia}
+    against: {finding.not-outbreak: No contacts, answer.nausea-vomiting: No vomiting, test.fbc: Marked neutrophilia}
   - title: Acute diverticulitis
     for: {answer.abdominal-pain: Low abdominal pain with fever}
     against: {finding.profuse: Profuse diarrhoea dominates, exam.abdominal: No focal guarding}

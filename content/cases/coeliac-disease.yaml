@@ -22,7 +22,7 @@ symptoms:
     timing: Most days, at any time. Now and then at night. | Nearly every day.
     progression: It's slowly getting worse. | A little worse over time.
     aggravating: I'm worst after pasta or a sandwich lunch, though I eat those nearly every day. | Pasta and sandwiches, I think.
-    meal-related: It's worst after pasta or pizza. Milk doesn't seem to matter much. | Pasta is the worst.
+    meal-related: It's worst after pasta, bread or pizza, though I still eat them. Milk doesn't seem to matter much. | Pasta is the worst.
     relieving: It did improve one week when I lived on rice and soup. | Only that week on rice.
     treatments-tried: I've tried mebeverine, and bran, which made it worse. I haven't cut anything out. | Mebeverine and bran, with no luck.
     previous-episodes: I had a delicate tummy as a child, I'm told, but nothing like this. | Only as a small child.
@@ -64,6 +64,9 @@ symptoms:
   colour-change:
     answer: My mum says I look drained of colour. | A bit pale.
     onset: Some months. | For a while.
+  hair-nails:
+    answer: My nails have gone thin and brittle, and they dip in the middle. My hair's much the same. | Just brittle nails.
+    onset: Over the past year. | A year or so.
 
 answers:
   complaint: I've had trouble with my bowels for a long while. They're loose most of the time. | It's ongoing diarrhoea.
@@ -106,7 +109,7 @@ answers:
   smoking: I've never smoked. | Never.
   alcohol: I have a glass or two of wine a week. | Very little.
   recreational-drugs: No, I don't use drugs. | Never.
-  diet: I have toast for breakfast, a sandwich for lunch and often pasta. I eat meat, and I've cut nothing out. | Toast, sandwiches and pasta, with nothing cut out.
+  diet: I have toast for breakfast, a sandwich for lunch and often pasta, although I'm worse after it. I eat meat, and I've cut nothing out. | Toast, sandwiches and pasta, with nothing cut out.
   occupation: I'm a radiographer, three days a week. | I work in X-ray.
   living-situation: I live with my husband and our son. | With my family.
   support: My husband does his share, and Mum's nearby. | I'm well supported.
@@ -115,6 +118,7 @@ answers:
   immunisation: My vaccinations are up to date. | All done.
   sexual-history: Only my husband. | Just him.
   driving: Yes, I drive. | I drive.
+  medication-changes: My thyroid tablet has been put up twice this year. Nothing else has changed. | Only a higher dose for my thyroid.
 
 findings:
   fatty:
@@ -134,9 +138,9 @@ findings:
     why: Losing weight with a good appetite suggests malabsorption or thyrotoxicosis, and never an irritable bowel.
     question: Has your weight changed?
     nudge: Ask about her weight.
-    direction: One alarm feature is enough to overturn her label.
+    direction: One alarm feature is enough to rule out a functional cause.
   wheat:
-    label: Eats wheat daily, and is worse after it
+    label: Worse after pasta, which she still eats
     weight: 2
     topics: [diarrhoea.aggravating, diarrhoea.meal-related, diet]
     tells: [pasta]
@@ -152,7 +156,7 @@ findings:
     why: Dermatitis herpetiformis is the skin form of the same disease.
     question: Have you had any rashes?
     nudge: Ask about her skin.
-    direction: She would have no reason to connect it with her bowels.
+    direction: Some bowel diseases show themselves outside the bowel.
   refractory-iron:
     label: Iron deficiency that does not respond
     weight: 3
@@ -161,11 +165,11 @@ findings:
     why: Iron is absorbed in the duodenum, where the damage is greatest.
     question: Do you have any other medical conditions?
     nudge: Ask what else she is being treated for, and whether it is working.
-    direction: A tablet that fails may not be getting in.
+    direction: Her other conditions may share a cause with this one.
   autoimmune:
-    label: Hypothyroidism
+    label: Takes treatment for her thyroid
     weight: 1
-    topics: [medical-history, medication]
+    topics: [medical-history, medication, medication-changes]
     tells: [thyroid]
     why: Autoimmune thyroid disease raises the risk, and a rising dose suggests poor absorption.
     question: What medicines do you take?
@@ -211,7 +215,7 @@ values: {haemoglobin: 101, mcv: 76, ferritin: 6, folate: 2.1, vitamin-d: 24, adj
 tests:
   coeliac-serology:
     essential: IgA tissue transglutaminase, with total IgA, is the first test while she is still eating gluten.
-    nudge: An antibody test screens for the commonest cause of malabsorption.
+    nudge: One antibody test belongs in every work-up of long-standing diarrhoea.
   fbc:
     essential: It shows the anaemia.
     nudge: Repeat her blood count.
@@ -235,11 +239,11 @@ tests:
     reasonable: It confirms that her thyroid disease is autoimmune.
     report: Thyroid peroxidase antibodies positive.
   colonoscopy:
-    inappropriate: She is young, has no bleeding, and everything points to the small bowel.
+    reasonable: Diarrhoea with weight loss and anaemia can justify it, though serology should come first.
   ct-abdomen-pelvis:
     inappropriate: The lesion is microscopic.
     report: Mildly fluid-filled small bowel. No mass or wall thickening. Normal pancreas.
-reasonableTests: [b12-folate, iron-studies, vitamin-d, faecal-calprotectin, stool-culture, faecal-elastase, immunoglobulins, fit, pth, ca-125]
+reasonableTests: [b12-folate, iron-studies, vitamin-d, faecal-calprotectin, stool-culture, faecal-elastase, immunoglobulins, fit, pth, ca-125, c-difficile-test, h-pylori-test, intrinsic-factor-antibodies, ultrasound-abdomen]
 
 diagnosis:
   title: Coeliac disease

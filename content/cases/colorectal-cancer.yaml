@@ -11,6 +11,11 @@ setting: GP surgery, 10:00
 briefing: Came for his blood pressure review and mentioned, with his hand on the door, that his bowels have been a bit loose. You have asked him to sit down again.
 vitals: {heartRate: 84, bloodPressure: 132/78, respiratoryRate: 15, oxygenSaturation: 98, temperature: 36.6}
 
+topics:
+  emptying:
+    name: Emptying the bowel
+    examples: [Do you feel you have not fully emptied your bowels?, Do you still feel the need to go after a poo?, Any tenesmus?, Any feeling of incomplete evacuation?]
+
 symptoms:
   bowel-habit:
     answer: My bowels are looser than they were, and I go more often. | They're a bit on the loose side.
@@ -87,10 +92,10 @@ answers:
   surgery: I've had no operations. | None.
   previous-care: I've seen nobody. They send me those screening kits, and they're all in a drawer. | I've never done the screening kits.
   medication: I take ramipril, one a day. Same for ten years. | Only ramipril.
-  medication-changes: Nothing's been changed. | No changes.
+  medication-changes: Nothing's been changed in my tablets, and I've had no antibiotics. | No changes.
   blood-thinners: No, I'm not on aspirin or thinners. | None.
   anti-inflammatories: No, I don't take ibuprofen. | None.
-  antibiotics: I've had no antibiotics for years. | None for years.
+  antibiotics: I've had no antibiotics for years, and nothing's been changed in my tablets. | None for years.
   supplements: Only the pile cream. | Nothing else.
   allergies: I've no allergies. | None.
   family-history: My father had a growth in his bowel at sixty-two. He had a bag, and it took him in the end. | My father died of a growth in the bowel.
@@ -107,10 +112,11 @@ answers:
   immunisation: I have the flu jab. | I'm up to date.
   sexual-history: There's been nobody since my wife. | No one.
   driving: I still drive. | Yes.
+  emptying: Now you say it, I always feel there's more to come, even when I've just been. | There's always more to come, or so it feels.
 
 findings:
   persistent:
-    label: Three months of change after a lifetime of regularity
+    label: Three months of looser stools
     weight: 2
     topics: [bowel-habit.onset, diarrhoea.onset]
     tells: [three months]
@@ -126,15 +132,15 @@ findings:
     why: Piles bleed bright red onto the surface. Darker blood within the stool comes from higher up.
     question: Have you noticed any blood in your stools?
     nudge: Ask directly about bleeding, and what it is like.
-    direction: He may have explained something away.
+    direction: People often leave this out unless they are asked.
   tenesmus:
     label: A feeling of incomplete emptying
     weight: 1
-    topics: [bowel-habit.character, bowel-habit.relieving]
+    topics: [bowel-habit.character, bowel-habit.relieving, emptying]
     tells: [more to come]
     why: A narrowing low in the bowel leaves a sense that stool remains.
-    question: What is it like when you open your bowels?
-    nudge: Ask him to describe what going is like now.
+    question: Do you still feel the need to go after a poo?
+    nudge: Ask whether his bowel feels empty once he has been.
     direction: The sensation can locate the problem.
   weight:
     label: Unintended weight loss
@@ -161,8 +167,8 @@ findings:
     tells: [growth]
     why: One affected parent about doubles the risk, and may explain his reluctance.
     question: Does anything run in your family?
-    nudge: Ask what his parents died of.
-    direction: It affects his risk, and perhaps why he waited.
+    nudge: Ask about the health of his close relatives.
+    direction: Family history changes the risk of several bowel diseases.
   unscreened:
     label: Has never been screened
     weight: 1
@@ -171,7 +177,7 @@ findings:
     why: There has been no chance to find a polyp early. A normal screen would not have excluded it either.
     question: Have you had any tests or screening?
     nudge: Ask whether his bowel has ever been checked.
-    direction: Do not assume that an invitation was taken up.
+    direction: An earlier result would give you a baseline.
   no-antibiotics:
     label: No recent antibiotics or new medicines
     weight: 1
@@ -186,7 +192,7 @@ examination:
   rectal:
     finding: With a chaperone. No piles or fissure. No mass within reach. Smooth prostate. The stool on the glove is mixed with dark blood and mucus.
     required: Many rectal tumours can be felt, and piles must never be assumed.
-    nudge: Do not accept his own diagnosis without a rectal examination.
+    nudge: A change in bowel habit calls for a rectal examination.
   abdominal:
     finding: Soft and not distended, with loose skin. A firm, painless mass about 4 cm across lies deep in the left iliac fossa, and does not indent. No liver enlargement or ascites. Normal bowel sounds.
     required: It looks for a mass, obstruction and an enlarged liver.
@@ -231,7 +237,11 @@ tests:
     report: Intense uptake in the sigmoid colon and two adjacent nodes.
   ca-19-9:
     inappropriate: Tumour markers can neither make nor exclude this diagnosis.
-reasonableTests: [iron-studies, cea, coeliac-serology, stool-culture, b12-folate, faecal-calprotectin, chest-xray]
+  ultrasound-abdomen:
+    reasonable: It can look at a mass and the liver, but must not delay referral.
+    report: A short, thick-walled segment of bowel in the left iliac fossa. The liver looks normal.
+    picture: none
+reasonableTests: [iron-studies, cea, coeliac-serology, stool-culture, b12-folate, faecal-calprotectin, chest-xray, abdominal-xray, c-difficile-test]
 
 diagnosis:
   title: Colorectal cancer
@@ -272,7 +282,7 @@ management:
     treat:
       label: Plan treatment through the multidisciplinary team
       weight: 1
-      wordings: [MDT, resection, chemoradiotherapy, oncology, multidisciplinary]
+      wordings: [MDT, resection, chemotherapy, oncology, multidisciplinary]
     tell:
       label: Tell him honestly what you suspect, and support him
       weight: 2
@@ -305,10 +315,10 @@ hints:
       text: A remark at the door is often the real reason for the visit. At his age, go through the alarm features, starting with what he sees in the pan.
     - needs: [finding.bleeding]
       leadsTo: finding.weight
-      text: He has a local explanation for that. Check whether the rest of him agrees.
+      text: Bleeding can have a local cause or a serious one. Check whether the rest of him has changed.
     - needs: [finding.bleeding]
       leadsTo: exam.rectal
-      text: He blames piles. One short examination can test his theory today.
+      text: It would be easy to blame piles. One short examination can test that today.
   historyDone: A lifelong habit has changed for good, with bleeding from above the anal canal and a shrinking waist. Piles explain none of it.
   examinationDone: He is pale and thinner, there are no piles, and something firm lies over the left colon. That decides the speed of referral.
   investigationsDone: Small, pale red cells mean that he has been losing blood for months, and you know from where.

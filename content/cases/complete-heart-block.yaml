@@ -11,6 +11,23 @@ setting: Acute medical unit, 15:40
 briefing: Brought by ambulance after a blackout at home, which her niece saw. She is lying on the trolley with her handbag on her lap, composed and fully alert.
 vitals: {heartRate: 34, bloodPressure: 138/54, respiratoryRate: 16, oxygenSaturation: 96, temperature: 36.4}
 
+topics:
+  witness:
+    name: What a witness saw
+    examples: [What did your niece see?, Did anyone see what happened?, Were there any witnesses?, Did anyone see you faint?, Did anybody see you collapse?, How did your niece describe it?]
+  warning:
+    name: Warning before the blackout
+    examples: [Was there any warning?, Were there any warning signs?, Any warning before you fainted?, Did you have any warning before the blackout?, How did you feel just before?, Did you know you were going to pass out?]
+  recovery:
+    name: Recovery from the blackout
+    examples: [How did you feel afterwards?, How quickly did you recover?, What happened when you came round?, How long did it take to get back to normal?]
+  time-out:
+    name: Time unconscious
+    examples: [How long were you out for?, How long were you unconscious?, How long did you black out for?]
+  old-ecg:
+    name: Earlier heart tracings
+    examples: [Have you had an ECG before?, Have you ever had a heart tracing?, What did your last ECG show?]
+
 symptoms:
   fainting:
     answer: Yes, I lost consciousness at home and came round on the kitchen floor. | I blacked out, and woke on the floor.
@@ -100,12 +117,17 @@ answers:
   immunisation: I've had every vaccination that I've been offered. | All up to date.
   sexual-history: There has been nobody since my husband. | Not since I was widowed.
   obstetric-history: I was never pregnant. I had three hundred children at school instead. | No pregnancies.
+  witness: My niece says I slid down limp and deathly white, with no shaking. Then I flushed pink and opened my eyes. | She saw me go limp and white, and then I flushed.
+  warning: I had no warning whatever. I felt quite ordinary, and then I was on the floor. | There was no warning of any kind.
+  recovery: I was perfectly clear as soon as I came round, and rather embarrassed. | I recovered within moments.
+  time-out: I was unconscious for about twenty seconds, my niece says. | Some twenty seconds, I'm told.
+  old-ecg: I had a tracing two years ago. It showed a slight delay in the wiring, and nothing was done. | One tracing, with a delay in the wiring.
 
 findings:
   abrupt:
     label: Collapsed with no warning
     weight: 3
-    topics: [fainting.onset-speed, fainting.character]
+    topics: [fainting.onset-speed, fainting.character, warning]
     tells: [no warning]
     why: Syncope without a prodrome suggests that cardiac output stopped abruptly.
     question: Did the blackout come on suddenly or gradually?
@@ -128,11 +150,11 @@ findings:
     why: A cluster of attacks warns that the escape rhythm is unreliable.
     question: Has this happened before?
     nudge: Check whether today's event stands alone.
-    direction: People who value their independence do not always report everything.
+    direction: One episode and several carry different risks.
   pale-then-pink:
     label: Pale, then flushed on recovery
     weight: 1
-    topics: [colour-change]
+    topics: [colour-change, witness]
     tells: [flushed]
     why: Pallor followed by flushing, as the circulation restarts, is typical of a Stokes-Adams attack.
     question: Did you go pale or change colour?
@@ -141,14 +163,14 @@ findings:
   quick-recovery:
     label: Clear-headed at once
     weight: 1
-    topics: [confusion, fainting.relieving]
+    topics: [confusion, fainting.relieving, recovery]
     tells: [perfectly clear]
     why: The absence of a postictal phase argues against a seizure.
     question: Were you confused afterwards?
     nudge: Find out what state she was in on coming round.
     direction: Recovery differs between a fit and a fall in blood flow.
   low-output:
-    label: Two weeks of weariness and effort intolerance
+    label: Less energy or stamina of late
     weight: 1
     topics: [fatigue, breathlessness, exercise-tolerance]
     tells: [weary, pause for breath]
@@ -168,12 +190,12 @@ findings:
   old-tracing:
     label: Conduction delay on an old ECG
     weight: 1
-    topics: [heart-history, previous-care]
+    topics: [heart-history, previous-care, old-ecg]
     tells: [wiring]
     why: Earlier conduction disease suggests progressive fibrosis of the conducting system.
     question: Have you ever had any heart problems?
     nudge: Ask whether her heart has ever been looked at.
-    direction: Earlier tests may have caught the beginning of this.
+    direction: An earlier result gives you something to compare with.
 
 examination:
   cardiovascular:
@@ -190,6 +212,12 @@ examination:
     finding: A fresh 3 cm bruise over the left elbow. No rash.
   joints:
     finding: The left elbow is bruised but moves fully, with no bony tenderness. Both hips move freely.
+  abdominal:
+    finding: An old low transverse scar. Soft and not tender, with no mass. Bowel sounds normal.
+  pelvic:
+    finding: With a chaperone. A healed vaginal vault, with no cervix or uterus. No mass.
+  gait:
+    finding: Not walked, because of her pulse. Finger-nose and heel-shin tests accurate. No nystagmus.
 
 values: {potassium: 4.4, urea: 8.1, creatinine: 86, troponin: 12, nt-probnp: 890, tsh: 2.1}
 
@@ -228,7 +256,10 @@ tests:
     report: Not performed, because the resting pulse is 34.
   ct-head:
     inappropriate: She did not strike her head and has no deficit. It takes her away from the monitor.
-reasonableTests: [chest-xray, bnp, digoxin-level, lyme-serology, creatine-kinase, group-and-save]
+  stress-test:
+    inappropriate: The resting ECG is diagnostic, and exercise would be unsafe.
+    report: Not performed, because the resting pulse is 34.
+reasonableTests: [chest-xray, bnp, digoxin-level, lyme-serology, creatine-kinase, group-and-save, abg, d-dimer]
 
 diagnosis:
   title: Complete heart block

@@ -11,6 +11,11 @@ setting: Outpatient clinic, 11:20
 briefing: Referred with an upset stomach that has gone on for months. She asks whether the door is properly shut, and would prefer not to have a student in the room.
 vitals: {heartRate: 90, bloodPressure: 106/66, respiratoryRate: 14, oxygenSaturation: 99, temperature: 37.5}
 
+topics:
+  perianal:
+    name: Trouble around the back passage
+    examples: [Any problems around your back passage?, Any fistulas or abscesses?, Any soreness around your anus?, Any perianal symptoms?]
+
 symptoms:
   diarrhoea:
     answer: Yes, it's diarrhoea. I don't really like talking about it. | Things are loose, yes.
@@ -117,6 +122,7 @@ answers:
   immunisation: I've had all my jabs. | Up to date.
   sexual-history: I'm not seeing anyone. My last check-up was clear. | Nobody, for a year.
   driving: Yes, I drive. | I drive to work.
+  perianal: I didn't want to say. There's a sore lump beside my back passage, and it leaks. It's been six weeks. | A sore lump there, which leaks.
 
 findings:
   night:
@@ -145,16 +151,16 @@ findings:
     why: Weight loss is an alarm feature, and is typical of small bowel disease.
     question: Have you lost any weight?
     nudge: Ask what has happened to her weight.
-    direction: It tests the label that she was first given.
+    direction: It helps to separate organic disease from a functional upset.
   perianal:
     label: A discharging perianal swelling
     weight: 3
-    topics: [lumps, genital-symptoms]
+    topics: [lumps, genital-symptoms, perianal]
     tells: [leaks]
     why: Abscess and fistula reflect transmural disease, and are not features of ulcerative colitis.
     question: Have you noticed any lumps or swellings?
-    nudge: She is embarrassed about something. Ask tactfully about lumps or sores down below.
-    direction: The symptom that she least wants to mention may be the most specific.
+    nudge: Ask tactfully about lumps or sores down below.
+    direction: People seldom mention this area unless they are asked.
   ulcers:
     label: Recurrent mouth ulcers
     weight: 2
@@ -190,7 +196,7 @@ findings:
     why: Smoking doubles the risk of relapse and surgery.
     question: Do you smoke?
     nudge: Ask about smoking.
-    direction: It pushes two similar diseases in opposite directions.
+    direction: It alters the risk and the course of several bowel diseases.
   brother:
     label: Brother had a bowel resection at 19
     weight: 1
@@ -199,7 +205,7 @@ findings:
     why: An affected sibling is the strongest known risk factor.
     question: Does anyone in your family have bowel problems?
     nudge: Ask about her family's health.
-    direction: Relatives may have been down this road already.
+    direction: Several bowel diseases run in families.
 
 examination:
   abdominal:
@@ -248,14 +254,17 @@ tests:
     report: The terminal ileum has a 6 mm wall with increased blood flow. No collection.
     picture: none
   ct-abdomen-pelvis:
-    inappropriate: She is young, not acutely ill and will need repeated imaging, so MRI is preferred.
+    reasonable: It looks for an abscess behind a tender fullness, though MRI spares a young woman the radiation.
     report: A thickened terminal ileum with surrounding fat stranding. No abscess. Normal appendix.
   sigmoidoscopy:
     inappropriate: It does not reach the site of her pain, and would falsely reassure.
   laparoscopy:
     inappropriate: The diagnosis can be made without surgery.
     report: A thick, red terminal ileum wrapped in mesenteric fat.
-reasonableTests: [coeliac-serology, c-difficile-test, ferritin, iron-studies, b12-folate, vitamin-d, fit, igra, hepatitis-serology, chest-xray, upper-gi-endoscopy]
+  ct-colonography:
+    inappropriate: It irradiates a young woman and gives no biopsy.
+    report: A thickened terminal ileum. No polyp or mass in the colon.
+reasonableTests: [coeliac-serology, c-difficile-test, ferritin, iron-studies, b12-folate, vitamin-d, fit, igra, hepatitis-serology, chest-xray, upper-gi-endoscopy, abdominal-xray, ultrasound-pelvis, faecal-elastase, sti-screen]
 
 diagnosis:
   title: Crohn's disease
@@ -314,7 +323,7 @@ management:
       label: Keeping her on steroids
       penalty: 2
       why: They do not maintain remission or heal a fistula.
-      wordings: [long-term steroids, maintenance steroids, maintenance prednisolone]
+      wordings: [steroids indefinitely, prednisolone indefinitely, permanent steroids]
   modelPlan: Arrange small bowel and pelvic MRI, and ask a colorectal surgeon to drain any sepsis and consider a seton. With no abscess, induce remission with a tapering course of budesonide. Screen for TB and hepatitis B, check TPMT, then start infliximab with azathioprine. Offer smoking cessation support. Refer to a dietitian, and replace iron and B12. Introduce the IBD nurse.
 
 hints:

@@ -11,6 +11,26 @@ setting: Emergency department, 10:05
 briefing: His housemate called an ambulance after he collapsed this morning, and has since gone to a lecture. He is awake, has his hood up and is asking how long this will take.
 vitals: {heartRate: 86, bloodPressure: 124/74, respiratoryRate: 14, oxygenSaturation: 98, temperature: 37.0}
 
+topics:
+  witness:
+    name: What a witness saw
+    examples: [Did anyone see what happened?, Were there any witnesses?, Did anyone see you faint?, Did anybody see you collapse?, What did your housemate see?, How did your housemate describe it?]
+  warning:
+    name: Warning before the blackout
+    examples: [Did you get any warning?, Were there any warning signs?, Any warning before you fainted?, Did you have any warning before the blackout?, How did you feel just before?, Did you know you were going to pass out?]
+  recovery:
+    name: Recovery from the blackout
+    examples: [How did you feel afterwards?, How quickly did you recover?, What happened when you came round?, How long did it take to get back to normal?]
+  time-out:
+    name: Time unconscious
+    examples: [How long were you out for?, How long were you unconscious?, How long did you black out for?]
+  morning-jerks:
+    name: Jerks on other days
+    examples: [Do you get jerks in the morning?, Any twitching of your arms when you wake up?, Do you ever drop things at breakfast?, Do you get myoclonic jerks?]
+  blank-spells:
+    name: Blank spells
+    examples: [Do you ever have blank spells?, Any absences or staring episodes?, Do you ever zone out and lose a few seconds?]
+
 symptoms:
   fainting:
     answer: Yeah, I blacked out. I only know what my housemate told me. | I was out, apparently.
@@ -115,12 +135,18 @@ answers:
   travel: I've not been abroad this year. | No travel.
   immunisation: I had my jabs before uni, the meningitis one too. | All done.
   sexual-history: I'm not seeing anyone. I used condoms when I was. | Nobody at the moment.
+  witness: My housemate saw it. He says I yelled, went rigid and then shook all over. | He says I went rigid, then shook.
+  warning: I got no warning. No funny feeling or smell, nothing. | It came out of nowhere.
+  recovery: Afterwards I was talking rubbish for half an hour, apparently. I don't remember it. | It took a good half hour to come right.
+  time-out: I was out for about two minutes. My housemate timed it. | A couple of minutes, he reckons.
+  morning-jerks: Yeah, actually. My arms jolt some mornings, just after I wake. It's been a couple of years. | I get those jolts first thing, once or twice a week.
+  blank-spells: I don't get blank spells. Nobody's ever said I do, anyway. | No staring or zoning out.
 
 findings:
   convulsion:
-    label: Stiffened, then shook for two minutes
+    label: Stiffened, then shook all over
     weight: 3
-    topics: [seizure, fainting.character]
+    topics: [seizure, fainting.character, witness]
     tells: [rigid]
     why: A tonic phase followed by sustained rhythmic jerking is quite unlike the few twitches of a faint.
     question: Did anyone see you shaking or jerking?
@@ -138,7 +164,7 @@ findings:
   postictal:
     label: Confused for half an hour afterwards
     weight: 2
-    topics: [confusion, memory]
+    topics: [confusion, memory, recovery]
     tells: [talking rubbish]
     why: Prolonged confusion and amnesia do not follow syncope.
     question: Were you confused afterwards?
@@ -151,19 +177,19 @@ findings:
     tells: [bedroom floor]
     why: Two unprovoked seizures more than a day apart define epilepsy.
     question: Has anything like this happened before?
-    nudge: He volunteers little. Ask whether today was really the first time.
+    nudge: Ask about any earlier episodes, seen or unseen.
     direction: One event and two events lead to different diagnoses.
   morning-jolts:
     label: Arm jerks soon after waking
     weight: 2
-    topics: [tremor, balance]
+    topics: [tremor, balance, morning-jerks]
     tells: [jolt]
     why: Morning myoclonus suggests juvenile myoclonic epilepsy, which some drugs make worse.
     question: Do your hands ever shake or twitch?
     nudge: Ask about shakiness or clumsiness on ordinary days.
-    direction: Small events that he has shrugged off may belong with the large one.
+    direction: What happens between collapses can help to classify them.
   short-night:
-    label: Three hours of sleep
+    label: Was up until four in the morning
     weight: 1
     topics: [sleep, fainting.trigger, fainting.aggravating]
     tells: [up until four]
@@ -233,7 +259,7 @@ tests:
     inappropriate: He has no fever, meningism or lasting confusion.
   tilt-test:
     inappropriate: Nothing in the story suggests a reflex faint.
-reasonableTests: [mri-head, creatine-kinase, urine-drug-screen, ethanol-level, prolactin]
+reasonableTests: [mri-head, creatine-kinase, urine-drug-screen, ethanol-level, prolactin, chest-xray, troponin]
 
 diagnosis:
   title: Epilepsy
@@ -289,7 +315,7 @@ management:
       penalty: 2
       why: They can worsen myoclonic and absence seizures.
       wordings: [carbamazepine, Tegretol, oxcarbazepine, phenytoin]
-  modelPlan: Observe until fully recovered, then home with his housemate. Urgent neurology review within two weeks with an EEG, and discuss starting levetiracetam, as this is a second event. He must stop driving and tell the DVLA. Take showers rather than baths, and avoid swimming alone. Teach seizure first aid, with 999 for one lasting five minutes. Advise regular sleep and limit alcohol.
+  modelPlan: Observe until fully recovered, then home with his housemate. Urgent neurology review within two weeks with an EEG, and discuss starting levetiracetam, as this is a second event. He must stop driving and tell the DVLA. Take showers rather than baths, and avoid swimming alone. Teach seizure first aid, with 999 for one lasting five minutes, and discuss SUDEP. Advise regular sleep and limit alcohol.
 
 hints:
   thinking:
@@ -306,4 +332,4 @@ hints:
   examinationDone: There is no focal or cardiac sign. The one injury is in a place that a simple fall seldom reaches.
   investigationsDone: Sugar, salts and rhythm offer no outside cause, so the diagnosis rests on the story.
 
-teaching: Stiffening, sustained jerking, a lateral tongue bite and prolonged confusion mark a tonic-clonic seizure. A supposed first seizure often is not, so ask about waking on the floor, morning jerks and blank spells. Here they suggest juvenile myoclonic epilepsy, which carbamazepine can worsen. Check glucose, electrolytes and an ECG, refer urgently, and give driving and safety advice before he leaves.
+teaching: Stiffening, sustained jerking, a lateral tongue bite and prolonged confusion mark a tonic-clonic seizure. A supposed first seizure often is not, so ask about waking on the floor, morning jerks and blank spells. Here they suggest juvenile myoclonic epilepsy, which carbamazepine can worsen. Valproate is effective, but its reproductive risks, in men too, make it a specialist's decision. Check glucose, electrolytes and an ECG, refer urgently, and give driving and safety advice before he leaves.

@@ -11,6 +11,11 @@ setting: Acute medical unit, 13:30
 briefing: Sent in after a home visit for breathlessness. He has shaved and dressed for the occasion, and says that the doctor was being overcautious.
 vitals: {heartRate: 98, bloodPressure: 146/88, respiratoryRate: 24, oxygenSaturation: 91, temperature: 36.5}
 
+topics:
+  painkillers:
+    name: Painkillers
+    examples: [Do you take any painkillers?, Are you taking anything for pain?, Have you borrowed anyone else's tablets?]
+
 symptoms:
   breathlessness:
     answer: I am somewhat short of breath. I take things slowly. | My breath is short, yes.
@@ -116,6 +121,7 @@ answers:
   immunisation: I have my flu jab each year. | I'm up to date.
   sexual-history: Only my wife, for fifty-one years. | My wife alone.
   driving: I gave up the car last year. | I no longer drive.
+  painkillers: I take my brother's naproxen for my hip, two a day for the past month. | Only the naproxen.
 
 findings:
   orthopnoea:
@@ -135,7 +141,7 @@ findings:
     why: Paroxysmal nocturnal dyspnoea is one of the most specific symptoms of heart failure.
     question: How have you been sleeping?
     nudge: Find out what his nights are like.
-    direction: A stoical man may not mention what happens at two in the morning.
+    direction: Night-time symptoms are seldom volunteered, and can be the most specific.
   oedema:
     label: Both legs swollen to the knee
     weight: 2
@@ -171,11 +177,11 @@ findings:
     why: Ischaemic damage is the commonest cause of a reduced ejection fraction.
     question: Do you have any medical conditions?
     nudge: Ask about serious illnesses in his past.
-    direction: Old damage can take years to show its effects.
+    direction: His background decides which causes are likely.
   nsaid:
     label: A month of borrowed naproxen
     weight: 2
-    topics: [anti-inflammatories, supplements, medication-changes, joint-pain.treatments-tried]
+    topics: [anti-inflammatories, supplements, medication-changes, joint-pain.treatments-tried, painkillers]
     tells: [naproxen]
     why: NSAIDs retain sodium, and are a common cause of decompensation.
     question: Have you started any new medicines recently?
@@ -188,8 +194,8 @@ findings:
     tells: [no fever]
     why: With white sputum, it argues against the infection that he suspects.
     question: Have you had a fever?
-    nudge: Test his own theory by asking about his temperature.
-    direction: It decides whether the treatment he expects has any place.
+    nudge: Ask about his temperature.
+    direction: Infection is a common cause of breathlessness at his age.
 
 examination:
   cardiovascular:
@@ -236,11 +242,11 @@ tests:
     nudge: Check his kidneys before you prescribe.
   ctpa:
     inappropriate: There is a clear alternative explanation, and contrast would strain his kidneys.
-    report: No embolus. A large heart, thickened septa and small effusions on both sides.
+    report: No embolus. Small effusions on both sides, with a large heart.
     picture: {effusion: {side: both, size: small}}
   ct-chest:
     inappropriate: The plain film has answered the question.
-    report: Smooth septal thickening, a large heart and small effusions on both sides.
+    report: Small effusions on both sides, with a large heart. No consolidation or mass.
     picture: {effusion: {side: both, size: small}}
   pleural-aspiration:
     inappropriate: Small bilateral effusions with congestion should be treated rather than tapped.
@@ -252,12 +258,12 @@ tests:
     inappropriate: His hip can wait.
     report: Loss of joint space and osteophytes in the left hip.
     picture: {osteoarthritis: left}
-reasonableTests: [troponin, abg, ferritin, iron-studies, lipids, urine-acr, respiratory-virus-swab]
+reasonableTests: [troponin, abg, ferritin, iron-studies, lipids, urine-acr, respiratory-virus-swab, d-dimer, blood-cultures, sputum-culture]
 
 diagnosis:
   title: Heart failure
   code: I50
-  synonyms: [cardiac failure, congestive heart failure, congestive cardiac failure, CCF, CHF, HF, HFrEF, decompensated heart failure, left ventricular failure, LVF, left ventricular systolic dysfunction, cardiogenic pulmonary oedema]
+  synonyms: [cardiac failure, congestive heart failure, congestive cardiac failure, CCF, CHF, HF, HFrEF, decompensated heart failure, left ventricular failure, LVF, left ventricular systolic dysfunction, cardiogenic pulmonary oedema, acute pulmonary oedema, pulmonary oedema]
   for:
     finding.orthopnoea: Orthopnoea
     finding.infarct: Old infarct

@@ -11,16 +11,21 @@ setting: Outpatient clinic, 09:50
 briefing: Referred to the general medical clinic with breathlessness that has not responded to treatment. He is comfortable at rest, and has brought a notebook of dates.
 vitals: {heartRate: 82, bloodPressure: 130/78, respiratoryRate: 20, oxygenSaturation: 94, temperature: 36.5}
 
+topics:
+  past-drugs:
+    name: Medicines that can harm the lung
+    examples: [Have you ever taken amiodarone or nitrofurantoin?, Have you ever been on methotrexate?, Have you taken any other long-term drugs in the past?]
+
 symptoms:
   breathlessness:
     answer: Yes, I'm noticeably more breathless than I was. | I get short of breath, yes.
-    onset: I first noted it fourteen months ago, on a walking holiday. | Fourteen months ago.
+    onset: I first noted it fourteen months ago, on a walking holiday, and it has gone steadily downhill. | Fourteen months ago.
     onset-speed: Very gradually. | It was imperceptible at first.
     trigger: Nothing that I can identify. No illness, no new tablets and no move of house. | I've found no cause.
     character: I can't take a full breath. It's as though my lungs had shrunk. | My breaths feel small.
     severity: One flight of stairs stops me now. At rest I'm comfortable. | One flight is my limit.
     timing: Whenever I exert myself, and never otherwise. It doesn't vary with the day or season. | Only on effort, and predictably.
-    progression: It has gone steadily downhill. Hills first, then stairs, and never a better month. | Steadily downhill.
+    progression: It has gone steadily downhill for fourteen months. Hills first, then stairs, and never a better month. | Steadily downhill.
     aggravating: Effort, and nothing else. Not cold air, nor any particular place. | Only exertion.
     relieving: Standing still for a few minutes. | Rest.
     exertional: It's entirely a matter of effort. | Only when I exert myself.
@@ -97,6 +102,8 @@ answers:
   immunisation: I have the flu jab yearly. I don't think I've had the pneumonia one. | Flu only.
   sexual-history: There is only my wife. | Just my wife.
   driving: Yes, I drive. | I still drive.
+  past-drugs: I've never had amiodarone, methotrexate or nitrofurantoin. Omeprazole is my only long-term tablet. | None of those, only omeprazole.
+  steroids: I've never taken steroid tablets, or anything else that suppresses the immune system. | No steroid tablets, and no immune trouble.
 
 findings:
   relentless:
@@ -134,7 +141,7 @@ findings:
     why: Basal crackles without orthopnoea should make you doubt heart failure.
     question: Do you get breathless lying flat?
     nudge: Ask about his breathing in bed.
-    direction: It tests the explanation that he has been given.
+    direction: It helps to separate the heart from the lungs.
   failed-trials:
     label: No response to inhalers or diuretics
     weight: 1
@@ -165,7 +172,7 @@ findings:
   no-drugs:
     label: No drug that scars the lung
     weight: 1
-    topics: [medication, medication-changes]
+    topics: [medication, medication-changes, past-drugs]
     tells: [omeprazole]
     why: Amiodarone, methotrexate and nitrofurantoin are the usual culprits.
     question: What medicines do you take?
@@ -226,7 +233,7 @@ tests:
   bronchoscopy:
     inappropriate: With a typical CT and no exposure, lavage or biopsy adds risk and little else.
     report: Normal airways. Lavage shows no excess of lymphocytes.
-reasonableTests: [bnp, echocardiogram, rheumatoid-factor, anti-ccp, anca, creatine-kinase, ace, abg, peak-flow, immunoglobulins]
+reasonableTests: [bnp, echocardiogram, rheumatoid-factor, anti-ccp, anca, creatine-kinase, ace, abg, peak-flow, immunoglobulins, sputum-culture, sputum-tb, igra, specific-ige, feno, anti-dsdna]
 
 diagnosis:
   title: Idiopathic pulmonary fibrosis
@@ -302,7 +309,7 @@ hints:
     - needs: [exam.respiratory, test.spirometry]
       leadsTo: test.ct-chest
       text: His lungs are small rather than obstructed. The distribution of the damage will say which disease it is.
-  historyDone: He has declined steadily with a dry cough, and your search of dusts, birds, drugs and joints found nothing. That absence is part of the name.
+  historyDone: He has declined steadily with a dry cough, and your search of dusts, birds, drugs and joints found nothing. Those negatives count as evidence.
   examinationDone: Crackles with those fingertips and normal neck veins are not fluid.
   investigationsDone: The lungs are restricted, the damage is at their bases and edges, and no autoimmune cause has appeared.
 

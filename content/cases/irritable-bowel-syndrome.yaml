@@ -11,6 +11,14 @@ setting: GP surgery, 17:40
 briefing: Booked the last appointment of the day to talk about his bowels. He looks well, and apologises twice before sitting down.
 vitals: {heartRate: 76, bloodPressure: 122/76, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.6}
 
+topics:
+  pain-and-stool:
+    name: Pain and opening the bowels
+    examples: [Is the pain relieved by opening your bowels?, Does the pain get better after a poo?, Does going to the toilet ease the pain?]
+  night-stools:
+    name: Opening the bowels at night
+    examples: [Do you have to get up at night to open your bowels?, Do you get diarrhoea during the night?, Any nocturnal symptoms?]
+
 symptoms:
   bowel-habit:
     answer: My bowels are all over the place. I never know what they'll do. | They're just not reliable any more.
@@ -102,12 +110,14 @@ answers:
   immunisation: I've had all my jabs. | Up to date.
   sexual-history: I've been with my boyfriend for five years, and there's no one else. We both tested clear. | One partner.
   driving: I don't drive. | I never learned.
+  pain-and-stool: I get cramps a couple of days a week, and they ease as soon as I've been to the toilet. | Yes, the pain goes as soon as I've been.
+  night-stools: My bowels have never woken me. It's only in the daytime. | Never at night.
 
 findings:
   pain-relieved:
     label: Recurrent pain relieved by defecation
     weight: 3
-    topics: [abdominal-pain]
+    topics: [abdominal-pain, pain-and-stool]
     tells: [as soon as I've been]
     why: Pain related to defecation is the central criterion.
     question: Do you get any tummy pain?
@@ -161,7 +171,7 @@ findings:
   sleeps:
     label: Never wakes him
     weight: 1
-    topics: [sleep, bowel-habit.timing]
+    topics: [sleep, bowel-habit.timing, night-stools]
     tells: [never woken]
     why: Night-time symptoms would suggest organic disease.
     question: Does it affect your sleep?
@@ -175,7 +185,7 @@ findings:
     why: A family history would lower the threshold for investigation.
     question: Do any illnesses run in your family?
     nudge: Ask about his relatives.
-    direction: It is the last of the red flags, and bears on his fear.
+    direction: Family history is one of the red flags in bowel symptoms.
   coffee:
     label: A high caffeine intake
     weight: 1
@@ -220,7 +230,7 @@ tests:
     inappropriate: It would irradiate a young man to find nothing.
   specific-ige:
     inappropriate: These are not the symptoms of a food allergy.
-reasonableTests: [faecal-calprotectin, ferritin, stool-culture, fit, phq-9]
+reasonableTests: [faecal-calprotectin, ferritin, stool-culture, fit, phq-9, iron-studies, b12-folate, c-difficile-test, faecal-elastase, h-pylori-test]
 
 diagnosis:
   title: Irritable bowel syndrome

@@ -11,6 +11,20 @@ setting: Gynaecology assessment unit, 10:50
 briefing: She rang the unit about bleeding in pregnancy and was asked to come in. Her partner is parking the car. She has been crying, and still has her coat on.
 vitals: {heartRate: 86, bloodPressure: 118/72, respiratoryRate: 16, oxygenSaturation: 99, temperature: 36.8}
 
+topics:
+  shoulder-tip:
+    name: Shoulder-tip pain
+    examples: [Any shoulder tip pain?, Do you have pain in your shoulder?, Does the tip of your shoulder hurt?]
+  passed:
+    name: Clots or tissue passed
+    examples: [Have you passed any clots or tissue?, Have you passed any clots?, Has anything solid come away?, Have you passed any products?]
+  pads:
+    name: Pads used
+    examples: [How many pads have you used?, How often are you changing your pad?, Are you soaking through pads?, How heavy is the bleeding?, How much blood have you lost?]
+  blood-group:
+    name: Blood group
+    examples: [Do you know your blood group?, Are you rhesus negative?, What is your blood type?]
+
 symptoms:
   vaginal-bleeding:
     answer: Yes, I'm bleeding, and I know I shouldn't be. | I'm still bleeding now.
@@ -94,6 +108,10 @@ answers:
   travel: I've not been abroad. | No travel.
   immunisation: I've had all my jabs, including MMR. | Up to date.
   driving: I drive, but Kwame brought me. | Yes, not today.
+  shoulder-tip: No, I've no pain in either shoulder. Why, what would that mean? | My shoulders don't hurt at all.
+  passed: I've passed clots, and this morning a greyish piece of tissue, about the size of a walnut. | Clots, and one piece of tissue.
+  pads: I was changing a pad every two hours. It's heavier than a period, but I'm not flooding. | A pad every two hours.
+  blood-group: I don't know my blood group. I've not had my booking bloods yet. | I've never been told my group.
 
 findings:
   gestation:
@@ -117,16 +135,16 @@ findings:
   heavy:
     label: Bleeding heavier than a period
     weight: 2
-    topics: [vaginal-bleeding.severity, vaginal-bleeding.progression]
+    topics: [vaginal-bleeding.severity, vaginal-bleeding.progression, pads]
     tells: [heavier than a period]
     why: Heavy bleeding makes a continuing pregnancy less likely, and pad counts guide safety.
-    question: How heavy is the bleeding?
+    question: How severe is the bleeding?
     nudge: Put a measure on how much she is losing.
     direction: The amount bears on both the outlook and her safety.
   tissue:
     label: Passed clots and tissue
     weight: 3
-    topics: [vaginal-bleeding.character]
+    topics: [vaginal-bleeding.character, passed]
     tells: [tissue]
     why: Passing tissue suggests that the pregnancy is being expelled.
     question: What does the bleeding look like?
@@ -160,13 +178,13 @@ findings:
     nudge: Check for symptoms of significant blood loss.
     direction: Young women keep a normal blood pressure until late.
   not-infected:
-    label: No fever or offensive discharge
+    label: No fever
     weight: 1
-    topics: [fever, genital-symptoms]
-    tells: [not had a temperature, smelly discharge]
+    topics: [fever]
+    tells: [not had a temperature]
     why: Infection would rule out waiting, and call for antibiotics and evacuation.
     question: Have you had a fever?
-    nudge: Screen for infection.
+    nudge: Screen for infection by asking about her temperature.
     direction: It decides which options are safe to offer.
 
 examination:
@@ -189,8 +207,8 @@ tests:
   ultrasound-pelvis:
     essential: A transvaginal scan shows the site and viability of the pregnancy, and what remains.
     alternatives: [ultrasound-obstetric]
-    nudge: She needs the scan that she is asking for.
-    report: The sac and embryo seen three weeks ago are no longer present. The cavity holds 24 mm of mixed, vascular tissue. Normal ovaries, with no adnexal mass or free fluid.
+    nudge: Look inside the uterus and to either side of it, without radiation.
+    report: No sac or embryo is seen. The cavity holds 24 mm of mixed, vascular tissue. Normal ovaries, with no adnexal mass or free fluid.
     picture: {uterus: retained-tissue}
   fbc:
     essential: Anaemia would affect which options are safe.
@@ -208,6 +226,9 @@ tests:
   ct-abdomen-pelvis:
     inappropriate: Ultrasound answers the question without radiation.
     report: A bulky uterus with mixed material in the cavity. No free fluid.
+  urinalysis:
+    reasonable: It screens for infection.
+    report: Blood ++, in a sample taken while she is bleeding. Protein, leucocytes and nitrites negative.
 reasonableTests: [serum-hcg, crossmatch, high-vaginal-swab, sti-screen, urine-culture]
 
 diagnosis:
@@ -279,6 +300,6 @@ hints:
       text: The womb is contracting. Whether the cervix has opened tells you whether the pregnancy can continue.
   historyDone: Her symptoms faded, then came spotting, cramps and solid material. You already know where the pregnancy was.
   examinationDone: The cervix is open and the uterus is small for her dates, with nothing to either side.
-  investigationsDone: Compare today's scan with the earlier one, then plan how you will tell her.
+  investigationsDone: Note what the cavity holds, what it lacks and that both sides are clear. Then plan how you will tell her.
 
 teaching: With bleeding in early pregnancy, check stability and exclude an ectopic first. Cramps, passed tissue, an open os and tissue remaining on the scan make this an incomplete miscarriage. If she is stable and not infected, expectant, medical and surgical management are all safe, and the choice is hers. Most early losses are chromosomal. Say plainly that nothing she did caused it, and arrange a pregnancy test in three weeks.

@@ -126,6 +126,7 @@ answers:
   immunisation: I had the flu jab in the autumn. | Just the usual ones.
   sexual-history: Only my wife. | Just my wife.
   driving: I still drive. | Aye, I drive.
+  joint-pain: My joints are fine. Besides the back, there's only a sore rib on the right. | Not the joints, just a sore rib.
 
 findings:
   night-pain:
@@ -145,11 +146,11 @@ findings:
     why: A vertebra that collapses under so little force is diseased.
     question: Did anything set the pain off?
     nudge: Ask whether any event started it or made it worse.
-    direction: Compare the force involved with the damage done.
+    direction: How a pain began or changed says much about the bone beneath it.
   rib:
-    label: A second site of bone pain
+    label: Rib pain as well
     weight: 1
-    topics: [chest-pain, back-pain.pleuritic]
+    topics: [chest-pain, back-pain.pleuritic, joint-pain]
     tells: [sore rib, in the ribs]
     why: Pain in several bones suggests a process throughout the marrow.
     question: Have you had any pain in your chest?
@@ -174,7 +175,7 @@ findings:
     nudge: Ask about his energy.
     direction: A simple bad back should not affect the whole man.
   thirst:
-    label: Thirst and polyuria
+    label: Drinking water by the jugful
     weight: 2
     topics: [thirst, urinary-frequency, urinary, fluid-intake]
     tells: [jug]
@@ -217,7 +218,7 @@ findings:
     why: NSAIDs can tip a kidney loaded with light chains into failure.
     question: What have you taken for the pain?
     nudge: Find out how he has been treating himself.
-    direction: His own remedy may be doing harm.
+    direction: What he has taken affects what is safe to prescribe.
 
 examination:
   spine:
@@ -304,7 +305,14 @@ tests:
   bone-scan:
     inappropriate: Purely lytic lesions take up little tracer, so it falsely reassures.
     report: Uptake at T12 only.
-reasonableTests: [free-light-chains, immunoglobulins, psa, pth, vitamin-d, ferritin, b12-folate, ldh, urate, urine-pcr, urine-acr, ultrasound-renal, fit]
+  ct-chest:
+    reasonable: It looks for a lung primary, but should be done without contrast.
+    report: Clear lungs. Lytic lesions in the spine and right seventh rib, with collapse of T12.
+    picture: none
+  ct-abdomen-pelvis:
+    reasonable: It looks for a primary tumour, but should be done without contrast.
+    report: Normal organs. Many lytic lesions in the spine and pelvis, with collapse of T12.
+reasonableTests: [free-light-chains, immunoglobulins, psa, pth, vitamin-d, ferritin, b12-folate, ldh, urate, urine-pcr, urine-acr, ultrasound-renal, fit, iron-studies, reticulocytes, urine-culture, bladder-scan]
 
 diagnosis:
   title: Multiple myeloma

@@ -11,14 +11,31 @@ setting: Maternity triage, 07:30
 briefing: Visibly pregnant, and here after some vaginal bleeding. She moved to the area last month and her records have not yet arrived. She has brought an overnight bag, just in case.
 vitals: {heartRate: 92, bloodPressure: 114/70, respiratoryRate: 16, oxygenSaturation: 99, temperature: 36.7}
 
+topics:
+  waters:
+    name: Waters breaking
+    examples: [Have your waters broken?, Have your waters gone?, Any gush or leak of fluid?, Have your membranes ruptured?]
+  contractions:
+    name: Contractions
+    examples: [Are you having contractions?, Any tightenings?, Does it feel like labour?, Does your bump go hard?]
+  placenta-site:
+    name: Position of the placenta
+    examples: [Where is your placenta?, Is your placenta low?, Were you told you have a low-lying placenta?]
+  blood-group:
+    name: Blood group
+    examples: [What is your blood group?, Are you rhesus negative?, Have you needed anti-D?]
+  amount:
+    name: Amount of blood lost
+    examples: [How heavy is the bleeding?, How much blood have you lost?, How many pads have you used?]
+
 symptoms:
   vaginal-bleeding:
     answer: Yes, I've had a bleed this morning. | I was bleeding when I woke.
     onset: At about half past five this morning. | Two hours ago.
     onset-speed: Suddenly. I woke up wet and thought my waters had gone. | It came in a gush.
     trigger: Nothing at all. I was asleep, and we haven't had sex for a fortnight. | It came on while I was asleep.
-    character: Bright red and fresh, with one small clot. It wasn't watery, or like jelly. | Bright red blood.
-    severity: About a cupful, I'd guess. It soaked my nightdress and one pad. | Roughly a cupful.
+    character: Bright red and fresh, about a cupful, with one small clot. It wasn't watery, or like jelly. | Bright red blood.
+    severity: About a cupful, I'd guess, and bright red. It soaked my nightdress and one pad. | Roughly a cupful.
     timing: One gush, then a trickle for an hour. | Mostly in the first hour.
     progression: It has almost stopped now. There's just a smear on this pad. | It's settling.
     aggravating: A little more came when I stood up. | Only standing.
@@ -86,12 +103,17 @@ answers:
   immunisation: I've had all the pregnancy vaccines. | Up to date.
   sexual-history: Only my husband, and not for two weeks. | Just my husband.
   driving: I drive, but I came by taxi. | Yes, though not today.
+  waters: I don't think my waters have gone. It was all blood, with no clear fluid. | There's been no clear fluid.
+  contractions: I've had no contractions or tightenings, and no pain at all. | No tightenings, and no pain at all.
+  placenta-site: At twenty weeks they said the afterbirth was near the exit. The repeat scan got lost in the move. | It was near the exit, and nobody has looked since.
+  blood-group: I'm rhesus negative. I had the routine injection a month ago. | Rhesus negative.
+  amount: I lost about a cupful, bright red. It soaked my nightdress and one pad. | Roughly a cupful.
 
 findings:
   painless:
     label: No pain or contractions
     weight: 3
-    topics: [abdominal-pain]
+    topics: [abdominal-pain, contractions]
     tells: [no pain at all]
     why: Painless bleeding after 20 weeks is praevia until a scan shows otherwise.
     question: Have you had any tummy pain?
@@ -100,7 +122,7 @@ findings:
   fresh:
     label: A cupful of fresh blood
     weight: 2
-    topics: [vaginal-bleeding.character, vaginal-bleeding.severity]
+    topics: [vaginal-bleeding.character, vaginal-bleeding.severity, amount]
     tells: [bright red, cupful]
     why: Blood from the lower segment escapes at once, so it is fresh and matches her condition.
     question: What does the blood look like?
@@ -118,7 +140,7 @@ findings:
   scan:
     label: Placenta near the cervix at 20 weeks, never rechecked
     weight: 3
-    topics: [previous-care]
+    topics: [previous-care, placenta-site]
     tells: [near the exit]
     why: Most low placentas move clear, but hers has not been shown to.
     question: Have you had any scans, and what did they show?
@@ -154,7 +176,7 @@ findings:
   rhesus:
     label: RhD negative
     weight: 1
-    topics: [medication, blood-exposure]
+    topics: [medication, blood-exposure, blood-group]
     tells: [rhesus]
     why: A bleed needs further anti-D, regardless of routine prophylaxis.
     question: Are you on any medicines or injections?
@@ -210,7 +232,10 @@ tests:
     report: A transverse fetus, with the placenta lying over the cervix.
   cervical-screening:
     inappropriate: Her smears are up to date, and sampling could provoke bleeding.
-reasonableTests: [crossmatch, fibrinogen, ferritin]
+  urinalysis:
+    reasonable: It is part of any antenatal assessment.
+    report: Blood +, in a sample taken after vaginal bleeding. Protein, leucocytes and nitrites negative.
+reasonableTests: [crossmatch, fibrinogen, ferritin, high-vaginal-swab, urine-culture, iron-studies]
 
 diagnosis:
   title: Placenta praevia
@@ -279,7 +304,7 @@ hints:
       text: She looks well, but late bleeding is never trivial. Begin with whether the uterus is hurting or tightening.
     - needs: [finding.painless]
       leadsTo: finding.scan
-      text: Blood that escapes without irritating the uterus probably starts close to the cervix. Someone may already have looked there.
+      text: A bleed without pain shortens the list. Her earlier antenatal checks may shorten it further.
     - needs: [finding.painless]
       leadsTo: test.ultrasound-obstetric
       text: With a bleed that does not hurt, look with a probe before anyone feels with a finger.

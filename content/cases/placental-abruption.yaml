@@ -11,14 +11,31 @@ setting: Maternity triage, 18:05
 briefing: Visibly pregnant, and wheeled in by her husband after some vaginal bleeding. She has left her notes at home. The midwife has asked you to come straight away.
 vitals: {heartRate: 118, bloodPressure: 108/70, respiratoryRate: 22, oxygenSaturation: 98, temperature: 36.6}
 
+topics:
+  waters:
+    name: Waters breaking
+    examples: [Have your waters broken?, Have your waters gone?, Any gush or leak of fluid?, Have your membranes ruptured?]
+  contractions:
+    name: Contractions
+    examples: [Are you having contractions?, Any tightenings?, Does it feel like labour?, Does your bump go hard?]
+  placenta-site:
+    name: Position of the placenta
+    examples: [Where is your placenta?, Is your placenta low?, Were you told you have a low-lying placenta?]
+  blood-group:
+    name: Blood group
+    examples: [What is your blood group?, Are you rhesus negative?, Have you needed anti-D?]
+  amount:
+    name: Amount of blood lost
+    examples: [How heavy is the bleeding?, How much blood have you lost?, How many pads have you used?]
+
 symptoms:
   vaginal-bleeding:
     answer: Yes. I'm bleeding. It shouldn't be happening. | There's blood, yes.
     onset: About an hour ago. | Five o'clock.
     onset-speed: Suddenly. Out of nowhere. | All at once.
     trigger: Nothing. I was making the kids' tea. No fall, no sex. | I was just cooking.
-    character: Dark. Almost like old blood. No gush of water. | It's dark red.
-    severity: Not much. One pad, half soaked. I feel far worse than that. | Only half a pad.
+    character: Dark. Almost like old blood. Only a little, and no gush of water. | It's dark red.
+    severity: Not much. One pad, half soaked, and dark. I feel far worse than that. | Only half a pad.
     timing: A steady trickle since it began. | It keeps trickling.
     progression: The bleeding's about the same. I feel worse, though. | No heavier.
     aggravating: Nothing makes it heavier. | Nothing.
@@ -90,7 +107,7 @@ answers:
   chest-pain: No chest pain. | None.
   breathlessness: I can breathe. I'm just scared. | Not short of breath.
   bruising: I don't bleed easily. | No bruising.
-  recent-food: A sandwich at one. Tea at four. | Last ate at one.
+  recent-food: A sandwich at one. A cup of tea at four. | Last ate at one.
   medical-history: Only high blood pressure, in this pregnancy. | Just the blood pressure.
   clot-history: No clots, ever. | None.
   surgery: No operations. | None.
@@ -114,12 +131,17 @@ answers:
   cough: No cough. | None.
   sexual-history: Only my husband. Not for weeks. | Just him.
   driving: I drive. He drove tonight. | Yes, usually.
+  waters: My waters haven't gone. It's only blood. | No fluid. Just blood.
+  contractions: Not contractions. It's one terrible pain, and it never lets go. My bump's rock hard. | It's tight all the time. It never lets go.
+  placenta-site: The placenta's high up, at the front. They said at twenty weeks. | High up. Not low.
+  blood-group: O positive, I think. I've never needed the injection. | Positive, they said.
+  amount: Not much blood. One pad, half soaked, and dark. | Only half a pad.
 
 findings:
   constant-pain:
     label: Severe, unremitting uterine pain
     weight: 3
-    topics: [abdominal-pain]
+    topics: [abdominal-pain, contractions]
     tells: [never lets go]
     why: Continuous pain separates abruption from both placenta praevia and labour.
     question: Do you have any pain in your tummy?
@@ -128,7 +150,7 @@ findings:
   small-dark:
     label: Only a little dark blood
     weight: 2
-    topics: [vaginal-bleeding.character, vaginal-bleeding.severity]
+    topics: [vaginal-bleeding.character, vaginal-bleeding.severity, amount]
     tells: [dark, one pad]
     why: Most of the loss is concealed behind the placenta, so the pad underestimates it.
     question: How heavy is the bleeding?
@@ -164,7 +186,7 @@ findings:
   site-known:
     label: Placenta was not low on her scan
     weight: 2
-    topics: [previous-care]
+    topics: [previous-care, placenta-site]
     tells: [high up]
     why: It excludes placenta praevia, and makes vaginal examination safe.
     question: Have you had any scans, and what did they show?
@@ -208,6 +230,8 @@ examination:
     finding: With a chaperone. On speculum, a trickle of dark blood comes through a closed cervix. No liquor.
   legs:
     finding: Slight oedema of both ankles. Calves soft. Feet cool.
+  gait:
+    finding: Not tested. She is too faint to stand.
 
 values: {haemoglobin: 88, platelets: 112, fibrinogen: 1.7, inr: 1.3, aptt: 39, lactate: 3.2, d-dimer: 7800, white-cells: 14.2, creatinine: 78}
 
@@ -246,7 +270,10 @@ tests:
   mri-pelvis:
     inappropriate: Neither patient has time for it.
     report: Not performed, because she is unstable.
-reasonableTests: [fibrinogen, group-and-save, urine-pcr, urate, ldh, blood-film, abg]
+  urinalysis:
+    reasonable: It looks for the protein of pre-eclampsia.
+    report: A catheter sample shows no protein, blood, leucocytes or nitrites.
+reasonableTests: [fibrinogen, group-and-save, urine-pcr, urate, ldh, blood-film, abg, plgf, urine-acr, fast-scan]
 
 diagnosis:
   title: Placental abruption
@@ -307,6 +334,11 @@ management:
       penalty: 2
       why: She is bleeding and about to have surgery.
       wordings: [therapeutic heparin, treatment dose LMWH]
+    ergometrine:
+      label: Giving ergometrine
+      penalty: 1
+      why: It can cause a dangerous surge in a woman with hypertension.
+      wordings: [ergometrine, Syntometrine]
   modelPlan: Call the senior obstetrician, anaesthetist and neonatal team. Left lateral tilt, oxygen, two large-bore cannulae and warmed fluid. Activate the major haemorrhage protocol and transfuse red cells, with FFP and cryoprecipitate to keep fibrinogen above 2 g/L. Category 1 caesarean section, with continuous CTG until theatre. Withhold labetalol and aspirin. Prepare for postpartum haemorrhage and give oxytocin after the birth.
 
 hints:

@@ -11,6 +11,11 @@ setting: GP surgery, 15:20
 briefing: A rare attender, who has booked because she aches. She is talking before she is through the door, and keeps her coat on.
 vitals: {heartRate: 80, bloodPressure: 136/78, respiratoryRate: 14, oxygenSaturation: 97, temperature: 37.3}
 
+topics:
+  rising:
+    name: Rising and reaching
+    examples: [Any trouble getting out of a chair?, Can you stand up from a seat?, Can you get out of the bath?, Can you lift your arms above your head?]
+
 symptoms:
   muscle-aches:
     answer: Ache? I feel as if I've been run over by a milk float. | My muscles ache something chronic.
@@ -63,7 +68,7 @@ answers:
   headache: No, I've not had a single headache. I never get them. | Not a single headache.
   jaw-scalp: No, I can chew a toffee with no bother, and my scalp isn't tender. | Chewing's fine, even toffee.
   vision: My eyesight's been perfect, with my glasses. No blurring or blank patches. | No blurring or loss of sight.
-  double-vision: No, I've not seen double. | Never double.
+  double-vision: No, I've not seen double, and there's been no blurring. | Never double.
   local-swelling: No, nothing's swollen. My rings go on as usual. | No swelling, and my rings fit.
   fever: I've not had a fever that I know of. | No temperature.
   night-sweats: No, I don't sweat at night. I finished with all that years ago. | Not since the change.
@@ -106,6 +111,7 @@ answers:
   immunisation: I've had flu, pneumonia and shingles jabs. | All of them.
   sexual-history: Only Harjit, for fifty years. | Just my husband.
   driving: I drive, though reversing's a performance just now. | Yes, locally.
+  rising: It takes me three goes to get out of a chair, and I can't reach to brush my hair. | Three goes, and a push on the arms.
 
 findings:
   girdles:
@@ -134,11 +140,11 @@ findings:
     why: Patients can often name the week it began, unlike with osteoarthritis.
     question: Did the aching come on suddenly or gradually?
     nudge: Find out how quickly she went from well to this.
-    direction: Ageing is slow, so the tempo tests her own theory.
+    direction: Wear and tear is slow, so the tempo matters.
   function:
-    label: Cannot raise her arms to groom or dress
+    label: Cannot reach to brush her hair
     weight: 1
-    topics: [impact, movement]
+    topics: [impact, movement, rising]
     tells: [brush my hair]
     why: It shows proximal disability, and is a baseline for judging the response.
     question: How is this affecting your daily life?
@@ -154,13 +160,13 @@ findings:
     nudge: Separate pain from loss of power.
     direction: Diseased muscle and painful surroundings limit movement in different ways.
   no-cranial:
-    label: No headache or jaw claudication
-    weight: 3
-    topics: [headache, jaw-scalp]
-    tells: [single headache, toffee]
+    label: No headache
+    weight: 2
+    topics: [headache]
+    tells: [single headache]
     why: Giant cell arteritis coexists in up to a fifth, and needs much more steroid at once.
     question: Have you had any headaches?
-    nudge: At her age, aching like this calls for questions about the head and jaw.
+    nudge: At her age, aching like this calls for a question about the head.
     direction: A related condition is an emergency and must be screened for.
   sight:
     label: No visual symptoms
@@ -180,6 +186,15 @@ findings:
     question: What medicines do you take?
     nudge: Check her prescription for a cause.
     direction: A common tablet can make muscles ache.
+  no-jaw-pain:
+    label: No jaw claudication or scalp tenderness
+    weight: 2
+    topics: [jaw-scalp]
+    tells: [toffee]
+    why: Jaw claudication is the symptom that best predicts arteritis and loss of sight.
+    question: Does your jaw ache when you chew?
+    nudge: Ask about her jaw and scalp.
+    direction: They belong in the review of any older person with new aching.
 
 examination:
   joints:
@@ -226,7 +241,7 @@ tests:
     report: Increased uptake around both shoulders and hips. None in the large arteries, and no tumour.
   temporal-artery-biopsy:
     inappropriate: She has no cranial symptom or sign.
-reasonableTests: [rheumatoid-factor, anti-ccp, ana, protein-electrophoresis, free-light-chains, bence-jones, vitamin-d, chest-xray, dexa, shoulder-xray, ferritin]
+reasonableTests: [rheumatoid-factor, anti-ccp, ana, protein-electrophoresis, free-light-chains, bence-jones, vitamin-d, chest-xray, dexa, shoulder-xray, ferritin, ultrasound-temporal-artery, immunoglobulins, iron-studies, b12-folate, hip-xray, anca]
 
 diagnosis:
   title: Polymyalgia rheumatica
@@ -247,7 +262,7 @@ rivals:
     against: {exam.limb-neurology: Full power, test.creatine-kinase: Normal CK}
   - title: Giant cell arteritis
     for: {test.crp: Raised markers at 73}
-    against: {finding.no-cranial: No headache or jaw pain, finding.sight: Normal vision}
+    against: {finding.no-cranial: No headache, finding.no-jaw-pain: No jaw claudication, finding.sight: Normal vision}
 
 management:
   actions:
@@ -280,7 +295,7 @@ management:
       label: Giving an arteritis dose of steroid
       penalty: 1
       why: Without cranial symptoms it adds harm and blurs the diagnostic response.
-      wordings: [IV methylprednisolone, pulsed methylprednisolone]
+      wordings: [IV methylprednisolone, pulsed methylprednisolone, prednisolone 60 mg]
     opioid:
       label: Starting a strong opioid
       penalty: 1

@@ -11,6 +11,11 @@ setting: Outpatient clinic, 14:00
 briefing: Referred by her GP with aching joints. She has come straight from work, and had already put the appointment off once.
 vitals: {heartRate: 78, bloodPressure: 124/78, respiratoryRate: 14, oxygenSaturation: 98, temperature: 37.1}
 
+topics:
+  psoriasis:
+    name: Psoriasis
+    examples: [Do you have psoriasis?, Have you ever had psoriasis?, Any flaky patches on your elbows or scalp?]
+
 symptoms:
   joint-pain:
     answer: My joints ache, yes. I get on with it. | They ache most of the time.
@@ -103,10 +108,11 @@ answers:
   immunisation: I had my childhood jabs, and chickenpox. I've never had a flu jab. | Only the childhood ones.
   sexual-history: There's only my husband. | Just him.
   driving: I drive the van, though the handbrake is a struggle. | Yes, I drive.
+  psoriasis: I've never had psoriasis, or any rash or scaly patches. | No, nothing scaly.
 
 findings:
   symmetrical:
-    label: Small joints, symmetrically
+    label: Small joints of both hands
     weight: 3
     topics: [joint-pain.site, local-swelling.site]
     tells: [both hands]
@@ -140,9 +146,9 @@ findings:
     why: Inflammatory pain eases with use, while mechanical pain worsens.
     question: What makes the pain better?
     nudge: Compare the effects of rest and use.
-    direction: It tests her own theory of overuse.
+    direction: The answer separates inflammation from overuse.
   function:
-    label: Losing hand function
+    label: Cannot open a jar
     weight: 1
     topics: [impact, movement, weakness]
     tells: [jar]
@@ -153,7 +159,7 @@ findings:
   clear-skin:
     label: No rash or psoriasis
     weight: 1
-    topics: [rash]
+    topics: [rash, psoriasis]
     tells: [scaly]
     why: Psoriatic arthritis and lupus are the main alternatives.
     question: Have you had any rashes?
@@ -222,7 +228,7 @@ tests:
     report: Enhancing synovium and marrow oedema at the wrist and MCP joints, with an early erosion.
   hla-b27:
     inappropriate: She has no spinal symptoms, and the result would not change the diagnosis.
-reasonableTests: [rheumatoid-factor, ana, anti-dsdna, urate, chest-xray, hepatitis-serology, igra, ferritin, vitamin-d, lipids]
+reasonableTests: [rheumatoid-factor, ana, anti-dsdna, urate, chest-xray, hepatitis-serology, igra, ferritin, vitamin-d, lipids, creatine-kinase, complement, iron-studies, b12-folate, dexa]
 
 diagnosis:
   title: Rheumatoid arthritis

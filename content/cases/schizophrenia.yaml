@@ -11,6 +11,14 @@ setting: Community mental health clinic, 14:30
 briefing: Referred by his GP because his mother says that he has changed. She is in the waiting room. He has taken the chair nearest the door.
 vitals: {heartRate: 78, bloodPressure: 122/76, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.6}
 
+topics:
+  commands:
+    name: Commands from voices
+    examples: [Do the voices tell you to do things?, What do the voices say?, Do they give you commands or orders?]
+  insight:
+    name: His view of treatment
+    examples: [Do you think you are unwell?, Do you think you need treatment?, Would you accept help from our team?]
+
 symptoms:
   anxiety:
     answer: I'm on edge. Anyone would be, in my position. | I don't feel at ease.
@@ -57,8 +65,8 @@ answers:
   concerns: That you'll lock me up. Or that Mum gets dragged into it. | Being put in hospital.
   expectations: I want it to stop. I'd talk to someone, if they came to the house. | Some peace. I'd see someone at home.
   impact: I dropped out of my course, and I've stopped seeing anyone. I mostly stay in my room. | I dropped out, and I've stopped seeing people.
-  mood: I'm not depressed. I don't feel much of anything, except wary. | Not depressed. Just blank.
-  elevated-mood: No. I've never been high or full of energy. | I've never been high.
+  mood: I'm not depressed, and I've never been high. I don't feel much of anything, except wary. | Not depressed. Just blank.
+  elevated-mood: No. I've never been high or full of energy. I'm not depressed either. | I've never been high.
   sleep: I stay up at night and sleep in the day. About eight hours. | Enough, but in the daytime.
   stress: Nothing bad's happened, apart from all this. | No other stress.
   self-harm: I've no plans to hurt myself, and I never have. Some nights I think I can't go on like this. | No plans to hurt myself, though it wears me down.
@@ -97,6 +105,8 @@ answers:
   immunisation: I had the school jabs. | The usual ones.
   sexual-history: I'm not with anyone. Not for two years. | No one.
   driving: I don't drive. | No licence.
+  commands: I hear two of them discussing me, saying what I'm doing. They don't give orders. | They only comment. They never tell me to do anything.
+  insight: I don't think I'm ill. I'd talk to someone, if they came to the house. | It's not an illness, but I'd see someone at home.
 
 findings:
   persecuted:
@@ -111,7 +121,7 @@ findings:
   voices:
     label: Hears voices talking about him
     weight: 3
-    topics: [psychosis]
+    topics: [psychosis, commands]
     tells: [discussing me]
     why: Third-person voices and running commentary are characteristic.
     question: Do you ever hear voices when nobody is there?
@@ -163,13 +173,13 @@ findings:
     nudge: Take a drug history, with dates.
     direction: The timing decides whether a substance could be responsible.
   risk:
-    label: No intent to harm himself or others
+    label: No plan to harm himself
     weight: 2
-    topics: [self-harm, harm-to-others]
-    tells: [plans to hurt, hurt anybody]
+    topics: [self-harm]
+    tells: [plans to hurt]
     why: Suicide risk is highest early in the illness, and the answer decides whether he can be treated at home.
     question: Have you had any thoughts of harming yourself?
-    nudge: Assess risk directly.
+    nudge: Ask directly about the risk to himself.
     direction: It determines where he can safely be cared for.
   father:
     label: Father has a long-term mental illness
@@ -180,6 +190,15 @@ findings:
     question: Does any illness run in your family?
     nudge: Ask about mental health in his family.
     direction: It affects both the odds and his fears.
+  no-violence:
+    label: No wish to harm others
+    weight: 1
+    topics: [harm-to-others]
+    tells: [hurt anybody]
+    why: Frightened people sometimes act against those they fear, so ask about confrontation and weapons.
+    question: Have you had any thoughts of harming other people?
+    nudge: Assess the risk to the people around him.
+    direction: A risk assessment looks outwards as well as inwards.
 
 examination:
   mental-state:
@@ -211,7 +230,7 @@ tests:
     inappropriate: Routine imaging is not advised in a first episode without neurological features.
   eeg:
     inappropriate: Nothing suggests seizures.
-reasonableTests: [lipids, prolactin, b12-folate, syphilis-serology, neuronal-antibodies, cognitive-test, alcohol-audit]
+reasonableTests: [lipids, prolactin, b12-folate, syphilis-serology, neuronal-antibodies, cognitive-test, alcohol-audit, mri-head, ethanol-level, hepatitis-serology]
 
 diagnosis:
   title: Schizophrenia

@@ -11,6 +11,11 @@ setting: Surgical assessment unit, 19:20
 briefing: Her son brought her in with abdominal pain and vomiting, which she had been treating as a bug. She is sitting upright, and says that others must need the bed more.
 vitals: {heartRate: 104, bloodPressure: 116/72, respiratoryRate: 18, oxygenSaturation: 96, temperature: 37.1}
 
+topics:
+  hernia:
+    name: Hernias
+    examples: [Have you ever had a hernia?, Do you have any hernias?, Any swelling in your groin?]
+
 symptoms:
   abdominal-pain:
     answer: I have some pain in my stomach. I've managed so far. | My stomach is paining me, yes.
@@ -112,6 +117,7 @@ answers:
   immunisation: I've had my vaccinations. | All up to date.
   sexual-history: Only my husband, for forty years. | Just my husband.
   driving: I don't drive. I have my bus pass. | I never learned.
+  hernia: I have never had a hernia, and there's no bulge in my groin. | No hernia, and no bulge.
 
 findings:
   colic:
@@ -151,7 +157,7 @@ findings:
     nudge: Ask whether her abdomen has changed in size.
     direction: Her own sense of her shape may be better than your first look.
   laparotomy:
-    label: Previous open pelvic surgery
+    label: A hysterectomy twenty years ago
     weight: 3
     topics: [surgery, admissions]
     tells: [hysterectomy]
@@ -162,7 +168,7 @@ findings:
   no-hernia:
     label: No groin lump
     weight: 1
-    topics: [lumps]
+    topics: [lumps, hernia]
     tells: [bulge]
     why: A trapped hernia is the next commonest cause and needs urgent surgery.
     question: Have you noticed any lumps?
@@ -207,7 +213,7 @@ examination:
   pelvic:
     finding: With a chaperone. A healed vaginal vault with no cervix or uterus. No mass.
 
-values: {sodium: 134, potassium: 3.2, urea: 13.2, creatinine: 124, white-cells: 10.8, haemoglobin: 152, crp: 14, lactate: 1.6, bicarbonate: 31, pco2: 5.9, amylase: 112}
+values: {sodium: 134, potassium: 3.2, urea: 13.2, creatinine: 124, white-cells: 10.8, haemoglobin: 152, crp: 14, lactate: 1.6, bicarbonate: 31, pco2: 5.9, amylase: 112, lipase: 58}
 
 tests:
   ct-abdomen-pelvis:
@@ -251,7 +257,7 @@ tests:
   stool-culture:
     inappropriate: She has no diarrhoea.
     report: No sample could be obtained.
-reasonableTests: [amylase, lipase, group-and-save, chest-xray, abg, blood-cultures]
+reasonableTests: [amylase, lipase, group-and-save, chest-xray, abg, blood-cultures, crossmatch, troponin, urine-culture, bladder-scan, ultrasound-aorta]
 
 diagnosis:
   title: Small bowel obstruction

@@ -11,6 +11,11 @@ setting: Outpatient clinic, 10:30
 briefing: Referred after three visits to her GP with aches and tiredness, which were put down to a virus. She is carefully made up, and is twisting the appointment letter in her lap.
 vitals: {heartRate: 88, bloodPressure: 142/90, respiratoryRate: 16, oxygenSaturation: 98, temperature: 37.6}
 
+topics:
+  raynauds:
+    name: Circulation in the fingers
+    examples: [Do you have Raynaud's?, Any Raynaud's phenomenon?, Do you have poor circulation in your hands?]
+
 symptoms:
   joint-pain:
     answer: Yes, my joints ache nearly all the time. I feel about ninety. | They ache, and I don't know why.
@@ -117,7 +122,7 @@ answers:
   blood-pressure: My blood pressure's always been normal at my pill checks. | It's never been high.
   surgery: I've had no operations. | None.
   previous-care: I've seen my GP three times. A glandular fever test was negative. | Three GP visits.
-  medication: I only take the contraceptive pill. Nothing for acne or anything else. | Just the pill.
+  medication: I only take the combined pill. Nothing for acne or anything else. | Just the pill.
   anti-inflammatories: I take ibuprofen once or twice a week. | Only now and then.
   supplements: I take a multivitamin, and the odd ibuprofen. | A multivitamin.
   allergies: I've no allergies. | None.
@@ -133,16 +138,18 @@ answers:
   immunisation: I've had all my jabs, including hepatitis B for work. | All up to date.
   sexual-history: I've only been with my husband for the last six years. | Just my husband.
   driving: I drive to work. | Yes, I drive.
+  photophobia: Light doesn't hurt my eyes. But my skin and joints flare up whenever I've been in the sun. | It's not my eyes. I'm just ill after being in the sun.
+  raynauds: My fingers go dead white in the cold, and then blue. Is that what that is? | They turn dead white when I'm cold.
 
 findings:
   photosensitive:
     label: Flares after sunlight
     weight: 3
-    topics: [rash, joint-pain.aggravating, joint-pain.trigger]
+    topics: [rash, joint-pain.aggravating, joint-pain.trigger, photophobia]
     tells: [in the sun]
     why: Ultraviolet light triggers both the malar rash and systemic flares.
     question: Have you had any rashes?
-    nudge: Make-up can hide a good deal. Ask about her skin.
+    nudge: Ask about her skin, and anything that upsets it.
     direction: Aching with few joint signs should send you to other organs.
   ulcers:
     label: Recurrent palatal ulcers
@@ -161,7 +168,7 @@ findings:
     why: Non-scarring alopecia tracks disease activity.
     question: Have you noticed any change in your hair?
     nudge: Ask about her hair and nails.
-    direction: She may not think a cosmetic change worth a doctor's time.
+    direction: People seldom mention such things unless they are asked.
   serositis:
     label: A week of pleuritic pain
     weight: 2
@@ -183,7 +190,7 @@ findings:
   fingers:
     label: Fingers blanch in the cold
     weight: 1
-    topics: [colour-change, temperature-intolerance]
+    topics: [colour-change, temperature-intolerance, raynauds]
     tells: [dead white]
     why: New Raynaud's phenomenon in an adult suggests connective tissue disease.
     question: Do your fingers ever turn pale or blue?
@@ -202,7 +209,7 @@ findings:
     label: Takes the combined pill
     weight: 1
     topics: [contraception, medication]
-    tells: [combined pill, contraceptive pill]
+    tells: [combined pill]
     why: Oestrogen is unsuitable with active nephritis or hypertension, yet she needs reliable contraception during treatment.
     question: Do you use any contraception?
     nudge: Ask about contraception.
@@ -266,7 +273,10 @@ tests:
     report: Few lymphocytes and mildly reduced platelets. No blasts or fragments.
   bone-marrow-biopsy:
     inappropriate: The cytopenias are mild and have an immune explanation.
-reasonableTests: [complement, urine-pcr, urine-acr, antiphospholipid, rheumatoid-factor, anti-ccp, anca, creatine-kinase, chest-xray, hand-xray, ultrasound-renal, ultrasound-joint, direct-antiglobulin, ferritin, b12-folate, vitamin-d, immunoglobulins, hepatitis-serology, ebv-test, igra, echocardiogram]
+  ambulatory-bp:
+    reasonable: It confirms the raised pressure, but should not delay treatment.
+    report: Daytime average 140/88, with little fall at night.
+reasonableTests: [complement, urine-pcr, urine-acr, antiphospholipid, rheumatoid-factor, anti-ccp, anca, creatine-kinase, chest-xray, hand-xray, ultrasound-renal, ultrasound-joint, direct-antiglobulin, ferritin, b12-folate, vitamin-d, immunoglobulins, hepatitis-serology, ebv-test, igra, echocardiogram, lipids, iron-studies, reticulocytes, ldh, haptoglobin, urate, cmv-serology, serum-hcg]
 
 diagnosis:
   title: Systemic lupus erythematosus
@@ -322,7 +332,7 @@ management:
       penalty: 2
       why: They may worsen her nephritis and blood pressure.
       wordings: [naproxen, ibuprofen, NSAID, diclofenac]
-  modelPlan: Start hydroxychloroquine and prednisolone. Discuss with nephrology today for an urgent renal biopsy, then mycophenolate according to the class. Start ramipril. Stop the combined pill and offer a coil, check antiphospholipid antibodies, and delay pregnancy until she is in remission on safe drugs. Advise high-factor sunscreen. Use paracetamol for pain.
+  modelPlan: Start hydroxychloroquine and prednisolone. Discuss with nephrology today for an urgent renal biopsy, then mycophenolate according to the class. Stop the combined pill and offer a coil. Start ramipril after a negative pregnancy test, explaining that it and mycophenolate can harm a fetus. Check antiphospholipid antibodies, and delay pregnancy until she is in remission on safe drugs. Advise high-factor sunscreen. Use paracetamol for pain.
 
 hints:
   thinking:

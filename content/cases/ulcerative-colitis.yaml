@@ -11,6 +11,11 @@ setting: Outpatient clinic, 15:00
 briefing: Given an urgent appointment for persistent diarrhoea. He arrived forty minutes early, and has already asked the receptionist where the toilets are.
 vitals: {heartRate: 82, bloodPressure: 122/74, respiratoryRate: 14, oxygenSaturation: 99, temperature: 37.0}
 
+topics:
+  urgency:
+    name: Bowel urgency
+    examples: [Do you have to rush to the toilet?, Any urgency?, Can you hold on when you need to open your bowels?, Any tenesmus?]
+
 symptoms:
   diarrhoea:
     answer: Yes, I've got diarrhoea, and it just won't stop. | It's diarrhoea, every single day.
@@ -104,6 +109,7 @@ answers:
   immunisation: I've had all my vaccinations. | Up to date.
   sexual-history: Only my wife, for eight years. I've never had sex with men, or anal sex. | Just my wife.
   driving: Yes, I drive. | I drive to work now.
+  urgency: I get about thirty seconds' warning with my bowels, and then I feel as if I haven't finished. | Thirty seconds, if I'm lucky.
 
 findings:
   bloody:
@@ -113,7 +119,7 @@ findings:
     tells: [blood and slime]
     why: Bloody diarrhoea means an inflamed colon, and is present in nearly every case.
     question: Have you seen any blood in your stools?
-    nudge: He is holding something back. Ask what the stool looks like.
+    nudge: Ask what the stool looks like.
     direction: Its contents divide the causes of diarrhoea in two.
   weeks:
     label: Eight weeks of symptoms
@@ -136,7 +142,7 @@ findings:
   urgency:
     label: Severe urgency
     weight: 2
-    topics: [bowel-habit, incontinence]
+    topics: [bowel-habit, incontinence, urgency]
     tells: [thirty seconds]
     why: Urgency and tenesmus show that the rectum is inflamed.
     question: Have you ever lost control of your bowels?
@@ -152,14 +158,14 @@ findings:
     nudge: Ask about pain and its position.
     direction: The side suggests which part of the bowel is affected.
   no-exposure:
-    label: No travel or antibiotics
-    weight: 2
-    topics: [travel, antibiotics]
-    tells: [left the country, no antibiotics]
-    why: Amoebiasis and C. difficile mimic it, and steroids would make either worse.
+    label: No recent travel
+    weight: 1
+    topics: [travel]
+    tells: [left the country]
+    why: Amoebiasis mimics it, and steroids would make that worse.
     question: Have you been abroad recently?
-    nudge: Look for sources of infection, such as trips and recent prescriptions.
-    direction: You must exclude these before you suppress his immune system.
+    nudge: Look for a source of infection in where he has been.
+    direction: Some gut infections last for weeks.
   ex-smoker:
     label: Recently stopped smoking
     weight: 1
@@ -168,7 +174,7 @@ findings:
     why: The disease often appears in the months after quitting. That is no reason to restart.
     question: Do you smoke?
     nudge: Ask about smoking, past as well as present.
-    direction: A change of habit can come shortly before some illnesses.
+    direction: It alters the risk of several bowel diseases.
   joints:
     label: Aching knees
     weight: 1
@@ -187,6 +193,15 @@ findings:
     question: Have you been running a temperature?
     nudge: Check for systemic upset, such as a temperature.
     direction: It is one of the criteria for grading this illness.
+  no-antibiotics:
+    label: No recent antibiotics
+    weight: 1
+    topics: [antibiotics]
+    tells: [no antibiotics]
+    why: C. difficile can both mimic and complicate it.
+    question: Have you taken any antibiotics recently?
+    nudge: Ask about recent courses of treatment.
+    direction: Some medicines upset the bowel long after they are finished.
 
 examination:
   abdominal:
@@ -208,10 +223,11 @@ tests:
   colonoscopy:
     essential: Endoscopy with biopsies gives the diagnosis and its extent.
     alternatives: [sigmoidoscopy]
-    nudge: He is right that someone needs to look inside, and take samples.
+    nudge: Someone needs to look at the lining, and take samples.
     report: Continuous red, granular, friable mucosa with shallow erosions from the anal verge to the upper descending colon, where it stops abruptly. The rest and the ileum are normal. Biopsies show mucosal inflammation, distorted crypts and crypt abscesses, with no granulomas.
   stool-culture:
     essential: Infection must be excluded, including C. difficile.
+    alternatives: [c-difficile-test]
     nudge: Send a stool sample to the microbiologists.
   fbc:
     essential: Haemoglobin is part of the severity score.
@@ -233,7 +249,7 @@ tests:
     report: A granular, featureless left colon. No mass.
   cea:
     inappropriate: It is not a diagnostic test, and would only feed his fear.
-reasonableTests: [faecal-calprotectin, c-difficile-test, ferritin, iron-studies, b12-folate, coeliac-serology, fit, sti-screen, igra, hepatitis-serology]
+reasonableTests: [faecal-calprotectin, c-difficile-test, ferritin, iron-studies, b12-folate, coeliac-serology, fit, sti-screen, igra, hepatitis-serology, vitamin-d, chest-xray]
 
 diagnosis:
   title: Ulcerative colitis
@@ -252,7 +268,7 @@ rivals:
     against: {exam.rectal: No perianal disease, test.colonoscopy: No skip lesions or granulomas}
   - title: Infective colitis
     for: {finding.bloody: Blood and mucus}
-    against: {finding.weeks: Eight weeks, finding.no-exposure: No exposure, test.stool-culture: Negative culture}
+    against: {finding.weeks: Eight weeks, finding.no-exposure: No travel, finding.no-antibiotics: No antibiotics, test.stool-culture: Negative culture}
   - title: Colorectal cancer
     for: {finding.bloody: Bleeding with a changed habit}
     against: {briefing: Aged 30, test.colonoscopy: Diffuse inflammation and no mass}

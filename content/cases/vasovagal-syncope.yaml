@@ -11,6 +11,20 @@ setting: GP surgery, 09:30
 briefing: Booked a same-day appointment after blacking out at work yesterday. She walked in unaided and has a list of questions on her phone.
 vitals: {heartRate: 74, bloodPressure: 108/68, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.7}
 
+topics:
+  witness:
+    name: What a witness saw
+    examples: [Did anyone see what happened?, Were there any witnesses?, Did anyone see you faint?, Did anybody see you collapse?, What did your friend see?, Was anyone with you at the time?]
+  warning:
+    name: Warning before the blackout
+    examples: [Did you get any warning?, Were there any warning signs?, Any warning before you fainted?, Did you have any warning before the blackout?, How did you feel just before?, Did you know you were going to pass out?]
+  recovery:
+    name: Recovery from the blackout
+    examples: [How did you feel afterwards?, How quickly did you recover?, What happened when you came round?, How long did it take to get back to normal?]
+  time-out:
+    name: Time unconscious
+    examples: [How long were you out for?, How long were you unconscious?, How long did you black out for?]
+
 symptoms:
   fainting:
     answer: Yes, I completely blacked out at work. It was so frightening. | I passed out, in front of everyone.
@@ -99,10 +113,14 @@ answers:
   driving: I have a licence, and I drive Mum's car sometimes. | I drive occasionally.
   travel: I haven't been abroad or on any long trips since last summer. | No recent travel.
   immunisation: I've had all my jabs. | I'm up to date.
+  witness: My friend saw it. She said I went grey and floppy, with one or two little twitches. I didn't go stiff or bite my tongue. | She said I just went floppy.
+  warning: I had about a minute's warning. I went hot and queasy, and my sight closed in like a tunnel. | I felt hot and queasy first, so I knew it was coming.
+  recovery: I knew where I was as soon as I came round. I just felt washed out for an hour. | My head was clear straight away.
+  time-out: I was out for fifteen or twenty seconds, my friend said. Is that long? | Less than half a minute, apparently.
 
 findings:
   upright:
-    label: Prolonged standing in a hot room
+    label: Had been standing still for a long time
     weight: 3
     topics: [fainting.trigger, fainting.positional, fainting.aggravating]
     tells: [standing still]
@@ -111,9 +129,9 @@ findings:
     nudge: Ask where she was and what she had been doing beforehand.
     direction: The setting of a blackout often gives its cause.
   prodrome:
-    label: A warning of warmth, nausea and fading senses
+    label: Had warning symptoms just beforehand
     weight: 3
-    topics: [fainting.onset-speed, fainting.character, dizziness, nausea-vomiting, sweating, vision, hearing]
+    topics: [fainting.onset-speed, fainting.character, dizziness, nausea-vomiting, sweating, vision, hearing, warning]
     tells: [queasy, clammy, tunnel, muffled]
     why: An autonomic prodrome is typical of reflex syncope and unusual in arrhythmia.
     question: Did the blackout come on suddenly or gradually?
@@ -122,7 +140,7 @@ findings:
   recovery:
     label: Oriented as soon as she came round
     weight: 2
-    topics: [confusion, fainting.relieving]
+    topics: [confusion, fainting.relieving, recovery]
     tells: [knew where I was]
     why: Rapid recovery once flat argues against a seizure.
     question: Were you confused when you came round?
@@ -131,12 +149,12 @@ findings:
   limp:
     label: Limp, with no stiffening or tongue biting
     weight: 1
-    topics: [seizure]
+    topics: [seizure, witness]
     tells: [floppy]
     why: A few twitches are common in syncope, and should not be mistaken for epilepsy.
     question: Did you have any jerking or bite your tongue?
-    nudge: Ask whether her friend saw any movements.
-    direction: A witness's account helps to answer her fear of fits.
+    nudge: Ask whether anyone saw any movements.
+    direction: A witness's account helps to separate the causes of a blackout.
   earlier:
     label: Two earlier episodes with clear triggers
     weight: 1
@@ -147,7 +165,7 @@ findings:
     nudge: Look back over her earlier years for anything similar.
     direction: A pattern over years can be more useful than a single event.
   empty:
-    label: Had barely eaten or drunk
+    label: Had gone without food or drink that day
     weight: 1
     topics: [recent-food, fluid-intake, fainting.meal-related]
     tells: [skipped breakfast, skipped my breaks]
@@ -156,10 +174,10 @@ findings:
     nudge: Ask about food and drink that day.
     direction: Contributing factors give you something practical to advise.
   no-cardiac-flags:
-    label: No palpitations or link with exercise
+    label: No palpitations
     weight: 2
-    topics: [palpitations, fainting.exertional]
-    tells: [race or skip, wasn't exerting]
+    topics: [palpitations]
+    tells: [race or skip]
     why: Palpitations or syncope during exercise would need urgent cardiac assessment.
     question: Did you have any palpitations?
     nudge: Screen for signs that her heartbeat was involved.
@@ -206,7 +224,7 @@ tests:
     inappropriate: There is no injury or neurological sign to justify the radiation.
   eeg:
     inappropriate: After a typical faint, a chance abnormality risks a false label of epilepsy.
-reasonableTests: [ferritin]
+reasonableTests: [ferritin, serum-hcg, iron-studies, b12-folate, ambulatory-ecg]
 
 diagnosis:
   title: Vasovagal syncope
@@ -225,7 +243,7 @@ rivals:
     against: {finding.recovery: No postictal confusion, finding.upright: A clear postural trigger}
   - title: Cardiac arrhythmia
     for: {finding.earlier: Repeated syncope in a young person}
-    against: {finding.no-cardiac-flags: No cardiac warning features, finding.no-sudden-death: No family history, test.ecg: Normal intervals}
+    against: {finding.no-cardiac-flags: No palpitations, finding.no-sudden-death: No family history, test.ecg: Normal intervals}
   - title: Postural hypotension
     for: {finding.empty: Little fluid that day}
     against: {finding.upright: Came after hours rather than on rising, test.lying-standing-bp: No postural drop}
