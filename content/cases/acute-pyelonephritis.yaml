@@ -11,6 +11,11 @@ setting: Urgent treatment centre, 13:15
 briefing: Has walked in with an ache in her side. She sits carefully upright, holding a bottle of water.
 vitals: {heartRate: 90, bloodPressure: 116/70, respiratoryRate: 16, oxygenSaturation: 99, temperature: 38.5}
 
+topics:
+  past-infections:
+    name: Earlier urine infections
+    examples: [Have you had urine infections before?, Have you ever had cystitis?, Do you get recurrent UTIs?]
+
 symptoms:
   flank-pain:
     answer: Yes, my right side aches, round towards the back. | It's an ache in my right side.
@@ -109,6 +114,8 @@ answers:
   periods: My periods are regular, every 28 days. | Regular.
   pregnancy: I shouldn't be pregnant. My period came on time, ten days ago. | No, my period was on time.
   obstetric-history: I've never been pregnant. | No pregnancies.
+  muscle-aches: I ache a bit all over, like flu. | Mild aches, since yesterday.
+  past-infections: I had cystitis once, two years ago. It cleared in three days with tablets. | Only once, two years ago.
 
 findings:
   fever:
@@ -121,7 +128,7 @@ findings:
     nudge: Ask about her temperature at home.
     direction: It separates a local nuisance from an illness of the whole body.
   dysuria:
-    label: Dysuria before the loin pain
+    label: Stinging on passing urine
     weight: 3
     topics: [dysuria, urinary]
     tells: [stings]
@@ -130,7 +137,7 @@ findings:
     nudge: Ask about her waterworks.
     direction: The trouble may have started lower down.
   frequency:
-    label: Frequency and urgency
+    label: Passing urine every hour
     weight: 1
     topics: [urinary-frequency, urinary]
     tells: [every hour]
@@ -195,7 +202,7 @@ tests:
   urine-culture:
     essential: A sample before antibiotics shows whether the chosen one will work.
     nudge: Send a midstream sample to the laboratory before you treat.
-    report: Many white cells. Escherichia coli at over 100,000 per mL, sensitive to cefalexin and resistant to trimethoprim and amoxicillin.
+    report: Many white cells. Escherichia coli at over 100,000 per mL, sensitive to cefalexin, ciprofloxacin, co-amoxiclav and gentamicin, and resistant to trimethoprim and amoxicillin.
   pregnancy-test:
     essential: Pregnancy would change both the differential and the treatment.
     alternatives: [serum-hcg]
@@ -210,7 +217,7 @@ tests:
   cystoscopy:
     inappropriate: Instrumenting an infected tract can cause sepsis.
     report: The bladder lining is red and inflamed.
-reasonableTests: [blood-cultures, ultrasound-renal, ultrasound-abdomen, sti-screen, amylase, bladder-scan]
+reasonableTests: [blood-cultures, ultrasound-renal, ultrasound-abdomen, sti-screen, amylase, bladder-scan, high-vaginal-swab, ultrasound-pelvis, lipase, procalcitonin, chest-xray]
 
 diagnosis:
   title: Acute pyelonephritis
@@ -258,7 +265,7 @@ management:
       wordings: [48 hours, safety net, return if worse, admit if vomiting]
     prevent:
       label: Advise on preventing a recurrence
-      weight: 2
+      weight: 1
       wordings: [void after sex, post-coital voiding, prevention advice, hygiene advice]
   harmful:
     bladder-only:
@@ -266,6 +273,11 @@ management:
       penalty: 2
       why: It does not reach useful levels in kidney tissue.
       wordings: [nitrofurantoin, fosfomycin]
+    resistant:
+      label: Relying on trimethoprim
+      penalty: 1
+      why: Resistance is common, so it needs a culture that shows sensitivity. Hers shows resistance.
+      wordings: [trimethoprim, co-trimoxazole]
   modelPlan: Send an MSU, then start cefalexin for seven to ten days and review the sensitivities. Paracetamol and plenty of fluids at home. Reassess at 48 hours, and go to hospital sooner for vomiting, faintness, confusion or worsening pain. Give prevention advice, including to void after sex.
 
 hints:

@@ -11,11 +11,25 @@ setting: Memory clinic, 10:30
 briefing: Referred by her GP because of forgetfulness. She greets you warmly, says that there is nothing the matter, and is happy for her daughter to do the talking.
 vitals: {heartRate: 72, bloodPressure: 132/76, respiratoryRate: 14, oxygenSaturation: 97, temperature: 36.5}
 
+topics:
+  getting-lost:
+    name: Getting lost
+    examples: [Has she ever got lost?, Does she wander?, Can she find her way around?]
+  daily-tasks:
+    name: Money and cooking
+    examples: [Can she manage her finances?, Does she leave the cooker on?, Can she cook for herself?, Does she handle her own money?]
+  repeating:
+    name: Repeating herself
+    examples: [Does she repeat herself?, Is it her short-term or long-term memory?, What sort of things does she forget?]
+  personality:
+    name: Personality
+    examples: [Has her personality changed?, Has her behaviour changed?, Has she become disinhibited or aggressive?]
+
 symptoms:
   memory:
     answer: Her memory's really not good, though she'll tell you it's marvellous. | She's become very forgetful.
     onset: Looking back, about two years. We laughed it off at first. | Two years, or a bit more.
-    onset-speed: So gradually that I couldn't give you a date. | It crept up on us.
+    onset-speed: So gradually that I couldn't give you a date. It's been a slow, smooth slide. | It crept up on us, a slow slide.
     trigger: There was no illness or fall or anything to start it. | Nothing set it off.
     character: It's recent things. She'll ask the same question five times, but she can name everyone in her class from 1955. | She asks the same question over and over, but the old days are clear.
     severity: She forgot my son's visit the same afternoon. She still knows us all. | Whole conversations just vanish.
@@ -83,21 +97,25 @@ answers:
   immunisation: She's had all her jabs. I take her. | Up to date.
   sexual-history: There's been no one since Dad. | Nobody.
   obstetric-history: She had two of us, me and my brother. | Two children.
+  getting-lost: She got lost coming home from the shops in November, on a road she's known for fifty years. | She got lost once, near home.
+  daily-tasks: I've had to take over her bills, and she's left the hob on twice. | I do her bills now, and the hob worries me.
+  repeating: She'll ask the same question five times in an hour, but the old days are clear as a bell. | It's the same question over and over. Old memories are fine.
+  personality: Her personality's just the same. She's as warm and polite as ever. | She's still very much herself.
 
 findings:
   episodic:
     label: Forgets recent events, with old memories spared
     weight: 3
-    topics: [memory.character]
+    topics: [memory.character, repeating]
     tells: [same question]
     why: The hippocampus is affected first, so new memories are not laid down.
-    question: What is her memory problem like?
+    question: What sort of things does she forget?
     nudge: Ask for examples of what she forgets.
     direction: The kind of thing that is lost shows which part of the brain is failing.
   gradual:
     label: A slow, smooth decline
     weight: 3
-    topics: [memory.progression]
+    topics: [memory.progression, memory.onset-speed]
     tells: [slide]
     why: Steps would suggest vascular disease, and weeks would suggest something else altogether.
     question: Has her memory been getting worse?
@@ -115,7 +133,7 @@ findings:
   function:
     label: Can no longer manage money
     weight: 3
-    topics: [impact, support]
+    topics: [impact, support, daily-tasks]
     tells: [bills]
     why: Loss of everyday function separates dementia from mild cognitive impairment.
     question: How does it affect her daily life?
@@ -124,7 +142,7 @@ findings:
   lost:
     label: Got lost near home
     weight: 2
-    topics: [confusion, driving]
+    topics: [confusion, driving, getting-lost]
     tells: [got lost]
     why: Disorientation on familiar ground shows a second domain and a real risk.
     question: Does she still drive?
@@ -181,6 +199,8 @@ examination:
     required: It excludes depression and psychosis.
     nudge: Assess her mood and insight directly.
   joints: {finding: Bony squaring at the base of both thumbs. No synovitis.}
+  eyes:
+    finding: Acuity 6/9 in each eye. Lens implants on both sides. Pupils, discs and retinas normal.
 
 tests:
   cognitive-test:
@@ -213,7 +233,10 @@ tests:
     inappropriate: She has no feature of Lewy body disease.
   eeg:
     inappropriate: Nothing suggests seizures or a rapid dementia.
-reasonableTests: [phq-9, lipids, syphilis-serology, audiometry, vitamin-d, alcohol-audit]
+  hand-xray:
+    inappropriate: Her thumbs are not today's problem.
+    report: Narrowing and osteophytes at the base of both thumbs. No erosion.
+reasonableTests: [phq-9, lipids, syphilis-serology, audiometry, vitamin-d, alcohol-audit, urine-culture, chest-xray, ferritin, gad-7]
 
 diagnosis:
   title: Alzheimer's disease

@@ -24,7 +24,7 @@ symptoms:
     progression: It's stronger today. | Worse than yesterday.
     aggravating: Nothing changes the colour. | Nothing I can tell.
     relieving: Nothing makes it fade. | It won't fade.
-    treatments-tried: I've only taken paracetamol. Two, three times a day. | Just normal doses of paracetamol.
+    treatments-tried: I've only taken paracetamol. Two tablets, three times a day. | Just normal doses of paracetamol.
     previous-episodes: I've never been yellow before. | Never this colour.
   abdominal-pain:
     answer: Oh, yes. It hurts under my right ribs. | A bad pain under my right ribs.
@@ -193,7 +193,7 @@ examination:
   eyes: {finding: Yellow sclerae. Otherwise normal.}
   rectal: {finding: With a chaperone. Pale stool. No blood or mass.}
 
-values: {bilirubin: 104, alp: 486, alt: 188, white-cells: 18.6, crp: 212, lactate: 2.7, urea: 10.4, creatinine: 118, amylase: 96, inr: 1.3, procalcitonin: 14, platelets: 164, ca-19-9: 160, bile-acids: 88, pco2: 4.3, bicarbonate: 21}
+values: {bilirubin: 104, alp: 486, alt: 188, white-cells: 18.6, crp: 212, lactate: 2.7, urea: 10.4, creatinine: 118, amylase: 96, inr: 1.3, procalcitonin: 14, platelets: 164, ca-19-9: 160, bile-acids: 88, pco2: 4.3, bicarbonate: 21, d-dimer: 1400, fibrinogen: 6.2}
 
 tests:
   lft:
@@ -231,7 +231,10 @@ tests:
   liver-biopsy:
     inappropriate: Puncturing an obstructed, infected liver risks bile peritonitis.
     report: Neutrophils within and around the bile ducts.
-reasonableTests: [amylase, lipase, ggt, ast, split-bilirubin, group-and-save, chest-xray, hepatitis-serology, paracetamol-level, urine-culture, procalcitonin]
+  lying-standing-bp:
+    reasonable: It shows how depleted she is.
+    report: Lying 102/60. Standing 84/52, and she feels faint.
+reasonableTests: [amylase, lipase, ggt, ast, split-bilirubin, group-and-save, chest-xray, hepatitis-serology, paracetamol-level, urine-culture, procalcitonin, abdominal-xray, troponin, crossmatch, fibrinogen, liver-autoantibodies, ca-19-9, ultrasound-renal]
 
 diagnosis:
   title: Ascending cholangitis

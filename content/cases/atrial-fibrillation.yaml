@@ -11,6 +11,11 @@ setting: GP surgery, 10:10
 briefing: Has booked an appointment about her heartbeat. She looks comfortable and has walked here from home.
 vitals: {heartRate: 118, bloodPressure: 138/84, respiratoryRate: 16, oxygenSaturation: 97, temperature: 36.6}
 
+topics:
+  rhythm:
+    name: Regular or irregular
+    examples: [Is it regular or irregular?, Can you tap out the rhythm?, Is the beat even or uneven?, Does it feel irregular?]
+
 symptoms:
   palpitations:
     answer: Yes, I'm aware of my heart in a way I never used to be. | I can feel my heart beating oddly.
@@ -87,12 +92,13 @@ answers:
   driving: I drive a car. | Yes.
   sexual-history: Only my husband. | Just him.
   obstetric-history: I had three children, without trouble. | Three.
+  rhythm: The beat is all over the place, quick and slow, with no pattern that I could tap. | It's all over the place.
 
 findings:
   irregular:
     label: A completely irregular beat
     weight: 3
-    topics: [palpitations.character]
+    topics: [palpitations.character, rhythm]
     tells: [all over the place]
     why: A chaotic rhythm separates this from the regular tachycardias.
     question: What do the palpitations feel like?
@@ -159,7 +165,7 @@ findings:
     tells: [wine]
     why: Alcohol provokes the arrhythmia and adds to the risk of bleeding.
     question: How much alcohol do you drink?
-    nudge: She has blamed the tea. Ask what else she drinks.
+    nudge: Ask what she drinks, besides soft drinks.
     direction: One trigger is common and can be changed.
   bleeding:
     label: No history of bleeding
@@ -211,8 +217,14 @@ tests:
   coronary-angiogram:
     inappropriate: She has no angina.
   d-dimer:
-    inappropriate: Nothing suggests embolism.
-reasonableTests: [bnp, chest-xray, lipids, ggt, alcohol-audit, urine-acr]
+    reasonable: New breathlessness with a fast pulse could be an embolus, though little else suggests one.
+  stress-test:
+    inappropriate: She has no angina, and her rate is not yet controlled.
+    report: An irregular rhythm throughout. Stopped at three minutes, at a rate of 178. No ST change.
+  transoesophageal-echo:
+    inappropriate: It is needed only before an early cardioversion.
+    report: A mildly dilated left atrium, with no thrombus. Normal valves.
+reasonableTests: [bnp, chest-xray, lipids, ggt, alcohol-audit, urine-acr, troponin, sleep-study, epworth, ambulatory-bp, ferritin]
 
 diagnosis:
   title: Atrial fibrillation

@@ -44,7 +44,7 @@ symptoms:
   rash:
     answer: There's a few tiny purple dots on my ankles. I saw them getting dressed. | Some purple dots on my ankles.
     onset: This morning. They weren't there last night. | An hour ago.
-    character: Flat, like pen marks. They don't itch. | Flat little marks.
+    character: Flat, like pen marks. They don't itch, and they didn't rub off. | Flat little marks that don't rub off.
     progression: I haven't looked since. | I don't know if there's more.
   nausea-vomiting:
     answer: I threw up twice in the night. | Been sick twice.
@@ -109,6 +109,8 @@ answers:
   diet: Pasta, mostly. | Student food.
   driving: I haven't passed my test. | I don't drive.
   sexual-history: One girlfriend, since October. We use condoms. | Just my girlfriend.
+  urine-flow: I've only peed once since last night. | Less than normal.
+  thirst: My mouth's really dry. | Yeah, thirsty.
 
 findings:
   fever:
@@ -204,7 +206,7 @@ examination:
   spine: {finding: Flexing the neck or raising a straight leg causes pain. No bony tenderness.}
   gait: {finding: Too unwell to walk. Finger-nose testing accurate.}
 
-values: {white-cells: 19.4, crp: 168, lactate: 1.9, glucose: 6.6, sodium: 134, platelets: 182, procalcitonin: 9.5, csf-pressure: 29, csf-white-cells: 3200, csf-protein: 2.4, csf-glucose: 1.1}
+values: {white-cells: 19.4, crp: 168, lactate: 1.9, glucose: 6.6, sodium: 134, platelets: 182, procalcitonin: 9.5, csf-pressure: 29, csf-white-cells: 3200, csf-protein: 2.4, csf-glucose: 1.1, d-dimer: 1150, fibrinogen: 5.2}
 
 tests:
   blood-cultures:
@@ -229,17 +231,17 @@ tests:
     reasonable: It may grow the organism for typing.
     report: Neisseria meningitidis grown. No group A streptococcus.
   ct-head:
-    inappropriate: With a GCS of 15 and no focal sign, seizure or papilloedema, it only delays treatment.
+    reasonable: It is often requested for a drowsy patient. With a GCS of 15 and no focal sign it is not needed before puncture, and it must never delay antibiotics.
   mri-head:
     inappropriate: It adds nothing now and delays treatment.
     report: Thin enhancement over the surface of the brain. The temporal lobes are normal.
     picture: none
-reasonableTests: [procalcitonin, respiratory-virus-swab, chest-xray, fibrinogen, group-and-save, urinary-antigens, abg]
+reasonableTests: [procalcitonin, respiratory-virus-swab, chest-xray, fibrinogen, group-and-save, urinary-antigens, abg, urine-culture, dilated-fundoscopy, ebv-test, creatine-kinase]
 
 diagnosis:
   title: Bacterial meningitis
   code: G00
-  synonyms: [meningitis, meningococcal meningitis, meningococcal disease, invasive meningococcal disease, pyogenic meningitis]
+  synonyms: [meningitis, meningococcal meningitis, meningococcal disease, invasive meningococcal disease, pyogenic meningitis, meningococcal sepsis, meningococcal septicaemia]
   giveaways: [meningococcal, Neisseria]
   for:
     finding.fever: Fever
@@ -304,7 +306,7 @@ hints:
       text: A severe headache in someone who looks this ill needs its red flags checked one by one. Begin just below the head.
     - needs: [finding.neck]
       leadsTo: finding.rash
-      text: The coverings of the brain are irritated. His skin may tell you by what.
+      text: A neck like that shortens the list. His skin may shorten it further.
     - needs: [finding.neck, finding.fever]
       leadsTo: test.lumbar-puncture
       text: Decide which sample would prove it, and remember that treatment does not wait for proof.

@@ -15,6 +15,9 @@ topics:
   heating:
     name: Heating at home
     examples: [How is your home heated?, Has the boiler been serviced?, Do you have a gas fire?, Do you have a carbon monoxide alarm?]
+  others-affected:
+    name: Others with the same symptoms
+    examples: [Does anyone else have headaches?, Does anyone else at home get headaches?, Has anyone else had the same symptoms?]
 
 symptoms:
   headache:
@@ -106,6 +109,7 @@ answers:
   immunisation: I'm fully vaccinated, including flu. | Up to date.
   driving: I drive, but I walked here. It's five minutes. | Yes, though not today.
   sexual-history: My wife is my only partner. She isn't expecting. | Only my wife.
+  others-affected: My wife and daughter have had headaches too. They're both at home in bed this morning. | My wife and daughter have it too, and are at home now.
 
 findings:
   place:
@@ -120,7 +124,7 @@ findings:
   household:
     label: His wife and daughter have the same symptoms
     weight: 3
-    topics: [sick-contacts]
+    topics: [sick-contacts, others-affected]
     tells: [wife and daughter]
     why: A household falling ill together shares an exposure, and they are still in it.
     question: Is anyone else at home unwell?
@@ -201,7 +205,7 @@ tests:
   carboxyhaemoglobin:
     essential: It confirms the exposure. Pulse oximetry cannot tell it from oxygenated haemoglobin.
     alternatives: [vbg, abg]
-    nudge: His finger probe can be fooled. Ask the laboratory what his haemoglobin is really carrying.
+    nudge: A blood gas reports more than acid and oxygen. Send one, and read every line.
   ecg:
     essential: The heart is vulnerable, and ischaemia would mark severe poisoning.
     nudge: Check an ECG for signs of strain.
@@ -215,10 +219,10 @@ tests:
     reasonable: It records a baseline.
     report: MoCA 25 out of 30, with marks lost for attention and recall.
   ct-head:
-    inappropriate: He has no focal sign, and a scan delays oxygen and the rescue of his family.
+    reasonable: Weeks of morning headache with vomiting and slowed thinking could be a mass. It must not delay oxygen or the rescue of his family.
   lumbar-puncture:
     inappropriate: He has no fever, meningism or abrupt onset.
-reasonableTests: [troponin, creatine-kinase, respiratory-virus-swab, chest-xray, delirium-screen]
+reasonableTests: [troponin, creatine-kinase, respiratory-virus-swab, chest-xray, delirium-screen, mri-head, dilated-fundoscopy, urine-drug-screen, anion-gap]
 
 diagnosis:
   title: Carbon monoxide poisoning

@@ -11,6 +11,14 @@ setting: GP surgery, 11:10
 briefing: A same-day appointment for a sore leg. He comes in wearing one slipper and is already talking as he sits down.
 vitals: {heartRate: 88, bloodPressure: 138/82, respiratoryRate: 16, oxygenSaturation: 97, temperature: 37.8}
 
+topics:
+  skin-breaks:
+    name: Breaks in the skin
+    examples: [Any cuts or breaks in the skin?, Do you have athlete's foot?, Any cracks between your toes?, "Any cuts, grazes or wounds on the leg or foot?"]
+  redness:
+    name: Redness of the leg
+    examples: [Has the leg changed colour?, Is the redness spreading?, Is the leg red?]
+
 symptoms:
   calf-pain:
     answer: It's the right leg, doctor, below the knee. Sore as anything. | My right lower leg hurts.
@@ -97,12 +105,15 @@ answers:
   immunisation: I've had my flu jab, and tetanus four years ago. | All up to date.
   driving: I drive the van. | Yes, for deliveries.
   sexual-history: Only the wife, thirty-four years. | Just my wife.
+  admissions: Only A&E, when I was thirty. Penicillin made my lips blow up and I couldn't breathe. | Just that once, with the penicillin.
+  skin-breaks: The skin's split between my right toes, from athlete's foot. No other cuts. | Only my athlete's foot, where it's split.
+  redness: My right shin's red and hot. It began at the ankle and it's crept halfway up. | It's red and hot, and it's crept upwards.
 
 findings:
   spreading:
     label: Hot redness spreading up one shin
     weight: 3
-    topics: [rash, local-swelling]
+    topics: [rash, local-swelling, redness]
     tells: [crept]
     why: Warm, advancing redness of one leg is the defining feature.
     question: Have you noticed any rash or change in the skin?
@@ -120,14 +131,14 @@ findings:
   portal:
     label: Split skin between the toes
     weight: 2
-    topics: [itch, injury, hair-nails]
+    topics: [itch, injury, hair-nails, skin-breaks]
     tells: [athlete's foot]
     why: Tinea pedis is the commonest way in, and causes recurrence if left.
     question: Have you had any injury to the leg or foot?
     nudge: Ask about any injury or itching, right down to the foot.
     direction: Trouble in a leg often starts further down.
   diabetes:
-    label: Has type 2 diabetes
+    label: Has diabetes
     weight: 2
     topics: [medical-history, diabetes, medication]
     tells: [diabetes]
@@ -138,7 +149,7 @@ findings:
   allergy:
     label: Anaphylaxis to penicillin
     weight: 3
-    topics: [allergies]
+    topics: [allergies, admissions]
     tells: [penicillin]
     why: The usual first choice, flucloxacillin, could kill him.
     question: Are you allergic to any medicines?
@@ -180,9 +191,7 @@ values: {white-cells: 12.6, crp: 64, glucose: 9.2, hba1c: 56, d-dimer: 640}
 
 tests:
   capillary-glucose:
-    essential: The diagnosis is clinical, but infection can upset diabetes, which would alter where he is treated.
-    alternatives: [glucose]
-    nudge: One finger-prick is worth doing before he leaves.
+    reasonable: Infection can upset diabetes, which would alter where he is treated.
   skin-scrapings:
     reasonable: They can confirm the fungal infection.
     report: Fungal hyphae seen in skin from the toe web.
@@ -192,8 +201,8 @@ tests:
     inappropriate: It makes a wound in an infected leg and adds nothing.
     report: Dermal oedema with neutrophils.
   d-dimer:
-    inappropriate: Infection raises it, so it will mislead when another diagnosis is this clear.
-reasonableTests: [wound-swab, ultrasound-leg-veins, capillary-ketones, abpi, blood-cultures]
+    reasonable: Thrombosis is the main rival, though infection raises the level too.
+reasonableTests: [wound-swab, ultrasound-leg-veins, capillary-ketones, abpi, blood-cultures, urine-acr, creatine-kinase]
 
 diagnosis:
   title: Cellulitis
@@ -249,6 +258,11 @@ management:
       penalty: 3
       why: He has had anaphylaxis to it.
       wordings: [flucloxacillin, co-amoxiclav, amoxicillin, benzylpenicillin]
+    cephalosporin:
+      label: Prescribing a cephalosporin
+      penalty: 2
+      why: After anaphylaxis to penicillin it can cross-react, and safe choices exist.
+      wordings: [cefalexin, cephalexin, ceftriaxone, cefuroxime]
   modelPlan: Oral doxycycline for seven days, given his allergy. Mark the edge, elevate the leg and take paracetamol. Terbinafine cream between the toes. Check his sugars daily. Review in 48 hours, and go to hospital for rapid spread, severe pain, blisters, vomiting or confusion.
 
 hints:
@@ -264,6 +278,6 @@ hints:
       text: You are probably about to write a prescription. Make sure that it is safe for him.
   historyDone: There is a way in, a susceptible host and an advancing edge. One of his answers rules out the usual tablet.
   examinationDone: The trouble is on the surface of one leg, and nothing suggests that it has gone deeper.
-  investigationsDone: His sugar is acceptable. Decide from his observations whether he can be treated at home.
+  investigationsDone: No test is needed to name this. Decide from the leg and his observations whether he can be treated at home.
 
-teaching: Cellulitis is a clinical diagnosis, and almost always affects one leg. Look between the toes for the way in, mark the edge and review in two to three days. Flucloxacillin is the usual choice, so ask about allergy first. Clarithromycin interacts with statins, which makes doxycycline simpler here. Severe pain or rapid spread suggests necrotising infection.
+teaching: Cellulitis is a clinical diagnosis, and almost always affects one leg. Look between the toes for the way in, mark the edge and review in two to three days. Flucloxacillin is the usual choice, so ask about allergy first. Clarithromycin and erythromycin interact with his statin, so pause it or choose doxycycline. Severe pain or rapid spread suggests necrotising infection.

@@ -11,6 +11,14 @@ setting: Emergency department, 23:40
 briefing: Wheeled in by his brother with pain in his right leg, which is under a blanket. The nurse says that he keeps asking for stronger painkillers. His notes have not arrived.
 vitals: {heartRate: 112, bloodPressure: 142/80, respiratoryRate: 22, oxygenSaturation: 99, temperature: 37.0}
 
+topics:
+  cast:
+    name: The plaster
+    examples: [Is the cast tight?, Is your leg in plaster?, How does the cast feel?]
+  events:
+    name: What happened
+    examples: [What happened?, What happened to your leg?, How did you do it?]
+
 symptoms:
   calf-pain:
     answer: My right leg. Below the knee. It's unbearable. | The right lower leg. It's agony.
@@ -91,12 +99,14 @@ answers:
   immunisation: Had all my jabs. | Up to date.
   driving: I drive. Not now, obviously. | Yeah, normally.
   sexual-history: One girlfriend. | Just her.
+  cast: The plaster was loose when they put it on. Now it's like a vice. | The plaster's got so tight.
+  events: I broke my shin in a tackle at two today. Another hospital put it in plaster and sent me home. | I broke my shin at football. It's in plaster.
 
 findings:
   fracture:
     label: Tibial fracture earlier today
     weight: 3
-    topics: [injury, previous-care, admissions, calf-pain.trigger]
+    topics: [injury, previous-care, admissions, calf-pain.trigger, events]
     tells: [broke my shin]
     why: A tibial shaft fracture in a young man is the commonest setting.
     question: Have you injured the leg?
@@ -105,7 +115,7 @@ findings:
   cast:
     label: The leg is enclosed in plaster
     weight: 2
-    topics: [leg-swelling, local-swelling, injury, previous-care, admissions, calf-pain.trigger]
+    topics: [leg-swelling, local-swelling, injury, previous-care, admissions, calf-pain.trigger, cast, events]
     tells: [plaster]
     why: A complete cast leaves a swelling limb no room.
     question: Have you seen anyone about this already?
@@ -175,9 +185,7 @@ values: {creatine-kinase: 3400, white-cells: 12.4, crp: 14, lactate: 2.1, potass
 
 tests:
   creatine-kinase:
-    essential: The diagnosis is clinical, but muscle breakdown must be looked for while theatre is arranged.
-    alternatives: [compartment-pressure, urea-electrolytes]
-    nudge: Without holding anything up, send a blood test for muscle damage.
+    reasonable: It shows muscle breakdown, and can be sent while theatre is arranged.
   compartment-pressure:
     reasonable: It helps when the signs are unclear, and must not delay surgery when they are not.
     report: Anterior 62 mmHg and lateral 54 mmHg, against a diastolic pressure of 80.
@@ -192,7 +200,7 @@ tests:
   urine-drug-screen:
     inappropriate: His pain is a sign, and doubting it wastes time.
     report: Opiates detected, in keeping with his prescription.
-reasonableTests: [group-and-save]
+reasonableTests: [group-and-save, crossmatch, knee-xray, foot-xray, abg]
 
 diagnosis:
   title: Compartment syndrome
@@ -273,6 +281,6 @@ hints:
       text: Pain that outgrows its cause means that tissue is starving. Look under the covering, and do not be reassured by a pulse.
   historyDone: Something is swelling where there is no room, and now a nerve is failing. Count the hours.
   examinationDone: Capillaries close at a far lower pressure than arteries do, which is why the foot is still pink.
-  investigationsDone: No result should hold you up. You already have enough to pick up the telephone.
+  investigationsDone: No test is needed, and none should hold you up. The decision rests on the story and the leg.
 
 teaching: Pain out of proportion to an injury, rising despite opioids and worse on passive stretch, is compartment syndrome. Pulses remain until it is far too late. Split every dressing to skin, keep the limb at heart level and get a surgeon. Measure pressures only when the signs are unclear, where a gap of under 30 mmHg from the diastolic pressure supports fasciotomy.

@@ -11,6 +11,11 @@ setting: Same-day emergency care unit, 10:45
 briefing: Directed here by 111 with pain in one leg. She walked in from the car park and is reading a book.
 vitals: {heartRate: 82, bloodPressure: 128/78, respiratoryRate: 15, oxygenSaturation: 98, temperature: 37.1}
 
+topics:
+  leg-colour:
+    name: Colour of the leg
+    examples: [Has the leg changed colour?, Is the leg discoloured?, What colour is the leg?]
+
 symptoms:
   calf-pain:
     answer: Yes, my left calf hurts. | It's a pain in the left calf.
@@ -91,6 +96,7 @@ answers:
   periods: My periods are regular and light. | Regular.
   pregnancy: I'm not pregnant. | No, I'm not.
   obstetric-history: One daughter, and no miscarriages. | One pregnancy.
+  leg-colour: The left calf looks a little darker than the right, but it isn't red. | Slightly dusky, not red.
 
 findings:
   swelling:
@@ -103,7 +109,7 @@ findings:
     nudge: Ask whether the leg looks any different from the other.
     direction: A change in size separates the causes of a sore calf.
   flight:
-    label: A thirteen-hour flight five days ago
+    label: A recent long-haul flight
     weight: 3
     topics: [immobility, travel, calf-pain.trigger]
     tells: [flight]
@@ -112,7 +118,7 @@ findings:
     nudge: Ask what she was doing in the week before it began.
     direction: The calf muscles are a pump, and it matters whether they have been idle.
   oestrogen:
-    label: Recently started the combined pill
+    label: Takes the combined pill
     weight: 3
     topics: [medication, contraception, medication-changes]
     tells: [Rigevidon]
@@ -154,7 +160,7 @@ findings:
     tells: [knocked]
     why: Without an injury, a muscle tear is an unsafe assumption.
     question: Have you injured the leg?
-    nudge: Test her theory of a strain.
+    nudge: Ask whether she has hurt the leg.
     direction: A mechanical explanation needs a mechanism.
 
 examination:
@@ -167,6 +173,10 @@ examination:
     nudge: Listen to her chest too.
   cardiovascular: {finding: Pulse 82 and regular. JVP not raised. Heart sounds normal. Pitting oedema of the left ankle only.}
   skin: {finding: The left calf is faintly dusky with full surface veins. No break in the skin.}
+  gait:
+    finding: She limps slightly on the left. No ataxia.
+  joints:
+    finding: The left calf is tender. The knee and ankle move fully, with no effusion or swelling behind the knee. No bony tenderness.
 
 values: {d-dimer: 2860, crp: 12}
 
@@ -191,7 +201,7 @@ tests:
     inappropriate: It is unreliable in the acute phase and would not change treatment of a provoked event.
   lower-leg-xray:
     inappropriate: There was no injury and no bone is tender.
-reasonableTests: [d-dimer, chest-xray, creatine-kinase]
+reasonableTests: [d-dimer, chest-xray, creatine-kinase, ultrasound-joint, abpi, antiphospholipid, serum-hcg]
 
 diagnosis:
   title: Deep vein thrombosis

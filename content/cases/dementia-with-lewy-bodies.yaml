@@ -11,6 +11,26 @@ setting: Memory clinic, 14:15
 briefing: Referred with a decline in his memory and thinking. He sits quietly and asks his wife to explain. She has brought a notebook.
 vitals: {heartRate: 68, bloodPressure: 136/78, respiratoryRate: 14, oxygenSaturation: 97, temperature: 36.4}
 
+topics:
+  difficulties:
+    name: What he finds hard
+    examples: [What sort of things does he find hard?, What sort of things does he forget?, Does he misjudge distances?]
+  dreams:
+    name: Acting out dreams
+    examples: [Does he act out his dreams?, Does he shout or thrash about in his sleep?, Does he have vivid dreams or nightmares?]
+  antipsychotics:
+    name: Past antipsychotics
+    examples: [Has he ever had antipsychotics?, Has he ever been given a sedative?, Has he had haloperidol or risperidone?]
+  slowness:
+    name: Slowness
+    examples: [Has he slowed down?, Are his movements slower?, Does he shuffle?]
+  personality:
+    name: Personality
+    examples: [Has his personality changed?, Has his behaviour changed?, Has he become disinhibited?]
+  getting-lost:
+    name: Getting lost
+    examples: [Does he get lost?, Does he wander?, Can he find his way around?]
+
 symptoms:
   memory:
     answer: His memory isn't what it was, nor his thinking generally. | He's become forgetful and slow to think.
@@ -108,10 +128,16 @@ answers:
   travel: We haven't travelled for three years. | No trips.
   immunisation: He's had all his vaccinations. | Up to date.
   sexual-history: We've been married fifty-one years, with nobody else. | Only me.
+  difficulties: With a prompt, he often remembers. It's more that he can't judge where things are, or work the remote. | He can't judge spaces, though his recall isn't too bad.
+  dreams: He acts out his dreams, shouting and punching. It began six or seven years ago. | He acts out his dreams, and has for years.
+  antipsychotics: He had one dose of haloperidol in hospital last spring. It left him rigid and barely conscious for two days. | Haloperidol, once, and he reacted dreadfully.
+  slowness: He's slowed down a great deal in six months, and he shuffles. | He's slow, and he shuffles.
+  personality: He's quieter than he was, but as courteous as ever. | He's the same gentle man.
+  getting-lost: He doesn't wander, and he no longer goes out without me. | I'm always with him when he's out.
 
 findings:
   fluctuation:
-    label: Alertness fluctuates from hour to hour
+    label: Alertness and attention fluctuate
     weight: 3
     topics: [memory.timing, confusion, concentration]
     tells: [varies]
@@ -126,12 +152,12 @@ findings:
     tells: [children]
     why: Recurrent, well-formed visions early in the illness are a core feature.
     question: Does he ever see things that aren't there?
-    nudge: Ask about unusual perceptions. Families seldom volunteer them.
+    nudge: Ask about unusual perceptions.
     direction: Their presence, and their kind, separate the causes of decline.
   rem:
     label: Acts out his dreams
     weight: 3
-    topics: [sleep]
+    topics: [sleep, dreams]
     tells: [acts out]
     why: REM sleep behaviour disorder is a core feature and can come years before the rest.
     question: How does he sleep?
@@ -140,7 +166,7 @@ findings:
   parkinsonism:
     label: A slow, shuffling walk
     weight: 2
-    topics: [balance, stiffness]
+    topics: [balance, stiffness, slowness]
     tells: [shuffles]
     why: Parkinsonism that follows the cognitive change is a core feature.
     question: Has his walking changed?
@@ -149,7 +175,7 @@ findings:
   sensitivity:
     label: A severe reaction to an antipsychotic
     weight: 3
-    topics: [allergies, admissions]
+    topics: [allergies, admissions, antipsychotics]
     tells: [haloperidol]
     why: Antipsychotic sensitivity supports the diagnosis, and another dose could kill him.
     question: Has he ever had an allergy or bad reaction to a medicine?
@@ -158,10 +184,10 @@ findings:
   visuospatial:
     label: Spatial judgement is worse than recall
     weight: 2
-    topics: [memory.character]
+    topics: [memory.character, difficulties]
     tells: [can't judge]
     why: Visuospatial and executive skills fail before memory does.
-    question: What is his memory problem like?
+    question: What sort of things does he find hard?
     nudge: Ask for examples of what he finds hard.
     direction: Families call every kind of difficulty memory.
   autonomic:
@@ -226,7 +252,7 @@ tests:
     report: A sustained fall of 35 mmHg, with little change in pulse.
   lumbar-puncture:
     inappropriate: Nothing suggests infection or hydrocephalus.
-reasonableTests: [b12-folate, urine-culture, phq-9, syphilis-serology, ambulatory-ecg, vitamin-d]
+reasonableTests: [b12-folate, urine-culture, phq-9, syphilis-serology, ambulatory-ecg, vitamin-d, chest-xray, lipids, ferritin, ambulatory-bp]
 
 diagnosis:
   title: Dementia with Lewy bodies

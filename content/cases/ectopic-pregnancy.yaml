@@ -6,7 +6,7 @@ difficulty: 2
 presentation: pelvic-pain
 hintPool: 4
 
-patient: {name: Jasmine Kerrigan, age: 28, sex: female, manner: anxious, pregnant: true}
+patient: {name: Jasmine Kerrigan, age: 28, sex: female, manner: anxious}
 setting: Emergency department, 20:10
 briefing: Has come in with pain low in her abdomen. She is sitting hunched forward and keeps asking whether it is her appendix.
 vitals: {heartRate: 108, bloodPressure: 104/66, respiratoryRate: 18, oxygenSaturation: 99, temperature: 36.8}
@@ -95,6 +95,8 @@ answers:
   travel: I haven't been away. | No travel.
   immunisation: I've had all my jabs. | Up to date.
   driving: I drive, but he brought me. | Yes, usually.
+  sweating: I went clammy on the way here. | A bit clammy tonight.
+  thirst: I'm really thirsty, actually. | Quite thirsty.
 
 findings:
   amenorrhoea:
@@ -131,8 +133,8 @@ findings:
     tells: [nearly fainted]
     why: Young women keep their blood pressure until they have lost a great deal.
     question: Have you felt dizzy or faint?
-    nudge: She says she feels strange. Ask about faintness.
-    direction: It may reveal what her blood pressure is hiding.
+    nudge: Ask about dizziness or faintness.
+    direction: In the young, symptoms can say more about the circulation than the blood pressure does.
   unilateral:
     label: One-sided pelvic pain that did not migrate
     weight: 1
@@ -174,14 +176,17 @@ examination:
   general: {finding: Pale and frightened. She is reluctant to lie flat.}
   obstetric: {finding: The uterus cannot be felt above the pubis.}
   cardiovascular: {finding: Pulse 108 and of low volume. Heart sounds normal.}
+  gait:
+    finding: She nearly faints on standing and is not asked to walk.
 
-values: {hcg: 4600, haemoglobin: 98, white-cells: 11.8, lactate: 2.4}
+values: {hcg: 4600, haemoglobin: 98, white-cells: 11.8, lactate: 2.4, bicarbonate: 21, pco2: 4.6, fsh: 0.4, lh: 0.6, oestradiol: 950, d-dimer: 1100}
 
 tests:
   pregnancy-test:
     essential: It is the first test in any woman of this age with abdominal pain.
     alternatives: [serum-hcg]
     nudge: One urine test takes three minutes and comes before all others.
+    report: Positive.
   ultrasound-pelvis:
     essential: It locates the pregnancy and shows free blood. It should be done at the bedside.
     alternatives: [fast-scan]
@@ -218,7 +223,20 @@ tests:
   ct-abdomen-pelvis:
     inappropriate: It delays theatre, and ultrasound answers the question.
     report: Blood in the pelvis around a right adnexal mass. Normal appendix.
-reasonableTests: [serum-hcg, crossmatch, fibrinogen, sti-screen, urine-culture, amylase]
+  plgf:
+    inappropriate: It has no use before twenty weeks.
+    report: Not interpretable before twenty weeks.
+  hysteroscopy:
+    inappropriate: It cannot see the tubes, and is not done with a positive pregnancy test.
+    report: Not done, because her pregnancy test is positive.
+  mri-pelvis:
+    inappropriate: She is too unstable to wait for it.
+    report: An empty uterus, a right adnexal mass and a large amount of blood in the pelvis.
+  ct-kub:
+    inappropriate: Nothing suggests a stone, and it delays theatre.
+    report: No stone. Dense fluid fills the pelvis.
+    picture: none
+reasonableTests: [serum-hcg, crossmatch, fibrinogen, sti-screen, urine-culture, amylase, kleihauer, lipase, high-vaginal-swab, abg, ultrasound-renal]
 
 diagnosis:
   title: Ectopic pregnancy
@@ -254,15 +272,15 @@ management:
       wordings: [crossmatch, transfuse, major haemorrhage, O negative]
     gynaecology:
       label: Call gynaecology immediately
-      weight: 2
+      weight: 3
       wordings: [gynaecology, gynae, gynaecologist, O&G]
     surgery:
       label: Emergency surgery
       weight: 3
       wordings: [salpingectomy, laparoscopy, laparotomy, theatre, emergency surgery]
     anti-d:
-      label: Give anti-D, as she is RhD negative
-      weight: 3
+      label: Check her RhD group, and give anti-D if current policy advises it
+      weight: 1
       wordings: [anti-D, rhesus prophylaxis, RhD immunoglobulin, Rhogam]
     support:
       label: Relieve pain, and support her through the loss
@@ -279,7 +297,7 @@ management:
       penalty: 3
       why: She is bleeding now.
       wordings: [expectant management, discharge home, send home]
-  modelPlan: Move to resus, with two large-bore cannulae and IV fluids. Crossmatch four units. Call gynaecology and the anaesthetist now, and keep her nil by mouth. IV morphine. Emergency laparoscopy and right salpingectomy. Anti-D. Explain gently, offer emotional support, and advise an early scan in any future pregnancy.
+  modelPlan: Move to resus, with two large-bore cannulae and IV fluids. Crossmatch four units. Call gynaecology and the anaesthetist now, and keep her nil by mouth. IV morphine. Emergency laparoscopy and right salpingectomy. She is RhD negative, so anti-D by local policy. Explain gently, offer emotional support, and advise an early scan in any future pregnancy.
 
 hints:
   thinking:
@@ -296,4 +314,4 @@ hints:
   examinationDone: Her peritoneum is irritated and her hands are cold, with no fever. Think of blood before pus.
   investigationsDone: The test is positive and the uterus is empty. The fluid tells you how long you have.
 
-teaching: Do a pregnancy test in every woman of childbearing age with abdominal pain, whatever she says. Shoulder-tip pain, faintness and tachycardia mean blood in the abdomen, even with a normal pressure and little vaginal bleeding. Rupture needs resuscitation and surgery together. Give anti-D after surgery if she is RhD negative.
+teaching: Do a pregnancy test in every woman of childbearing age with abdominal pain, whatever she says. Shoulder-tip pain, faintness and tachycardia mean blood in the abdomen, even with a normal pressure and little vaginal bleeding. Rupture needs resuscitation and surgery together. If she is RhD negative, check current policy on anti-D, since advice for the first twelve weeks varies.

@@ -11,6 +11,14 @@ setting: Outpatient clinic, 09:15
 briefing: Referred to the gynaecology clinic with pelvic pain. The letter mentions a past label of irritable bowel. She says that she nearly cancelled.
 vitals: {heartRate: 72, bloodPressure: 114/70, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.6}
 
+topics:
+  cycle-link:
+    name: Link with periods
+    examples: [Is the pain related to your periods?, Is the pain cyclical?, Does the pain change through your cycle?]
+  bowel-pain:
+    name: Pain on opening the bowels
+    examples: [Does it hurt to open your bowels?, Is it painful when you poo?, Any pain on passing stool?]
+
 symptoms:
   abdominal-pain:
     answer: I get pain low in my pelvis. I'm used to it. | Yes, low down. It's an old companion.
@@ -52,7 +60,7 @@ answers:
   concerns: That you'll find nothing, and I'll have imagined it. | Being told again that it's nothing.
   expectations: An explanation would be enough. | To be believed.
   impact: I miss two days of work most months. I take them as holiday. | I lose a couple of days a month.
-  periods: They're regular but agonising. The pain starts days before my period, and I've been sick with it. | Regular, with pain from days before my period.
+  periods: My periods are regular and fairly heavy, and they're agonising. The pain starts days before my period, and I've been sick with it. | Regular, with pain from days before my period.
   last-period: My last period started twelve days ago. | Twelve days back.
   pregnancy: I'm not pregnant. We've been trying for eighteen months, with no luck. | No. We've been trying for eighteen months.
   obstetric-history: I've never been pregnant, though we've been trying for eighteen months. | None, after trying for eighteen months.
@@ -92,12 +100,14 @@ answers:
   travel: I've not been abroad lately. | No travel.
   immunisation: I've had all my jabs, MMR included. | Up to date.
   driving: I drive. | Yes.
+  cycle-link: The pain builds for days before my period, and it's worst while I bleed. | It starts days before my period, every month.
+  bowel-pain: During my period, opening my bowels is like passing glass. The rest of the month it's fine. | Like passing glass, but only while I'm bleeding.
 
 findings:
   cyclical:
     label: Pain that builds before each period
     weight: 3
-    topics: [abdominal-pain.timing, abdominal-pain.aggravating, periods]
+    topics: [abdominal-pain.timing, abdominal-pain.aggravating, periods, cycle-link]
     tells: [before my period]
     why: The deposits respond to the cycle. Primary dysmenorrhoea begins only with the bleeding.
     question: What are your periods like?
@@ -120,11 +130,11 @@ findings:
     why: It suggests deposits on the uterosacral ligaments.
     question: Do you have any pain during sex?
     nudge: Ask, with care, about intercourse.
-    direction: It helps to locate the trouble, and she will not volunteer it.
+    direction: It helps to locate the trouble, and is seldom volunteered.
   dyschezia:
     label: Painful defecation during periods
     weight: 2
-    topics: [bowel-habit]
+    topics: [bowel-habit, bowel-pain]
     tells: [passing glass]
     why: Cyclical bowel pain suggests deep disease behind the uterus, and is often mislabelled.
     question: How are your bowels?
@@ -185,13 +195,13 @@ tests:
     reasonable: It confirms and treats.
     report: Dark and white deposits on the pelvic peritoneum, adhesions behind the uterus and a left ovarian cyst of thick brown fluid.
   ca-125:
-    inappropriate: It is often mildly raised, cannot make the diagnosis and causes alarm.
+    reasonable: With bloating and pelvic pain it is often sent. It cannot make this diagnosis, and a mild rise is common.
   colonoscopy:
     inappropriate: She has no bleeding or weight loss, and the disease lies outside the bowel.
   ct-abdomen-pelvis:
     inappropriate: It shows this disease poorly, and she is trying to conceive.
     report: A 4.5 cm left adnexal cyst, not further characterised.
-reasonableTests: [sti-screen, high-vaginal-swab, urine-culture, coeliac-serology, faecal-calprotectin, ferritin, gonadotrophins, prolactin, ultrasound-renal]
+reasonableTests: [sti-screen, high-vaginal-swab, urine-culture, coeliac-serology, faecal-calprotectin, ferritin, gonadotrophins, prolactin, ultrasound-renal, ultrasound-abdomen, cervical-screening, fit, testosterone, serum-hcg, iron-studies]
 
 diagnosis:
   title: Endometriosis
@@ -234,9 +244,9 @@ management:
       weight: 1
       wordings: [NSAID, naproxen, mefenamic acid, paracetamol, analgesia]
     hormones:
-      label: Discuss hormonal treatment for when she is not trying to conceive
+      label: Hold back hormonal treatment while she is trying to conceive
       weight: 1
-      wordings: [hormonal treatment, combined pill, progestogen, Mirena, COCP]
+      wordings: [avoid hormonal treatment, avoid combined pill, avoid hormones, avoid COCP, avoid hormonal contraception]
     support:
       label: Explain the condition and offer support
       weight: 1
@@ -247,7 +257,7 @@ management:
       penalty: 3
       why: She wants children, and conservative surgery has not been tried.
       wordings: [hysterectomy, bilateral oophorectomy]
-  modelPlan: Explain that the pain has a real cause, and offer a specialist nurse. Naproxen and paracetamol during periods. Refer to an endometriosis centre for laparoscopic excision, after checking ovarian reserve. Fertility referral now, with semen analysis. Continue folic acid. Hormonal treatment is an option later, when she is no longer trying to conceive.
+  modelPlan: Explain that the pain has a real cause, and offer a specialist nurse. Naproxen and paracetamol during periods. Refer to an endometriosis centre for laparoscopic excision, after checking ovarian reserve. Fertility referral now, with semen analysis. Continue folic acid. Avoid hormonal treatment while she is trying to conceive.
 
 hints:
   thinking:

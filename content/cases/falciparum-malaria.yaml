@@ -11,6 +11,14 @@ setting: Emergency department, 19:40
 briefing: Has come in with a fever that she took for flu. She is wrapped in her coat and answers clearly.
 vitals: {heartRate: 108, bloodPressure: 112/68, respiratoryRate: 18, oxygenSaturation: 98, temperature: 39.4}
 
+topics:
+  rigors:
+    name: Rigors
+    examples: [Have you had any rigors?, Any uncontrollable shaking?, Do your teeth chatter?]
+  prophylaxis:
+    name: Preventive tablets for travel
+    examples: [Did you take any prophylaxis?, Did you take antimalarials?, Were you on preventive tablets while you were away?]
+
 symptoms:
   fever:
     answer: I've had a high temperature, on and off. | I keep getting very hot.
@@ -102,10 +110,13 @@ answers:
   pregnancy: No, there's no chance I'm pregnant. | I can't be pregnant.
   contraception: I have a copper coil. | A coil.
   obstetric-history: I've never been pregnant. | No pregnancies.
+  rigors: I get bouts of shaking so hard that my teeth chatter. Then I burn up, and then I sweat. | Yes, I shake until my teeth chatter, once or twice a day.
+  prophylaxis: I was given doxycycline as a preventive for a trip, but I gave it up after a week. It upset my stomach. | Only a week of doxycycline, and then I stopped.
+  thirst: I'm thirstier than usual, with the temperature. | A bit thirsty.
 
 findings:
   travel:
-    label: Back from West Africa twelve days ago
+    label: Recently back from West Africa
     weight: 3
     topics: [travel, immobility, bites]
     tells: [Ghana]
@@ -116,7 +127,7 @@ findings:
   prophylaxis:
     label: Abandoned her preventive tablets
     weight: 3
-    topics: [medication, adherence, medication-changes, antibiotics]
+    topics: [medication, adherence, medication-changes, antibiotics, prophylaxis]
     tells: [doxycycline]
     why: Most imported cases follow absent or incomplete prophylaxis.
     question: Have you started or stopped any medicines recently?
@@ -134,7 +145,7 @@ findings:
   rigors:
     label: Bouts of rigors
     weight: 2
-    topics: [fever.character, fever.timing]
+    topics: [fever.character, fever.timing, rigors]
     tells: [teeth chatter]
     why: Cold, hot and sweating stages are typical, though falciparum seldom keeps a regular cycle.
     question: What is the fever like?
@@ -182,6 +193,8 @@ examination:
     nudge: With a fever like this, check her neck.
   skin: {finding: "Healing bite marks around both ankles. No rash, petechiae or eschar."}
   cardiovascular: {finding: "Pulse 108, regular and full. Heart sounds normal, with no murmur."}
+  eyes:
+    finding: A faint yellow tinge to the sclerae. No redness. Pupils, discs and retinas normal, with no haemorrhage.
 
 values: {haemoglobin: 112, white-cells: 4.6, lymphocytes: 0.8, neutrophils: 3.3, platelets: 72, bilirubin: 42, conjugated-bilirubin: 7, alt: 48, crp: 118, sodium: 133, glucose: 4.9, lactate: 1.6, ldh: 470, haptoglobin: 0.1, procalcitonin: 1.8, d-dimer: 1300, ferritin: 480}
 
@@ -212,7 +225,13 @@ tests:
     inappropriate: She has no meningism and her platelets are low.
   ct-head:
     inappropriate: She is alert, with no neurological sign.
-reasonableTests: [blood-cultures, travel-serology, chest-xray, respiratory-virus-swab, hepatitis-serology, ldh, haptoglobin, reticulocytes, split-bilirubin, urine-culture, stool-culture, ebv-test, group-and-save, abg]
+  urinalysis:
+    reasonable: It looks for a urinary source and for haemoglobin.
+    report: Urobilinogen raised. Protein, blood, leucocytes and nitrites negative.
+  ct-abdomen-pelvis:
+    inappropriate: Nothing points to her abdomen, and a blood test gives the answer.
+    report: The spleen is mildly enlarged. Otherwise normal.
+reasonableTests: [blood-cultures, travel-serology, chest-xray, respiratory-virus-swab, hepatitis-serology, ldh, haptoglobin, reticulocytes, split-bilirubin, urine-culture, stool-culture, ebv-test, group-and-save, abg, procalcitonin, throat-swab, meningococcal-pcr, cmv-serology, direct-antiglobulin, fibrinogen, creatine-kinase, ast, ggt, serum-hcg]
 
 diagnosis:
   title: Falciparum malaria
@@ -239,9 +258,9 @@ rivals:
 management:
   actions:
     act:
-      label: Start artemisinin-based treatment now
+      label: Start an effective antimalarial now, ideally artemisinin-based
       weight: 3
-      wordings: [artemether, Riamet, artemisinin, artesunate, antimalarials, Malarone, atovaquone]
+      wordings: [artemether, Riamet, artemisinin, artesunate, antimalarials, Malarone, atovaquone, quinine]
     admit:
       label: Admit for at least 24 hours
       weight: 1
@@ -249,7 +268,7 @@ management:
     specialist:
       label: Discuss with infectious diseases
       weight: 2
-      wordings: [infectious diseases, tropical medicine, microbiology, ID team]
+      wordings: [infectious diseases, tropical medicine, microbiology, ID team, ID advice]
     films:
       label: Repeat the parasite count daily
       weight: 3

@@ -47,10 +47,10 @@ symptoms:
     onset: A couple of months. I put it down to age. | Two months.
     timing: Every morning, easing by eleven. | Mornings.
   muscle-aches:
-    answer: I ache round my shoulders and hips, mornings especially. | It's my shoulders and hips.
+    answer: I ache round my shoulders and hips, and they're stiff of a morning. | It's my shoulders and hips.
     onset: About two months. | Since the autumn.
   joint-pain:
-    answer: My shoulders and hips ache, but nothing's swollen. | Just the shoulders and hips.
+    answer: My shoulders and hips ache, and they're stiff of a morning. Nothing's swollen. | Just the shoulders and hips.
     onset: Two months or so. | A couple of months.
   weight-change:
     answer: I've lost half a stone without meaning to. | Half a stone has come off.
@@ -184,6 +184,10 @@ examination:
   general: {finding: "Tired and a little pale. A prominent, tender, cord-like vessel at the right temple."}
   joints: {finding: "Shoulder abduction and hip flexion are stiff and sore on both sides. No synovitis. The jaw joints move freely, with no click."}
   skin: {finding: "The right side of the scalp is tender to light touch. No vesicles, rash or ulcer."}
+  pelvic:
+    finding: With a chaperone. The vaginal vault is healthy, with no blood or discharge. The uterus and cervix are absent. No mass or tenderness.
+  abdominal:
+    finding: A low transverse scar. Soft and not tender, with no mass or bruit.
 
 values: {esr: 94, crp: 78, haemoglobin: 108, platelets: 512, alp: 148, albumin: 34, ferritin: 290, fibrinogen: 6.1, iron: 7, tibc: 42, transferrin-saturation: 17}
 
@@ -214,7 +218,11 @@ tests:
     report: Increased uptake around both shoulders and hips. The aorta is normal.
   lumbar-puncture:
     inappropriate: Nothing suggests bleeding or infection.
-reasonableTests: [ct-head, carotid-doppler, tonometry, visual-fields, slit-lamp, chest-xray, creatine-kinase, vitamin-d, protein-electrophoresis, rheumatoid-factor, anca, lipids, dexa]
+  ultrasound-pelvis:
+    inappropriate: She has no pelvic symptom.
+    report: The uterus has been removed. No pelvic mass or free fluid.
+    picture: none
+reasonableTests: [ct-head, carotid-doppler, tonometry, visual-fields, slit-lamp, chest-xray, creatine-kinase, vitamin-d, protein-electrophoresis, rheumatoid-factor, anca, lipids, dexa, mri-head, ct-angiogram-head, echocardiogram, ambulatory-ecg, anti-ccp, ana, ferritin, iron-studies, b12-folate]
 
 diagnosis:
   title: Giant cell arteritis
@@ -247,7 +255,7 @@ management:
     eyes:
       label: Same-day ophthalmology assessment
       weight: 3
-      wordings: [ophthalmology, ophthalmologist, eye casualty, eye clinic]
+      wordings: [ophthalmology, ophthalmologist, eye casualty, eye clinic, same day eyes]
     rheumatology:
       label: Refer urgently to rheumatology
       weight: 2
@@ -255,7 +263,7 @@ management:
     confirm:
       label: Confirm with ultrasound or biopsy
       weight: 2
-      wordings: [temporal artery biopsy, temporal artery ultrasound, biopsy, temporal doppler]
+      wordings: [temporal artery biopsy, temporal artery ultrasound, biopsy, temporal doppler, TAB]
     protect:
       label: Protect her bones and stomach
       weight: 1

@@ -154,7 +154,7 @@ findings:
     why: Without injury he needs no X-ray.
     question: Have you injured your foot?
     nudge: Ask about knocks.
-    direction: It tests his own theory.
+    direction: A painful foot may simply have been hurt.
 
 examination:
   joints:
@@ -195,7 +195,7 @@ tests:
     report: An effusion and synovitis of the first metatarsophalangeal joint. Normal marrow.
   hla-b27:
     inappropriate: Nothing suggests a spondyloarthritis.
-reasonableTests: [lipids, ggt, urine-acr]
+reasonableTests: [lipids, ggt, urine-acr, blood-cultures, rheumatoid-factor, anti-ccp]
 
 diagnosis:
   title: Gout
@@ -232,7 +232,7 @@ management:
     diuretic:
       label: Replace the indapamide
       weight: 3
-      wordings: [stop indapamide, switch indapamide, stop diuretic, stop thiazide, review diuretic, change antihypertensive]
+      wordings: [stop indapamide, switch indapamide, stop diuretic, stop thiazide, review diuretic, change antihypertensive, switch to losartan]
     prevent:
       label: Offer urate-lowering treatment once it settles
       weight: 3

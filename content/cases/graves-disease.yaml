@@ -78,7 +78,7 @@ answers:
   expectations: Some blood tests, and something to slow me down. | To feel normal again.
   impact: I'm shouting at the kids, and making mistakes with clients. | It's affecting work and home.
   diarrhoea: It's soft and more frequent, but not diarrhoea. | Not runny.
-  vision: My sight's fine, and colours look normal. | No change in my sight.
+  vision: My sight's fine, and colours look normal. My eyes are gritty, though, and my sister says I look permanently surprised. | I see fine. They're just gritty and staring.
   double-vision: No, I don't see double. | Never.
   eye-pain: They don't actually hurt. | No pain.
   tinnitus: No ringing in my ears. | None.
@@ -118,6 +118,8 @@ answers:
   pregnancy: I'm not pregnant, and we're finished with all that. | No, and no plans.
   contraception: My husband's had the snip. | A vasectomy.
   obstetric-history: Two boys. The youngest is six. | Two, the last six years ago.
+  thirst: I'm drinking more water, I suppose. | A bit thirstier.
+  exercise-tolerance: I can walk for miles on the flat, but two flights of stairs slow me down now. | It's only stairs that I notice.
 
 findings:
   sustained:
@@ -159,7 +161,7 @@ findings:
   eyes:
     label: Gritty, staring eyes
     weight: 3
-    topics: [red-eye]
+    topics: [red-eye, vision]
     tells: [gritty]
     why: Orbital disease occurs only in the autoimmune form of thyrotoxicosis.
     question: Have your eyes been dry or sore?
@@ -249,7 +251,10 @@ tests:
   ct-neck:
     inappropriate: Iodinated contrast can worsen thyrotoxicosis.
     report: A diffusely enlarged thyroid. The airway is patent.
-reasonableTests: [coeliac-serology, ferritin, phq-9]
+  slit-lamp:
+    reasonable: It checks that the corneas are safe.
+    report: Mild dryness of the lower corneas, with no ulcer. Anterior chambers deep and quiet.
+reasonableTests: [coeliac-serology, ferritin, phq-9, echocardiogram, metanephrines, gonadotrophins, b12-folate, chest-xray, bnp, iron-studies, urine-drug-screen, visual-fields, creatine-kinase, tonometry]
 
 diagnosis:
   title: Graves' disease

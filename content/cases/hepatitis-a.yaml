@@ -11,6 +11,11 @@ setting: Same-day emergency care unit, 11:30
 briefing: Sent by a pharmacist who noticed the colour of his eyes. He has been photographing them in the waiting room.
 vitals: {heartRate: 78, bloodPressure: 118/72, respiratoryRate: 14, oxygenSaturation: 99, temperature: 37.3}
 
+topics:
+  drinking-water:
+    name: Drinking water abroad
+    examples: [Did you drink the local water?, Did you drink tap water or bottled water?, Was the water you drank safe?]
+
 symptoms:
   jaundice:
     answer: My eyes are properly yellow. I look like a cartoon. | Yellow eyes, and a bit on my face.
@@ -24,7 +29,7 @@ symptoms:
     progression: A bit yellower today, though oddly I feel better in myself. | Slightly stronger.
     aggravating: Nothing changes it. | Nothing I've noticed.
     relieving: Nothing. Eye drops were a waste of a fiver. | Nothing helps.
-    treatments-tried: Just eye drops. | Only drops.
+    treatments-tried: Just eye drops for this. I had six paracetamol in total last week, and nothing herbal. | Eye drops, and six paracetamol last week.
     previous-episodes: Never, not even when I've been ill or skipped meals. | First time ever.
   fever:
     answer: I was hot and achy last week, with what I thought was flu. That's gone now. | Last week, with what I thought was flu.
@@ -101,6 +106,8 @@ answers:
   support: My girlfriend's around, and she's being a saint. | I've people at home.
   diet: I eat everything, normally. | Anything and everything.
   driving: I don't drive. I cycle. | No licence.
+  drinking-water: In Morocco last month I drank the tap water, and lived off street stalls. I know, I know. | Tap water and street stalls, all over Morocco.
+  previous-care: Only the pharmacist, who sent me straight here. No tests yet. | Just the pharmacist.
 
 findings:
   prodrome:
@@ -115,7 +122,7 @@ findings:
   travel:
     label: In North Africa a month ago
     weight: 3
-    topics: [travel, recent-food]
+    topics: [travel, recent-food, drinking-water]
     tells: [Morocco]
     why: The virus is endemic there, and incubates for two to six weeks.
     question: Have you been abroad recently?
@@ -124,7 +131,7 @@ findings:
   food:
     label: Street food and tap water
     weight: 2
-    topics: [recent-food]
+    topics: [recent-food, drinking-water]
     tells: [street stalls]
     why: Spread is faecal-oral, through food and water.
     question: Have you eaten anything that might have been unsafe?
@@ -160,7 +167,7 @@ findings:
   paracetamol:
     label: Very little paracetamol, and no supplements
     weight: 1
-    topics: [supplements]
+    topics: [supplements, jaundice.treatments-tried]
     tells: [six paracetamol]
     why: Drugs are the other common cause of an ALT in the thousands.
     question: Have you taken anything over the counter?
@@ -216,7 +223,7 @@ tests:
   ct-abdomen-pelvis:
     inappropriate: It is needless radiation for a young man with a hepatocellular picture.
     report: A mildly enlarged liver with periportal oedema. Normal ducts.
-reasonableTests: [paracetamol-level, ebv-test, cmv-serology, liver-autoantibodies, immunoglobulins, ana, caeruloplasmin, ferritin, ggt, ast, split-bilirubin, malaria-test, travel-serology, blood-film, reticulocytes, amylase, syphilis-serology, stool-culture]
+reasonableTests: [paracetamol-level, ebv-test, cmv-serology, liver-autoantibodies, immunoglobulins, ana, caeruloplasmin, ferritin, ggt, ast, split-bilirubin, malaria-test, travel-serology, blood-film, reticulocytes, amylase, syphilis-serology, stool-culture, iron-studies, alpha-1-antitrypsin, blood-cultures, lipase, ldh, haptoglobin, direct-antiglobulin, ammonia, ethanol-level, alcohol-audit, sti-screen, urine-culture]
 
 diagnosis:
   title: Hepatitis A
@@ -288,7 +295,7 @@ hints:
       text: That sounds like a virus. Work backwards by several weeks to where he might have met it.
     - needs: [finding.travel]
       leadsTo: finding.chef
-      text: If he swallowed this, he can pass it on the same way. Find out how he spends his days.
+      text: Anything caught abroad may be passed on at home. Find out how he spends his days.
   historyDone: Count the weeks from his trip to his first symptom, and match the route to what he was not protected against.
   examinationDone: The liver is swollen and sore, with nothing to suggest that it is old trouble or that it is failing.
   investigationsDone: The enzymes show how many cells are injured, the clotting shows that the rest are coping, and IgM means recent.

@@ -24,7 +24,7 @@ symptoms:
     timing: Every single day. It's worst when I've been lying down, so first thing, and it lifts a bit by lunch. | Daily, and worst after lying down.
     progression: It's definitely getting worse. It used to give me days off. | Slowly worse.
     aggravating: Lying down, bending to do my shoes, and sneezing. | Lying down or straining.
-    relieving: Getting up and about helps a bit, weirdly. | Being upright.
+    relieving: Getting up and about helps a bit, weirdly. It's so much worse lying down. | Being upright rather than lying down.
     positional: It's worse lying down or bending over. I've started sleeping on three pillows. | Lying down makes it worse.
     pleuritic: Coughing or sneezing gives it a real thump. | It's worse when I cough.
     exertional: Walking's fine. Lifting anything heavy makes it thump. | Only straining does.
@@ -77,7 +77,7 @@ answers:
   injury: No, I haven't banged my head. | No injuries.
   sleep: I drop off fine, but my head wakes me at about five. | I wake early with it.
   snoring: My sister says I don't snore, and she'd tell me. | No snoring.
-  orthopnoea: My breathing's fine in bed. The extra pillows are for my head. | No breathing trouble at night.
+  orthopnoea: My breathing's fine in bed, however I lie. | No breathing trouble at night.
   stress: I'm not stressed, apart from about this. | Life's fine otherwise.
   medical-history: Nothing really, only bad skin. | I'm healthy apart from my skin.
   clot-history: No, I've never had a clot, and nor has anyone in the family. | No clots.
@@ -112,7 +112,7 @@ findings:
   postural:
     label: Worse lying down
     weight: 3
-    topics: [headache.positional, headache.aggravating, headache.timing]
+    topics: [headache.positional, headache.aggravating, headache.timing, headache.relieving]
     tells: [lying down]
     why: Intracranial pressure rises when flat and on straining.
     question: Does your position make any difference to the headache?
@@ -215,12 +215,12 @@ tests:
     inappropriate: Her visual episodes are not seizures.
   temporal-artery-biopsy:
     inappropriate: Arteritis of this kind does not occur at 26.
-reasonableTests: [ct-head, tonometry, slit-lamp, ferritin, ana, antiphospholipid, epworth]
+reasonableTests: [ct-head, tonometry, slit-lamp, ferritin, ana, antiphospholipid, epworth, d-dimer, thrombophilia-screen, audiometry, sleep-study, iron-studies, ct-angiogram-head, serum-hcg]
 
 diagnosis:
   title: Idiopathic intracranial hypertension
   code: G93.2
-  synonyms: [IIH, benign intracranial hypertension, BIH, pseudotumour cerebri, intracranial hypertension, tetracycline-induced intracranial hypertension]
+  synonyms: [IIH, benign intracranial hypertension, BIH, pseudotumour cerebri, intracranial hypertension, tetracycline-induced intracranial hypertension, drug-induced intracranial hypertension]
   giveaways: [pseudotumour, idiopathic]
   for:
     finding.postural: A pressure pattern

@@ -231,12 +231,15 @@ tests:
     report: One pale-centred haemorrhage in the left retina.
   bone-marrow-biopsy:
     inappropriate: It is invasive, and simple tests have yet to be exhausted.
-reasonableTests: [chest-xray, procalcitonin, rheumatoid-factor, complement, ana, anca, bnp, troponin, ldh, blood-film, ferritin, iron-studies, igra, ebv-test, cmv-serology, hepatitis-serology, urine-pcr, respiratory-virus-swab]
+  ct-staging:
+    reasonable: Weeks of fever with sweats and weight loss could be a lymphoma.
+    report: Mild splenomegaly. No mass or enlarged nodes.
+reasonableTests: [chest-xray, procalcitonin, rheumatoid-factor, complement, ana, anca, bnp, troponin, ldh, blood-film, ferritin, iron-studies, igra, ebv-test, cmv-serology, hepatitis-serology, urine-pcr, respiratory-virus-swab, ct-chest, sputum-tb, malaria-test, immunoglobulins, protein-electrophoresis, urine-acr, syphilis-serology, asot, group-and-save, abg, b12-folate]
 
 diagnosis:
   title: Infective endocarditis
   code: I33.0
-  synonyms: [endocarditis, bacterial endocarditis, subacute bacterial endocarditis, SBE, native valve endocarditis, aortic valve endocarditis, infected heart valve]
+  synonyms: [endocarditis, bacterial endocarditis, subacute bacterial endocarditis, SBE, native valve endocarditis, aortic valve endocarditis, infected heart valve, streptococcal endocarditis, strep viridans endocarditis, viridans streptococcal endocarditis]
   giveaways: [vegetation, Duke]
   for:
     finding.valve: Bicuspid aortic valve
@@ -304,7 +307,7 @@ hints:
       text: A fever this long is a hidden infection, a cancer or inflammation. His past health may show a weak point.
     - needs: [finding.valve]
       leadsTo: finding.dental
-      text: An abnormal surface in the circulation can trap passing bacteria. Ask how they might have got in.
+      text: An old weak point matters most if something has reached it. Ask about procedures in the past few months.
   historyDone: You have a way in, a place to settle, and an illness that treatment only suppressed. Ask what joins them.
   examinationDone: Signs in the fingers, the eye and the spleen suggest something being scattered from one central point.
   investigationsDone: The same mouth organism in every bottle means that it is entering the blood continuously. The scan shows from where.

@@ -11,6 +11,11 @@ setting: Children's emergency department, 18:20
 briefing: Brought in by her father with vomiting. She is lying quietly against his chest, and triage has suggested a trial of oral fluids.
 vitals: {heartRate: 172, bloodPressure: 88/52, respiratoryRate: 38, oxygenSaturation: 98, temperature: 37.5}
 
+topics:
+  crying:
+    name: Crying and drawing up the legs
+    examples: [Does she draw her legs up?, Has she been crying a lot?, Has she been screaming or inconsolable?, Does she pull her knees up to her chest?]
+
 symptoms:
   nausea-vomiting:
     answer: Yes, she's been sick six times today. That's a lot, isn't it? | She's vomited six times.
@@ -68,7 +73,7 @@ answers:
   child-behaviour: She has screaming bouts every twenty minutes, and in between she's limp and sleepy. | Screaming bouts, then she goes limp.
   feeding: She normally has four bottles and some purée. Today she turns her head away. | She's refusing her feeds.
   fluid-intake: She's kept nothing down since seven. | Hardly a drop.
-  wet-nappies: She's had one wet nappy since this morning. | Only one today.
+  wet-nappies: She's had one wet nappy since this morning. The last dirty one had red slime in it, like jam. | Only one wet one today, and one with slime like jam.
   urinary: She's weed only once since this morning. | Much less than usual.
   urine-flow: She's passed very little today. | Just the once.
   sleep: She slept well last night. Today she dozes and keeps waking. | Only in snatches today.
@@ -101,12 +106,13 @@ answers:
   support: My wife's on her way, and my mother has our son. | We've family close by.
   smoking: No one smokes around her. | We're non-smokers.
   travel: She hasn't been abroad. | No travel.
+  crying: She has screaming bouts every twenty minutes, and pulls her knees right up. Then it just stops. | Screaming bouts, with her knees up.
 
 findings:
   colic:
-    label: Bouts of screaming, quiet in between
+    label: Bouts of screaming
     weight: 3
-    topics: [abdominal-pain, child-behaviour, nausea-vomiting.timing]
+    topics: [abdominal-pain, child-behaviour, nausea-vomiting.timing, crying]
     tells: [screaming bout]
     why: Each wave of peristalsis drags on the trapped bowel. She can look settled between them.
     question: Does she seem to have tummy pain?
@@ -133,12 +139,12 @@ findings:
   jelly:
     label: Blood and mucus in the nappy
     weight: 3
-    topics: [blood-in-stool, stool-appearance, bowel-habit]
+    topics: [blood-in-stool, stool-appearance, bowel-habit, wet-nappies]
     tells: [jam]
     why: Redcurrant jelly stool is a late sign of ischaemic mucosa.
     question: Has there been any blood in her poo?
     nudge: Ask what has been in her dirty nappies.
-    direction: Parents can explain away what they see there.
+    direction: What comes out below shows how the bowel is faring.
   lethargy:
     label: Limp and sleepy
     weight: 2
@@ -183,7 +189,7 @@ examination:
   rectal: {finding: Inspection only. No fissure. The nappy holds dark red mucus and no stool.}
   cognition: {finding: Listless. Opens her eyes and knows her father but will not play.}
 
-values: {white-cells: 18.2, crp: 18, urea: 7.6, sodium: 134, lactate: 2.9, glucose: 4.4, ketones: 1.4}
+values: {white-cells: 18.2, crp: 18, urea: 7.6, sodium: 134, lactate: 2.9, glucose: 4.4, ketones: 1.4, bicarbonate: 20, pco2: 4.5}
 
 tests:
   ultrasound-abdomen:
@@ -208,7 +214,13 @@ tests:
   colonoscopy:
     inappropriate: It risks perforation and delays reduction.
     report: A dusky mass of bowel fills the transverse colon.
-reasonableTests: [group-and-save, crossmatch, blood-cultures, urine-culture, stool-culture, capillary-ketones]
+  barium-swallow:
+    reasonable: Green vomit in an infant could be a volvulus, which a contrast study excludes.
+    report: The duodenum lies normally. Contrast moves slowly through dilated small bowel.
+  laparoscopy:
+    inappropriate: Ultrasound makes the diagnosis, and an enema usually avoids an operation.
+    report: The end of the ileum has passed into the colon. The bowel is congested but viable.
+reasonableTests: [group-and-save, crossmatch, blood-cultures, urine-culture, stool-culture, capillary-ketones, abg, procalcitonin, chest-xray]
 
 diagnosis:
   title: Intussusception

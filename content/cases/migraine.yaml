@@ -11,6 +11,11 @@ setting: GP surgery, 09:20
 briefing: A routine appointment, booked to talk about headaches. She looks well and has come on her way to work.
 vitals: {heartRate: 70, bloodPressure: 116/72, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.7}
 
+topics:
+  warning:
+    name: Warning before the pain
+    examples: [Do you get any warning before the headache?, Can you tell when one is coming?, Does anything happen just before it starts?]
+
 symptoms:
   headache:
     answer: Yes, I get bad headaches, though I don't have one right now. | I keep having bad headaches.
@@ -80,7 +85,7 @@ answers:
   contraception: I'm on Microgynon, the combined pill. I've taken it for a year. | Microgynon, for a year.
   medication-changes: Nothing has changed in the past few months. | No recent changes.
   supplements: I buy paracetamol, and take it two or three days a month. Never codeine. | Paracetamol, two or three days a month.
-  anti-inflammatories: I haven't tried ibuprofen, though it's never disagreed with me. | I don't use it.
+  anti-inflammatories: I haven't tried ibuprofen, though it's never disagreed with me. I only take paracetamol, two or three days a month. | No ibuprofen. Just paracetamol, two or three days a month.
   allergies: I have no allergies. | None.
   family-history: My mum used to get sick headaches and take to her bed. No strokes or bleeds in the family. | Mum had sick headaches.
   smoking: I've never smoked. | I don't smoke.
@@ -101,6 +106,7 @@ answers:
   periods: My periods are regular and light, and the headaches don't follow them. | Regular, with no link to the headaches.
   pregnancy: I'm not pregnant, and not planning to be. | No, I'm not.
   obstetric-history: I've never been pregnant. | No pregnancies.
+  warning: Before about half of them I see a shimmering zigzag. It spreads for twenty minutes, then clears as the pain starts. | Often, yes. I see a zigzag for twenty minutes first.
 
 findings:
   unilateral:
@@ -133,14 +139,14 @@ findings:
   aura:
     label: Spreading zigzag before the pain
     weight: 3
-    topics: [visual-phenomena, vision]
+    topics: [visual-phenomena, vision, warning]
     tells: [zigzag]
     why: A positive visual symptom that spreads over minutes and clears within an hour is an aura.
     question: Have you noticed any changes in your vision?
     nudge: Ask whether her eyesight is ever affected.
     direction: What happens just before the pain can settle the diagnosis and alter her treatment.
   light:
-    label: Avoids light and noise
+    label: Seeks the dark during attacks
     weight: 2
     topics: [photophobia, headache.relieving]
     tells: [dark room]
@@ -169,7 +175,7 @@ findings:
   no-overuse:
     label: Painkillers on only a few days a month
     weight: 1
-    topics: [supplements, headache.treatments-tried]
+    topics: [supplements, headache.treatments-tried, anti-inflammatories]
     tells: [three days a month]
     why: This excludes medication-overuse headache.
     question: Do you take anything over the counter?
@@ -190,15 +196,14 @@ examination:
 
 tests:
   pregnancy-test:
-    essential: No test makes this diagnosis, but pregnancy should be excluded before changing contraception and prescribing.
-    nudge: One simple urine test is wise before you change a young woman's medicines.
+    reasonable: It is a fair precaution before changing her contraception, though her history makes pregnancy unlikely.
   ct-head:
     inappropriate: There is no red flag, and scanning for reassurance exposes her to radiation.
   mri-head:
     inappropriate: A typical history with a normal examination needs no imaging.
   lumbar-puncture:
     inappropriate: Nothing suggests bleeding, infection or raised pressure.
-reasonableTests: [visual-fields, dilated-fundoscopy, phq-9, gad-7]
+reasonableTests: [visual-fields, dilated-fundoscopy, phq-9, gad-7, tonometry, slit-lamp, ferritin]
 
 diagnosis:
   title: Migraine
@@ -249,6 +254,11 @@ management:
       weight: 2
       wordings: [headache diary, triggers, regular meals, sleep hygiene, lifestyle advice]
   harmful:
+    oestrogen:
+      label: Continuing the combined pill
+      penalty: 2
+      why: With aura, oestrogen raises the risk of ischaemic stroke.
+      wordings: [continue combined pill, continue COCP, continue Microgynon]
     opioid:
       label: Prescribing an opioid
       penalty: 2
@@ -269,6 +279,6 @@ hints:
       text: That warning has a bearing on her vascular risk. Check what she takes regularly.
   historyDone: You have a warning, an attack and a full recovery, repeated over months. Then look again at her one prescription.
   examinationDone: Normal discs and a normal nervous system let you trust the history.
-  investigationsDone: Nothing more needs testing. The answer lies in the story.
+  investigationsDone: No test is needed. A typical story with a normal examination is enough, and a scan would add only chance findings.
 
 teaching: Migraine is diagnosed from the history, with attacks of 4 to 72 hours, nausea and sensitivity to light, and a normal examination. Aura spreads over minutes and clears within an hour. Always ask about contraception, since aura rules out combined hormonal methods. Treat attacks early with a triptan and an NSAID, and avoid opioids.

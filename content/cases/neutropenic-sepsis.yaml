@@ -11,13 +11,21 @@ setting: Emergency department, 22:15
 briefing: Brought in by her husband with a temperature. She told reception that it is probably just a chill, and has only now been called through.
 vitals: {heartRate: 116, bloodPressure: 98/60, respiratoryRate: 22, oxygenSaturation: 97, temperature: 38.7}
 
+topics:
+  rigors:
+    name: Rigors
+    examples: [Have you had any rigors?, Any uncontrollable shaking?, Have you had any rigors or shaking?]
+  central-line:
+    name: Lines and tubes
+    examples: [Do you have a central line or a port?, Have you got a PICC or Hickman line?, "Do you have any lines, tubes or catheters in?"]
+
 symptoms:
   fever:
     answer: I've a temperature, and I can't get warm. | I'm hot to touch but I feel cold.
     onset: Since about two this afternoon. | Eight hours or so.
     onset-speed: Fairly fast. I was all right at breakfast. | Over an hour or two.
     trigger: I was only folding the washing. | I was pottering at home.
-    character: I had a shaking fit of the shivers at teatime that rattled the bed. | Shivers that rattled the bed.
+    character: I had a bout of shivers at teatime that rattled the bed. | Shivers that rattled the bed.
     severity: It was 38.6 at home. I had shivers that rattled the bed. | 38.6, and shivering that rattled the bed.
     timing: It's been there all the time since it started. | It hasn't let up.
     progression: I feel worse than I did at teatime, I'll admit. | It's getting worse.
@@ -113,6 +121,8 @@ answers:
   periods: My periods finished three years ago. | I'm past the menopause.
   last-period: My last period was three years ago. | Three years back.
   obstetric-history: I've two grown sons, both born normally. | Two children.
+  rigors: I had a bout of shaking at teatime that rattled the bed. I couldn't stop it. | Once, at teatime. It rattled the bed.
+  central-line: I have a PICC line in my right arm. It was flushed this morning, and it's been a bit pink since yesterday. | Only the PICC line, which is a little pink.
 
 findings:
   chemotherapy:
@@ -127,7 +137,7 @@ findings:
   line:
     label: Has a PICC line
     weight: 2
-    topics: [surgery, blood-exposure, local-swelling, rash]
+    topics: [surgery, blood-exposure, local-swelling, rash, central-line]
     tells: [PICC]
     why: A central line is a likely source, and needs its own cultures.
     question: Have you had any operations or procedures?
@@ -136,11 +146,11 @@ findings:
   rigor:
     label: A rigor this evening
     weight: 2
-    topics: [fever.character, fever.severity]
+    topics: [fever.character, fever.severity, rigors]
     tells: [rattled the bed]
     why: A true rigor suggests bacteria in the blood.
-    question: What has the fever been like?
-    nudge: Get her to describe the fever at its worst.
+    question: Have you had any uncontrollable shaking?
+    nudge: Ask whether the shivering has ever got out of her control.
     direction: There is a difference between feeling chilly and something more violent.
   mucositis:
     label: Mouth ulcers
@@ -229,12 +239,12 @@ tests:
     report: Hypocellular marrow with early recovery. No infiltrate.
   lumbar-puncture:
     inappropriate: She has no meningism, and it would delay antibiotics.
-reasonableTests: [urine-culture, wound-swab, throat-swab, respiratory-virus-swab, procalcitonin, group-and-save, sputum-culture, viral-skin-swab]
+reasonableTests: [urine-culture, wound-swab, throat-swab, respiratory-virus-swab, procalcitonin, group-and-save, sputum-culture, viral-skin-swab, echocardiogram, stool-culture, c-difficile-test, fibrinogen, urinary-antigens, crossmatch]
 
 diagnosis:
   title: Neutropenic sepsis
   code: D70.1
-  synonyms: [febrile neutropenia, neutropenic fever, neutropaenic sepsis, febrile neutropaenia, sepsis with neutropenia, chemotherapy-induced neutropenia]
+  synonyms: [febrile neutropenia, neutropenic fever, neutropaenic sepsis, febrile neutropaenia, sepsis with neutropenia, neutropenic septicaemia]
   giveaways: [neutropenia, neutropenic, sepsis]
   for:
     finding.chemotherapy: Day ten after chemotherapy

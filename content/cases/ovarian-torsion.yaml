@@ -11,6 +11,11 @@ setting: Emergency department, 21:30
 briefing: Brought in by a friend with lower abdominal pain. She is curled up on the trolley with her eyes shut.
 vitals: {heartRate: 104, bloodPressure: 132/80, respiratoryRate: 20, oxygenSaturation: 99, temperature: 37.2}
 
+topics:
+  gynae-history:
+    name: Gynaecological history
+    examples: [Have you ever had an ovarian cyst?, Any gynaecological problems?, Any problems with your ovaries or womb?]
+
 symptoms:
   abdominal-pain:
     answer: Yes. Low down. It's so bad. | Terrible pain, low down.
@@ -75,7 +80,7 @@ answers:
   smoking: Don't smoke. | Never.
   alcohol: A glass or two a week. | Very little.
   recreational-drugs: No drugs. | Never.
-  occupation: I'm a pharmacist's dispenser. | I work in a pharmacy.
+  occupation: I'm a dispenser in a pharmacy. | I work in a pharmacy.
   exercise: Netball. That's where it started, tonight. | I was at netball when it began.
   living-situation: I live with my husband. | With my husband.
   support: He's on his way. | My husband.
@@ -91,6 +96,7 @@ answers:
   periods: Regular. Not painful. | Every month.
   pregnancy: Not pregnant. My period finished three days ago. | No. It finished three days ago.
   obstetric-history: Never been pregnant. | No pregnancies.
+  gynae-history: A cyst on my left ovary. Six centimetres, on a scan in September. | Only the cyst. Six centimetres.
 
 findings:
   sudden:
@@ -101,9 +107,9 @@ findings:
     why: Instant pain is mechanical or vascular, and not inflammatory.
     question: Did the pain come on suddenly or gradually?
     nudge: Ask how quickly it struck.
-    direction: Infection and accident keep different time.
+    direction: Inflammation builds slowly, while mechanical problems start at once.
   activity:
-    label: Began while jumping and turning
+    label: Began during sport
     weight: 1
     topics: [abdominal-pain.trigger, abdominal-pain.exertional, exercise]
     tells: [netball]
@@ -128,7 +134,7 @@ findings:
     why: Most women with torsion vomit, and few with a ruptured cyst do.
     question: Have you been sick?
     nudge: Ask about sickness and when it began.
-    direction: A strangled organ provokes a strong reflex.
+    direction: Vomiting, and its timing, separates the causes of pelvic pain.
   warnings:
     label: Two brief attacks last month
     weight: 2
@@ -136,12 +142,12 @@ findings:
     tells: [last month]
     why: The ovary can twist and untwist before it finally sticks.
     question: Have you had this pain before?
-    nudge: Ask whether there have been any rehearsals of this pain.
-    direction: Episodes that ended abruptly suggest something that can undo itself.
+    nudge: Ask whether she has ever had this pain before.
+    direction: Earlier episodes, and how they ended, can show the mechanism.
   cyst:
     label: A known 6 cm ovarian cyst
     weight: 3
-    topics: [medical-history, previous-care]
+    topics: [medical-history, previous-care, gynae-history]
     tells: [cyst]
     why: A mass over 5 cm is the main risk factor.
     question: Do you have any medical conditions?
@@ -163,8 +169,8 @@ findings:
     tells: [no blood in, no stinging]
     why: Pain in surges with vomiting is often mistaken for a stone.
     question: Have you seen any blood in your urine?
-    nudge: Test her friend's theory by asking about her waterworks.
-    direction: The closest mimic lies in the next tube along.
+    nudge: Ask about her waterworks.
+    direction: The urinary tract can give a very similar pain.
 
 examination:
   abdominal:
@@ -208,7 +214,10 @@ tests:
   mri-pelvis:
     inappropriate: The delay could cost her the ovary.
     report: An oedematous left ovary with a fat-containing cyst and a spiralled pedicle.
-reasonableTests: [group-and-save, serum-hcg, urine-culture, sti-screen, ca-125, afp, ldh, amylase, ultrasound-renal, fast-scan]
+  fast-scan:
+    reasonable: It looks for bleeding.
+    report: A trace of fluid in the pelvis, beside an 8 cm mass on the left. None elsewhere.
+reasonableTests: [group-and-save, serum-hcg, urine-culture, sti-screen, ca-125, afp, ldh, amylase, ultrasound-renal, lipase, crossmatch, high-vaginal-swab, abg]
 
 diagnosis:
   title: Ovarian torsion
@@ -276,9 +285,9 @@ hints:
       text: Something mechanical has happened. Ask whether anything is known to be in her pelvis.
     - needs: [finding.sudden, finding.cyst]
       leadsTo: finding.warnings
-      text: Such a thing can leak, bleed or lose its blood supply. Only one of those gives brief warnings that vanish.
+      text: Such a thing can leak, bleed or lose its blood supply. Whether this has happened before helps to choose.
   historyDone: A heavy structure, a sharp movement, instant pain with vomiting, and two earlier escapes. Picture the mechanics.
   examinationDone: The mass is larger than it was on her scan and is very tender, yet she has no sign of blood loss or infection.
-  investigationsDone: Blood can get in but not out, which is why it has swollen. Think what you would do if it were a testis.
+  investigationsDone: Blood can get in but not out, which is why it has swollen. Consider how long it can last like that.
 
 teaching: Sudden one-sided pelvic pain with vomiting, in a woman with a cyst over 5 cm, is torsion until laparoscopy shows otherwise. Brief earlier attacks are common. Blood tests are often normal, and Doppler flow does not exclude it. Operate promptly and untwist the ovary, since most recover even when they look dusky.

@@ -127,7 +127,7 @@ findings:
     tells: [ten kilos]
     why: Marked loss that began before the jaundice suggests malignancy.
     question: Have you lost any weight?
-    nudge: His jacket looks large. Ask about his weight.
+    nudge: Ask about his weight over the past few months.
     direction: It shows whether he was ill before he changed colour.
   stools:
     label: Pale, bulky stools
@@ -154,7 +154,7 @@ findings:
     tells: [middle of my back]
     why: It suggests a retroperitoneal process.
     question: Have you had any back pain?
-    nudge: He makes light of aches. Ask about his back.
+    nudge: Ask about aches elsewhere, including his back.
     direction: Deep organs are often felt behind.
   diabetes:
     label: New diabetes five months ago
@@ -189,7 +189,7 @@ examination:
   eyes: {finding: Deep yellow sclerae. Acuity and fundi normal.}
   rectal: {finding: With a chaperone. Pale clay-coloured stool. No mass or blood. Prostate smooth.}
 
-values: {bilirubin: 218, alp: 640, alt: 112, albumin: 33, inr: 1.5, haemoglobin: 122, glucose: 11.8, hba1c: 66, crp: 9, ca-19-9: 1240, cea: 6.8, faecal-elastase: 62, vitamin-d: 32, bile-acids: 140, total-cholesterol: 6.8}
+values: {bilirubin: 218, alp: 640, alt: 112, albumin: 33, inr: 1.5, haemoglobin: 122, glucose: 11.8, hba1c: 66, crp: 9, ca-19-9: 1240, cea: 6.8, faecal-elastase: 62, vitamin-d: 32, bile-acids: 140, total-cholesterol: 6.8, carboxyhaemoglobin: 5}
 
 tests:
   lft:
@@ -220,12 +220,12 @@ tests:
     reasonable: It confirms conjugated bilirubin.
     report: Bilirubin 3+, urobilinogen absent, glucose 1+. Blood, leucocytes and nitrites negative.
   ercp:
-    inappropriate: Stenting before CT spoils staging, and may be unnecessary if he can have early surgery.
+    reasonable: It gives brushings and can drain the duct. It should follow the CT, and may be unnecessary if he can have early surgery.
     report: A tight, irregular stricture of the lower bile duct. Brushings show malignant glandular cells.
   liver-biopsy:
     inappropriate: The problem is outside the liver, and biopsy risks bleeding and a bile leak.
     report: Bile plugs and portal oedema. No cirrhosis.
-reasonableTests: [ca-19-9, cea, afp, ggt, ast, split-bilirubin, amylase, lipase, hepatitis-serology, liver-autoantibodies, immunoglobulins, faecal-elastase, chest-xray, ct-chest, group-and-save]
+reasonableTests: [ca-19-9, cea, afp, ggt, ast, split-bilirubin, amylase, lipase, hepatitis-serology, liver-autoantibodies, immunoglobulins, faecal-elastase, chest-xray, ct-chest, group-and-save, upper-gi-endoscopy, ferritin, iron-studies, ana, b12-folate, lipids, vitamin-d, blood-film, ldh]
 
 diagnosis:
   title: Pancreatic cancer
@@ -278,7 +278,7 @@ management:
     symptoms:
       label: Treat the itch and pain
       weight: 1
-      wordings: [colestyramine, antihistamine, menthol cream, analgesia, symptom control]
+      wordings: [colestyramine, antihistamine, menthol cream, analgesia, symptom control, palliative care]
   harmful:
     wait:
       label: Watching and waiting
@@ -295,7 +295,7 @@ hints:
     - needs: [finding.stools]
       leadsTo: finding.painless
       text: Bile is not reaching his gut. Whether that has hurt separates the two main causes.
-    - needs: [finding.painless]
+    - needs: [finding.painless, finding.stools]
       leadsTo: finding.weight
       text: A duct that closes silently is being squeezed slowly. Ask what else has changed over the months.
   historyDone: His sugar, his weight and his back all changed before his colour did. One organ beside the bile duct could explain them all.

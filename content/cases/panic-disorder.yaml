@@ -11,9 +11,14 @@ setting: GP surgery, 17:30
 briefing: Has come about episodes of a racing heart. He has two fingers on his wrist as you call him in.
 vitals: {heartRate: 86, bloodPressure: 124/76, respiratoryRate: 16, oxygenSaturation: 99, temperature: 36.6}
 
+topics:
+  thoughts:
+    name: Thoughts during an attack
+    examples: [What goes through your mind during an attack?, What do you think is happening when it comes on?, Do you get a sense of doom?]
+
 symptoms:
   palpitations:
-    answer: Yes, my heart suddenly pounds and races. It isn't doing it now. | I get these bouts of pounding.
+    answer: Yes, I get bouts where my heart pounds and races. It isn't doing it now. | I get these bouts of pounding.
     onset: Four months ago. | Since September.
     onset-speed: It builds over five or ten minutes, then fades away slowly. | It builds over a few minutes.
     trigger: The first was on the train, for no reason. Some come when I'm just watching television. | They come out of the blue.
@@ -81,7 +86,7 @@ answers:
   blood-pressure: My blood pressure was normal, even in the ambulance. | It's always been normal.
   mental-health-history: I've never had any mental health treatment. | Nothing before.
   previous-care: I've been to A&E twice. The tracing was normal even during one, and so were the bloods. | Two trips to A&E, with a normal tracing.
-  admissions: Two visits to A&E, with a normal tracing each time. I wasn't kept in. | Only A&E, where the tracing was fine.
+  admissions: Two visits to A&E. The tracing was normal, even during an attack, and I wasn't kept in. | Only A&E, where the tracing was fine even during one.
   surgery: No operations. | None.
   medication: I take no medicines. | Nothing.
   supplements: Only a magnesium tablet I read about. | Just magnesium.
@@ -99,6 +104,7 @@ answers:
   immunisation: I've had all my jabs. | Up to date.
   driving: I drive, and it's never happened at the wheel. | Yes, locally.
   sexual-history: Only my wife. | Just her.
+  thoughts: When it comes, I'm certain that my heart is giving out and I'm about to die. | I really believe I'm about to die.
 
 findings:
   crescendo:
@@ -113,7 +119,7 @@ findings:
   doom:
     label: An intense fear of dying
     weight: 3
-    topics: [anxiety, concerns, palpitations.severity]
+    topics: [anxiety, concerns, palpitations.severity, thoughts]
     tells: [about to die]
     why: Reading bodily sensations as catastrophe is what fuels each attack.
     question: What worries you most about it?
@@ -180,7 +186,7 @@ findings:
     tells: [want to live]
     why: Risk must be assessed, particularly before starting an antidepressant.
     question: Have you had any thoughts of harming yourself?
-    nudge: Ask gently about his safety from himself.
+    nudge: Ask gently whether he has ever thought of hurting himself.
     direction: Anyone this distressed should be asked directly.
 
 examination:
@@ -213,7 +219,7 @@ tests:
     inappropriate: His risk is tiny, and each new test feeds the fear.
   troponin:
     inappropriate: He has no pain now and no feature of ischaemia.
-reasonableTests: [urine-drug-screen, alcohol-audit, metanephrines]
+reasonableTests: [urine-drug-screen, alcohol-audit, metanephrines, echocardiogram, chest-xray, peak-flow, spirometry, ferritin, ambulatory-bp]
 
 diagnosis:
   title: Panic disorder
@@ -249,7 +255,7 @@ management:
       wordings: [CBT, cognitive behavioural therapy, talking therapies, IAPT, psychological therapy]
     ssri:
       label: Offer an SSRI if he prefers, or if therapy is not enough
-      weight: 3
+      weight: 1
       wordings: [SSRI, sertraline, escitalopram, citalopram, antidepressant]
     expose:
       label: Return gradually to what he avoids
@@ -278,7 +284,7 @@ hints:
       text: Take his heart seriously first. Walk through one episode from its first second to its last.
     - needs: [finding.crescendo]
       leadsTo: finding.doom
-      text: That is a normal heart answering to adrenaline. Ask what goes through his mind at the time.
+      text: Faulty rhythms seldom build and fade like that. Ask what goes through his mind at the time.
     - needs: [finding.doom]
       leadsTo: finding.avoidance
       text: A fear that strong changes how a person lives. Find out how it has changed him.

@@ -114,7 +114,7 @@ findings:
     why: It comes from an infected cervix.
     question: Have you had any unusual vaginal discharge?
     nudge: Assure her of privacy, then ask about vaginal symptoms.
-    direction: She is unlikely to mention it unless you do.
+    direction: Patients seldom mention this unless they are asked.
   dyspareunia:
     label: Deep pain during sex
     weight: 2
@@ -123,7 +123,7 @@ findings:
     why: Moving the cervix stretches inflamed tubes.
     question: Do you have any pain during sex?
     nudge: Ask, tactfully, whether intercourse is comfortable.
-    direction: It is the history's version of a bimanual examination.
+    direction: The answer shows whether the pelvic organs are tender when moved.
   bleeding:
     label: Bleeding after sex
     weight: 2
@@ -200,7 +200,7 @@ tests:
   mri-pelvis:
     inappropriate: It is not needed in mild disease.
     report: Mildly thickened tubes with a little free fluid.
-reasonableTests: [syphilis-serology, hepatitis-serology, urine-culture, serum-hcg, blood-cultures]
+reasonableTests: [syphilis-serology, hepatitis-serology, urine-culture, serum-hcg, blood-cultures, group-and-save, amylase, ultrasound-abdomen, procalcitonin]
 
 diagnosis:
   title: Pelvic inflammatory disease

@@ -11,6 +11,14 @@ setting: GP surgery, 15:30
 briefing: A rare visitor to the surgery, here about an ache in his leg. He sits with his cap on his knee and seems comfortable.
 vitals: {heartRate: 74, bloodPressure: 154/88, respiratoryRate: 15, oxygenSaturation: 96, temperature: 36.5}
 
+topics:
+  rest-pain:
+    name: Foot pain at night
+    examples: [Do you get pain in your feet at night?, Does the leg hurt in bed?, Do you have to hang your leg out of bed?]
+  foot-ulcers:
+    name: Foot ulcers
+    examples: [Any ulcers on your feet?, Any wounds that won't heal?, Have any of your toes gone black?]
+
 symptoms:
   calf-pain:
     answer: I get an ache in the right calf. It's not there now. | The right calf aches at times.
@@ -28,7 +36,7 @@ symptoms:
     exertional: It comes after two hundred yards. I stand still for two minutes and it goes. | Two hundred yards brings it on, and it goes if I stand still.
     positional: Sitting or bending forward makes no odds. | Position doesn't come into it.
     treatments-tried: Deep Heat. Waste of money. | Only a rub.
-    previous-episodes: Never before last spring. | No, it's new this year.
+    previous-episodes: Never before last spring. | No, not before the spring.
   sexual-function:
     answer: I've not managed an erection for a while, since you ask. | Erections have gone.
     onset: A couple of years. | Two years.
@@ -60,7 +68,7 @@ answers:
   injury: I've not hurt it. | No injury.
   medical-history: They said my blood pressure and cholesterol were up, years ago. I never went back. | Blood pressure and cholesterol, untreated.
   blood-pressure: My blood pressure was up, years ago, and my cholesterol. I never went back. | It was high, as was the cholesterol.
-  cholesterol: My cholesterol was high, years ago. I didn't take the statin. | High cholesterol, never treated.
+  cholesterol: My cholesterol was high, years ago, and my blood pressure. I never took anything for either. | High cholesterol and blood pressure, never treated.
   diabetes: No diabetes that I know of. | I've not been told so.
   heart-history: No heart attacks or strokes. | Nothing with the heart.
   surgery: No operations. | None.
@@ -82,9 +90,11 @@ answers:
   immunisation: I had the Covid ones. Not the flu. | Only some.
   driving: I drive a car. | Yes.
   sexual-history: Nobody, these five years. | No partner.
+  rest-pain: My feet and legs never hurt in bed. | No pain in bed at all.
+  foot-ulcers: I've no sores on my feet, and no black toes. | No sores anywhere.
 
 findings:
-  claudication:
+  distance:
     label: Comes on at a fixed walking distance
     weight: 3
     topics: [calf-pain.exertional, calf-pain.aggravating, calf-pain.timing, exercise-tolerance]
@@ -105,7 +115,7 @@ findings:
   no-rest-pain:
     label: No pain at night
     weight: 2
-    topics: [sleep]
+    topics: [sleep, rest-pain]
     tells: [in bed]
     why: Foot pain at night would mean a threatened limb and urgent referral.
     question: How are you sleeping?
@@ -114,7 +124,7 @@ findings:
   no-ulcers:
     label: No ulcers or gangrene
     weight: 1
-    topics: [rash]
+    topics: [rash, foot-ulcers]
     tells: [no sores]
     why: Tissue loss would also mean a threatened limb.
     question: Have you noticed any changes in your skin?
@@ -183,28 +193,28 @@ tests:
     inappropriate: There is no swelling, and the pain is only on exercise.
   mri-spine:
     inappropriate: He has no back pain or neurological sign, and pulses are missing.
-reasonableTests: [ultrasound-aorta, urine-acr, creatine-kinase]
+reasonableTests: [ultrasound-aorta, urine-acr, creatine-kinase, chest-xray, carotid-doppler, spirometry, b12-folate, d-dimer]
 
 diagnosis:
   title: Peripheral arterial disease
   code: I73.9
-  synonyms: [PAD, peripheral vascular disease, PVD, intermittent claudication, peripheral artery disease, vascular claudication, arterial claudication]
+  synonyms: [PAD, peripheral vascular disease, PVD, intermittent claudication, peripheral artery disease, vascular claudication, arterial claudication, chronic limb ischaemia, claudication]
   giveaways: [claudication, atherosclerosis]
   for:
-    finding.claudication: Pain at a fixed distance
+    finding.distance: Pain at a fixed distance
     finding.smoking: Heavy smoking
     exam.legs: Absent pulses
     test.abpi: A ratio of 0.62
 
 rivals:
   - title: Lumbar spinal stenosis
-    for: {finding.claudication: Leg pain on walking}
+    for: {finding.distance: Leg pain on walking}
     against: {finding.relief: Eased without sitting, finding.no-back: No back pain}
   - title: Deep vein thrombosis
     for: {briefing: Pain in one leg}
     against: {answer.leg-swelling: No swelling, finding.relief: No pain at rest}
   - title: Osteoarthritis of the knee
-    for: {finding.claudication: Worse with activity}
+    for: {finding.distance: Worse with activity}
     against: {exam.joints: Normal joints, exam.legs: Missing pulses}
 
 management:
@@ -244,12 +254,12 @@ management:
 hints:
   thinking:
     - needs: []
-      leadsTo: finding.claudication
+      leadsTo: finding.distance
       text: He has no pain in your chair. Find out what has to happen for it to appear.
-    - needs: [finding.claudication]
+    - needs: [finding.distance]
       leadsTo: finding.relief
       text: Pain with effort comes from the supply to the muscle or from the spine. How it stops tells you which.
-    - needs: [finding.claudication, finding.relief]
+    - needs: [finding.distance, finding.relief]
       leadsTo: exam.legs
       text: Demand is outstripping supply. Trace the supply down the limb with your fingers.
   historyDone: The same effort always brings the same pain, and rest always ends it. Think of the equivalent in the chest.

@@ -11,6 +11,14 @@ setting: Outpatient clinic, 11:45
 briefing: Referred to the general medical clinic with bouts of palpitations. The letter wonders about anxiety. He seems composed.
 vitals: {heartRate: 92, bloodPressure: 168/102, respiratoryRate: 14, oxygenSaturation: 99, temperature: 36.8}
 
+topics:
+  flushing:
+    name: Flushing
+    examples: [Do you flush?, Do you go red in the face?, Any hot flushes?]
+  with-bouts:
+    name: Other symptoms in a bout
+    examples: [What other symptoms do you get during an attack?, What else happens during an episode?, Any associated symptoms?]
+
 symptoms:
   palpitations:
     answer: Yes, I get bouts where my heart thumps extremely hard. | My heart pounds, in bouts.
@@ -103,16 +111,18 @@ answers:
   immunisation: My vaccinations are up to date. | All done.
   driving: I drive. I get enough warning to pull over. | Yes, I drive.
   sexual-history: Only my wife. | Just her.
+  flushing: I never flush. My wife says I turn ashen during a bout. | No, I go ashen instead.
+  with-bouts: The thing I notice most, after the thumping, is a fierce, throbbing headache. | A throbbing headache, above all.
 
 findings:
   headache:
     label: A throbbing headache with each bout
     weight: 3
-    topics: [headache]
+    topics: [headache, with-bouts]
     tells: [throbbing]
     why: It reflects a surge in blood pressure, and is part of the classic triad.
     question: Do you get headaches?
-    nudge: Ask what happens in his head during a bout.
+    nudge: Ask whether his head is affected during a bout.
     direction: The company that palpitations keep is what names them.
   sweating:
     label: Profuse sweating
@@ -126,7 +136,7 @@ findings:
   pallor:
     label: Goes pale, and never flushes
     weight: 2
-    topics: [colour-change]
+    topics: [colour-change, flushing]
     tells: [ashen]
     why: Noradrenaline constricts the skin. Panic and carcinoid tend to flush.
     question: Do you go pale?
@@ -233,7 +243,21 @@ tests:
   stress-test:
     inappropriate: It could provoke a crisis.
     report: Stopped at two minutes, with a pressure of 240/130.
-reasonableTests: [aldosterone-renin, dexamethasone-suppression, cortisol, urine-acr, urine-drug-screen, pth, lipids, gad-7, ct-staging]
+  ct-staging:
+    reasonable: It locates the source and looks for spread, once the biochemistry is positive.
+    report: A 5 cm enhancing mass in the right adrenal gland. No enlarged nodes or metastases.
+  ct-kub:
+    inappropriate: Nothing suggests a stone.
+    report: No stone. A 5 cm mass lies above the right kidney.
+    picture: none
+  ct-aorta:
+    inappropriate: He has no chest pain, and his pulses are equal.
+    report: A normal aorta and renal arteries. A 5 cm enhancing mass lies above the right kidney.
+    picture: none
+  dilated-fundoscopy:
+    reasonable: It grades the damage from his blood pressure.
+    report: Narrowed arterioles with arteriovenous nipping. No haemorrhage, disc swelling or angioma.
+reasonableTests: [aldosterone-renin, dexamethasone-suppression, cortisol, urine-acr, urine-drug-screen, pth, lipids, gad-7, urine-pcr, chest-xray, ct-head, troponin, ultrasound-neck, acth]
 
 diagnosis:
   title: Phaeochromocytoma

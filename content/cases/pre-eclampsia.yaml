@@ -11,6 +11,11 @@ setting: Maternity triage, 17:50
 briefing: She is 35 weeks pregnant, and rang the midwives about a headache. She is clutching her notes and watching your face.
 vitals: {heartRate: 88, bloodPressure: 168/112, respiratoryRate: 18, oxygenSaturation: 98, temperature: 36.8}
 
+topics:
+  labour:
+    name: Contractions and waters
+    examples: [Are you having any contractions?, Have your waters broken?, Any tightenings or leaking fluid?]
+
 symptoms:
   headache:
     answer: Yes, I've a horrible headache. Is that bad? | My head's really hurting.
@@ -111,6 +116,8 @@ answers:
   immunisation: I've had the whooping cough, flu and RSV jabs. | All the pregnancy ones.
   driving: I do drive, but I didn't dare today. | Not today.
   sexual-history: Only my husband. | Just him.
+  labour: I've had no tightenings, and my waters haven't gone. It's too early, isn't it? | No contractions, and no leaking.
+  fatigue: I'm tired, but I have been for weeks, with the bump. | Tired, like anyone this far along.
 
 findings:
   visual:
@@ -123,13 +130,13 @@ findings:
     nudge: Ask about her eyes.
     direction: It tells you whether her brain is being affected.
   epigastric:
-    label: Pain below the right ribs
+    label: Pain below the ribs
     weight: 3
     topics: [abdominal-pain, heartburn]
     tells: [under my ribs]
     why: A swollen liver stretches its capsule, and may herald HELLP syndrome.
     question: Have you had any pain in your tummy?
-    nudge: Ask about discomfort in her abdomen, even if she blames the baby.
+    nudge: Ask about any discomfort in her abdomen.
     direction: In late pregnancy a headache may be one part of an illness of several organs.
   oedema:
     label: Sudden swelling of the face and hands
@@ -233,7 +240,10 @@ tests:
     inappropriate: With no focal sign or seizure, it only delays treatment.
   lumbar-puncture:
     inappropriate: Nothing suggests infection or a bleed.
-reasonableTests: [urine-pcr, urine-acr, urate, ldh, blood-film, group-and-save, fibrinogen, ast, urine-culture, haptoglobin, amylase, bile-acids]
+  dilated-fundoscopy:
+    reasonable: Her visual symptoms deserve a look at the retina.
+    report: Narrowed arterioles. No haemorrhage, detachment or disc swelling.
+reasonableTests: [urine-pcr, urine-acr, urate, ldh, blood-film, group-and-save, fibrinogen, ast, urine-culture, haptoglobin, amylase, bile-acids, ultrasound-abdomen, crossmatch, lipase, split-bilirubin, reticulocytes]
 
 diagnosis:
   title: Pre-eclampsia

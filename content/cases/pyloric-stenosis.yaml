@@ -11,6 +11,11 @@ setting: Paediatric assessment unit, 12:40
 briefing: Sent in by the health visitor because of vomiting. His mother has brought a bag full of spare clothes and looks as though she has not slept.
 vitals: {heartRate: 164, bloodPressure: 80/48, respiratoryRate: 30, oxygenSaturation: 98, temperature: 36.8}
 
+topics:
+  force:
+    name: Force of the vomit
+    examples: [Is it projectile?, Is the vomit forceful?, Does it shoot out or just dribble?, How far does the vomit go?]
+
 symptoms:
   nausea-vomiting:
     answer: Yes, he keeps being sick, and I don't know what I'm doing wrong. | He's sick again and again.
@@ -93,12 +98,13 @@ answers:
   diet: He has first infant formula, made up just as the tin says. | Only formula.
   recent-food: His last bottle was at eleven, and it came back. | A bottle at eleven.
   travel: He's never been anywhere. | No travel.
+  force: The sick shoots out of him. Yesterday it hit the wall, a metre away. | It really shoots out.
 
 findings:
   projectile:
     label: Projectile vomiting
     weight: 3
-    topics: [nausea-vomiting.character, nausea-vomiting.severity]
+    topics: [nausea-vomiting.character, nausea-vomiting.severity, force]
     tells: [shoots]
     why: A stomach contracting against a blocked outlet expels feeds with force. Reflux is effortless.
     question: What is the vomiting like?
@@ -123,7 +129,7 @@ findings:
     nudge: Always ask what colour a baby's vomit is.
     direction: The colour gives the level of the problem and its urgency.
   hungry:
-    label: Hungry straight after vomiting
+    label: Ravenously hungry
     weight: 2
     topics: [feeding, appetite, thirst]
     tells: [ravenous]
@@ -211,7 +217,7 @@ tests:
   upper-gi-endoscopy:
     inappropriate: It needs an anaesthetic, which is unsafe while he is alkalotic.
     report: The stomach outlet is tightly narrowed and cannot be passed.
-reasonableTests: [anion-gap, urine-culture, capillary-ketones, blood-cultures, group-and-save, split-bilirubin, urine-electrolytes]
+reasonableTests: [anion-gap, urine-culture, capillary-ketones, blood-cultures, group-and-save, split-bilirubin, urine-electrolytes, ammonia, cortisol, ultrasound-renal, stool-culture, procalcitonin]
 
 diagnosis:
   title: Pyloric stenosis

@@ -11,6 +11,11 @@ setting: Outpatient clinic, 09:40
 briefing: Referred urgently with a painful, swollen left knee. He has asked his girlfriend to stay in the waiting room, and gives short answers.
 vitals: {heartRate: 78, bloodPressure: 122/74, respiratoryRate: 14, oxygenSaturation: 99, temperature: 37.3}
 
+topics:
+  other-joints:
+    name: Other joints and heels
+    examples: [Are any other joints affected?, Any heel pain?, Is it just the knee?, Any pain in your feet or Achilles tendon?]
+
 symptoms:
   joint-pain:
     answer: The left knee hurts. That's the main thing. | Mainly my left knee.
@@ -18,7 +23,7 @@ symptoms:
     onset-speed: Over two or three days. | It built up.
     trigger: Don't know. I hadn't been training. | Nothing I did.
     site: Left knee. And the back of my right heel, and one toe. | The knee, plus my right heel and a toe.
-    radiation: It doesn't spread. But my right heel's started up separately. | No, though my heel hurts too.
+    radiation: It doesn't spread. But my right heel and a toe have started up separately. | No, though my heel and a toe hurt too.
     character: A tight ache. | It aches.
     severity: Five out of ten. | About five.
     timing: Worst in the morning. It takes an hour to loosen up. | Mornings, until I loosen up.
@@ -80,7 +85,7 @@ answers:
   blood-in-stool: No blood. | None.
   eye-pain: My eyes don't hurt. | No pain.
   photophobia: Light's fine. | Doesn't bother me.
-  vision: I can see fine. | No blurring.
+  vision: I can see fine. Both eyes were red and gritty last week, though. | No blurring. They were just gritty.
   mouth: One small ulcer. It didn't hurt. | Just one ulcer.
   sore-throat: No sore throat. | No.
   recent-illness: No colds or stomach bugs. It stung to pee, a month back. | Only that it stung to pee.
@@ -105,10 +110,11 @@ answers:
   diet: Normal stuff. | Nothing special.
   immunisation: Had the usual jabs. | The school ones.
   driving: I drive a van. | Yeah.
+  other-joints: The back of my right heel hurts too. And one toe's swollen up. | My right heel, and a toe.
 
 findings:
   urethritis:
-    label: Dysuria a month ago
+    label: Recent stinging on passing urine
     weight: 3
     topics: [dysuria, urinary, recent-illness]
     tells: [stung]
@@ -124,7 +130,7 @@ findings:
     why: A scanty, clear discharge is typical of chlamydia.
     question: Have you had any discharge from your penis?
     nudge: Reassure him about privacy, then ask about genital symptoms.
-    direction: He will not raise this himself.
+    direction: Patients seldom raise this unless they are asked.
   partner:
     label: Unprotected sex with a new partner
     weight: 3
@@ -137,7 +143,7 @@ findings:
   eyes:
     label: Recent red, gritty eyes
     weight: 2
-    topics: [red-eye]
+    topics: [red-eye, vision]
     tells: [gritty]
     why: Conjunctivitis is often mild and over before the joints begin.
     question: Have your eyes been red?
@@ -146,14 +152,14 @@ findings:
   enthesitis:
     label: The opposite heel and a toe are also affected
     weight: 2
-    topics: [joint-pain.site, joint-pain.radiation, local-swelling]
+    topics: [joint-pain.site, joint-pain.radiation, local-swelling, other-joints]
     tells: [heel]
     why: Asymmetrical lower limb disease with enthesitis and dactylitis marks a spondyloarthritis.
     question: Where exactly is the pain?
     nudge: Ask him to list everywhere that hurts.
     direction: The distribution matters more than the worst joint.
   inflammatory:
-    label: An hour of morning stiffness, eased by movement
+    label: Stiffness that loosens with movement
     weight: 2
     topics: [stiffness, joint-pain.timing, joint-pain.relieving, joint-pain.exertional]
     tells: [loosen up]
@@ -235,7 +241,7 @@ tests:
   mri-joint:
     inappropriate: There was no injury or locking to suggest a tear.
     report: Effusion and synovitis. Menisci and ligaments intact.
-reasonableTests: [syphilis-serology, hepatitis-serology, urate, rheumatoid-factor, anti-ccp, ana, blood-cultures, stool-culture, slit-lamp, foot-xray, asot]
+reasonableTests: [syphilis-serology, hepatitis-serology, urate, rheumatoid-factor, anti-ccp, ana, blood-cultures, stool-culture, slit-lamp, foot-xray, asot, hip-xray, spine-xray, lyme-serology, faecal-calprotectin, throat-swab, procalcitonin]
 
 diagnosis:
   title: Reactive arthritis

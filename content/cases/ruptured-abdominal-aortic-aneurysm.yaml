@@ -11,6 +11,11 @@ setting: Emergency department, 09:50
 briefing: His wife drove him in with pain in his left side. Triage has written "query renal colic" and put him in a chair.
 vitals: {heartRate: 88, bloodPressure: 98/62, respiratoryRate: 22, oxygenSaturation: 96, temperature: 36.1}
 
+topics:
+  past-stones:
+    name: Earlier kidney stones
+    examples: [Have you had kidney stones before?, Have you ever had renal colic?, Any history of stones?]
+
 symptoms:
   flank-pain:
     answer: It's my left side, and the back. It's fairly bad. | The left side and my back.
@@ -100,6 +105,7 @@ answers:
   immunisation: I've had my jabs. | Up to date.
   driving: I drive, but not today. | Yes, normally.
   sexual-history: Only my wife. | Just her.
+  past-stones: I've had no kidney stones in my life. | No kidney stones, ever.
 
 findings:
   sudden:
@@ -127,12 +133,12 @@ findings:
     tells: [pass out, passed out]
     why: Back or abdominal pain with collapse is a rupture until shown otherwise.
     question: Have you fainted or blacked out?
-    nudge: He has left something out. Ask whether he stayed conscious.
-    direction: Pain alone seldom puts a stoical man on the floor.
+    nudge: Ask whether he has stayed conscious throughout.
+    direction: What happened as the pain began shows how much it disturbed his circulation.
   first:
     label: No previous stones
     weight: 1
-    topics: [flank-pain.previous-episodes]
+    topics: [flank-pain.previous-episodes, past-stones]
     tells: [kidney stones]
     why: A first attack of renal colic at 75 is rare.
     question: Have you had this pain before?
@@ -193,7 +199,7 @@ examination:
   skin: {finding: Pale and clammy with mottling over the knees. No flank bruising.}
   gait: {finding: He nearly faints on sitting up and is not asked to walk.}
 
-values: {haemoglobin: 108, white-cells: 13.2, lactate: 4.4, creatinine: 132, urea: 8.6, d-dimer: 6200, troponin: 19, glucose: 8.4, abpi-right: 0.7, abpi-left: 0.7}
+values: {haemoglobin: 108, white-cells: 13.2, lactate: 4.4, creatinine: 132, urea: 8.6, d-dimer: 6200, troponin: 19, glucose: 8.4, abpi-right: 0.7, abpi-left: 0.7, carboxyhaemoglobin: 4}
 
 tests:
   ultrasound-aorta:
@@ -238,7 +244,23 @@ tests:
     inappropriate: It wastes time and excludes nothing.
     report: A curved rim of calcium to the left of the spine. The left psoas outline is lost.
     picture: none
-reasonableTests: [group-and-save, fibrinogen, amylase, lipase, troponin, chest-xray]
+  ct-mesenteric-angiogram:
+    reasonable: It shows the aorta as well as the gut's vessels.
+    report: The mesenteric vessels are patent. The infrarenal aorta measures 7.8 cm, with a large left retroperitoneal haematoma.
+  ct-urogram:
+    inappropriate: It sends a shocked man away to look for the wrong thing.
+    report: No stone. The aorta measures 7.8 cm, and a large haematoma displaces the left kidney.
+  mri-spine:
+    inappropriate: A shocked man cannot lie unwatched in a scanner.
+    report: No compression of the cord or roots. In front of the spine the aorta is nearly 8 cm wide, with fluid beside it.
+  spine-xray:
+    inappropriate: It wastes time and excludes nothing.
+    report: No fracture. A wide, curved rim of calcium lies in front of the lumbar spine.
+    picture: none
+  arterial-duplex:
+    inappropriate: His legs are not the emergency.
+    report: Damped flow in both legs, with calcified femoral arteries.
+reasonableTests: [group-and-save, fibrinogen, amylase, lipase, troponin, chest-xray, d-dimer, blood-cultures, urine-culture, bladder-scan, echocardiogram]
 
 diagnosis:
   title: Ruptured abdominal aortic aneurysm

@@ -11,6 +11,14 @@ setting: Emergency department, 12:20
 briefing: Brought in by her son with a painful right knee. She is on a trolley with a pillow under it, and flinches when anyone comes near.
 vitals: {heartRate: 104, bloodPressure: 128/74, respiratoryRate: 20, oxygenSaturation: 97, temperature: 38.2}
 
+topics:
+  other-joints:
+    name: Other joints
+    examples: [Are any other joints affected?, Is it just the knee?, Do any of your other joints hurt?]
+  joint-injection:
+    name: Injections into the joint
+    examples: [Have you had any injections into the knee?, Has anyone put a needle in that joint?, Have you had a steroid injection recently?]
+
 symptoms:
   joint-pain:
     answer: My right knee. Oh, it's terrible. | It's the right knee.
@@ -95,19 +103,21 @@ answers:
   driving: I don't drive. | No.
   sexual-history: No one since I was widowed. Nine years. | No partner.
   obstetric-history: Two sons. Normal births. | Two children.
+  other-joints: Only this knee. No other joint is bad. | No other joint. Just this one.
+  joint-injection: I had a steroid injection in this knee eight days ago. For wear and tear. | One injection, eight days ago.
 
 findings:
   injection:
     label: A joint injection eight days ago
     weight: 3
-    topics: [joint-pain.trigger, surgery, previous-care, steroids, medication-changes]
+    topics: [joint-pain.trigger, surgery, previous-care, steroids, medication-changes, joint-injection]
     tells: [injection]
     why: A needle can carry skin bacteria into the joint. A steroid flare would have come within two days.
     question: Have you had any recent operations or procedures?
     nudge: Ask whether anything has been done to that knee lately.
     direction: A joint is a sealed space, so consider how anything could get in.
   weight-bearing:
-    label: Cannot bend it or bear weight
+    label: Cannot bear weight
     weight: 3
     topics: [movement, exercise-tolerance]
     tells: [can't stand]
@@ -127,7 +137,7 @@ findings:
   single:
     label: Only one joint is affected
     weight: 2
-    topics: [joint-pain.site]
+    topics: [joint-pain.site, other-joints]
     tells: [no other joint]
     why: One joint out of step with the rest is not a rheumatoid flare.
     question: Where exactly is the pain?
@@ -173,6 +183,8 @@ examination:
   skin: {finding: Redness over the right knee with a healed puncture mark on its outer side. No ulcer or spreading edge.}
   gait: {finding: She cannot stand. Coordination in the arms is normal.}
   lymph-nodes: {finding: A tender node in the right groin. No others.}
+  hydration:
+    finding: Dry lips. Hands warm, with capillary refill of 2 seconds.
 
 values: {white-cells: 15.8, crp: 224, esr: 88, haemoglobin: 114, platelets: 430, lactate: 1.7, urate: 290, procalcitonin: 2.6, rheumatoid-factor: 96, anti-ccp: 180, d-dimer: 1200}
 
@@ -205,7 +217,7 @@ tests:
   mri-joint:
     inappropriate: It delays aspiration while cartilage is destroyed.
     report: A large effusion with enhancing synovium. No osteomyelitis.
-reasonableTests: [urate, procalcitonin, group-and-save, chest-xray, urine-culture, echocardiogram]
+reasonableTests: [urate, procalcitonin, group-and-save, chest-xray, urine-culture, echocardiogram, anti-ccp, rheumatoid-factor, abg, ultrasound-leg-veins, wound-swab, sti-screen]
 
 diagnosis:
   title: Septic arthritis

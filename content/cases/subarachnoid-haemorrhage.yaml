@@ -11,6 +11,14 @@ setting: Emergency department, 13:30
 briefing: Brought in by her partner with a headache. She is lying very still on the trolley and keeps her answers short.
 vitals: {heartRate: 78, bloodPressure: 172/98, respiratoryRate: 16, oxygenSaturation: 98, temperature: 37.1}
 
+topics:
+  worst-ever:
+    name: Worst headache ever
+    examples: [Is this the worst headache of your life?, Is it the worst headache you have ever had?, Have you ever had a worse headache?]
+  time-to-peak:
+    name: Time to peak
+    examples: [How long did it take to reach its worst?, How quickly did it peak?, Was it like a thunderclap?]
+
 symptoms:
   headache:
     answer: Yes. My head really hurts. | It's my head. It's bad.
@@ -102,12 +110,14 @@ answers:
   pregnancy: Not pregnant. | No chance.
   contraception: Tom's had a vasectomy. I take no hormones. | His vasectomy.
   obstetric-history: One son. He's twenty. Normal birth. | One child.
+  worst-ever: It's the worst pain of my life. Nothing's come close. | The worst of my life, easily.
+  time-to-peak: It was at its worst within seconds. Like being hit with a bat. | Full force within seconds.
 
 findings:
   thunderclap:
     label: Reached its peak within seconds
     weight: 3
-    topics: [headache.onset-speed]
+    topics: [headache.onset-speed, time-to-peak]
     tells: [within seconds]
     why: A headache that peaks within five minutes is a bleed until shown otherwise.
     question: Did the headache come on suddenly or gradually?
@@ -116,7 +126,7 @@ findings:
   worst:
     label: The worst pain of her life
     weight: 1
-    topics: [headache.severity]
+    topics: [headache.severity, worst-ever]
     tells: [of my life]
     why: A first or worst headache is a red flag.
     question: How bad is the headache out of ten?
@@ -141,7 +151,7 @@ findings:
     nudge: Check whether today is really the first time.
     direction: An earlier episode may reassure you, or may have been a warning.
   neck:
-    label: Neck stiffness after the headache
+    label: A stiff neck
     weight: 2
     topics: [neck-stiffness]
     tells: [stiff]
@@ -157,7 +167,7 @@ findings:
     why: The abrupt rise in intracranial pressure briefly stops cerebral perfusion.
     question: Did you lose consciousness?
     nudge: Find out whether she stayed conscious throughout.
-    direction: Benign headaches do not interrupt awareness.
+    direction: Whether she stayed aware throughout helps to grade an acute headache.
   vomiting:
     label: Repeated vomiting
     weight: 1
@@ -203,7 +213,7 @@ examination:
   gait: {finding: In too much pain to walk. Finger-nose testing accurate. No nystagmus.}
   spine: {finding: Neck flexion is painful and limited. No bony tenderness.}
 
-values: {white-cells: 12.1, glucose: 8.1, troponin: 22, csf-pressure: 28, csf-red-cells: 86000, csf-white-cells: 110, csf-protein: 1.2}
+values: {white-cells: 12.1, glucose: 8.1, troponin: 22, csf-pressure: 28, csf-red-cells: 86000, csf-white-cells: 110, csf-protein: 1.2, carboxyhaemoglobin: 6}
 
 tests:
   ct-head:
@@ -231,7 +241,10 @@ tests:
   ct-venogram:
     reasonable: Venous thrombosis can also start abruptly.
     report: The venous sinuses are patent. Dense material lies in the basal cisterns.
-reasonableTests: [group-and-save, troponin, chest-xray]
+  ambulatory-bp:
+    inappropriate: Her pressure needs watching at the bedside, not over a day at home.
+    report: Abandoned after repeated readings near 170/100.
+reasonableTests: [group-and-save, troponin, chest-xray, crossmatch, blood-cultures, urine-drug-screen, echocardiogram, dilated-fundoscopy, abg, fibrinogen]
 
 diagnosis:
   title: Subarachnoid haemorrhage

@@ -11,6 +11,14 @@ setting: Emergency department, 15:05
 briefing: A colleague has walked her over from the office with a racing heart. She is frightened but talking in full sentences.
 vitals: {heartRate: 186, bloodPressure: 112/72, respiratoryRate: 20, oxygenSaturation: 99, temperature: 36.7}
 
+topics:
+  rhythm:
+    name: Regular or irregular
+    examples: [Is it regular or irregular?, Can you tap out the rhythm?, Is the beat even or uneven?, Does it feel irregular?]
+  offset:
+    name: How attacks end
+    examples: [How do the attacks stop?, Does it stop suddenly or gradually?, How did it end the other times?]
+
 symptoms:
   palpitations:
     answer: Yes, it's racing right now. Can you see it through my top? | It's going so fast.
@@ -88,6 +96,8 @@ answers:
   pregnancy: I'm definitely not pregnant. | No chance.
   contraception: I don't need contraception. | None.
   obstetric-history: I've never been pregnant. | No pregnancies.
+  rhythm: The beat's dead regular. It's just too fast to tap. | Fast and dead regular.
+  offset: The other times, it stopped dead when I held my breath and pushed. Today it won't. | It's always stopped dead when I held my breath.
 
 findings:
   abrupt:
@@ -102,7 +112,7 @@ findings:
   regular:
     label: Fast and regular
     weight: 2
-    topics: [palpitations.character]
+    topics: [palpitations.character, rhythm]
     tells: [dead regular]
     why: Regularity argues against atrial fibrillation.
     question: What do the palpitations feel like?
@@ -111,7 +121,7 @@ findings:
   vagal:
     label: Earlier attacks ended abruptly with breath-holding
     weight: 3
-    topics: [palpitations.previous-episodes, palpitations.relieving]
+    topics: [palpitations.previous-episodes, palpitations.relieving, offset]
     tells: [stopped dead]
     why: Ending with a vagal manoeuvre shows that the circuit includes the AV node.
     question: Has this happened before?
@@ -185,18 +195,18 @@ tests:
     alternatives: [vbg]
     nudge: Check her potassium.
   ambulatory-ecg:
-    inappropriate: The rhythm is in front of you now.
+    reasonable: It may help later, but the rhythm is in front of you now.
     report: A regular, narrow-complex rhythm at 186 a minute while it is being fitted.
   troponin:
-    inappropriate: She has no chest pain, and a small rise from the rate alone would mislead.
+    reasonable: It is often sent, though without chest pain a small rise from the rate alone can mislead.
   ctpa:
     inappropriate: A rate of 186 that began in one beat is not due to an embolus.
-reasonableTests: [echocardiogram, chest-xray, urine-drug-screen]
+reasonableTests: [echocardiogram, chest-xray, urine-drug-screen, d-dimer, abg, metanephrines, serum-hcg]
 
 diagnosis:
   title: Supraventricular tachycardia
   code: I47.1
-  synonyms: [SVT, paroxysmal SVT, PSVT, AVNRT, AV nodal re-entrant tachycardia, atrioventricular nodal reentrant tachycardia, AVRT]
+  synonyms: [SVT, paroxysmal SVT, PSVT, AVNRT, AV nodal re-entrant tachycardia, atrioventricular nodal reentrant tachycardia, AVRT, narrow complex tachycardia]
   giveaways: [supraventricular, re-entrant, adenosine]
   for:
     finding.abrupt: Instant onset

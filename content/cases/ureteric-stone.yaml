@@ -11,6 +11,11 @@ setting: Emergency department, 06:15
 briefing: Came by taxi with pain in his side. He is in pyjama trousers and a coat, and speaks through his teeth.
 vitals: {heartRate: 96, bloodPressure: 146/88, respiratoryRate: 20, oxygenSaturation: 99, temperature: 36.8}
 
+topics:
+  comfort:
+    name: Getting comfortable
+    examples: [Can you get comfortable?, Can you lie still?, Do you prefer to keep still or move about?]
+
 symptoms:
   flank-pain:
     answer: Yes. My left side. It's horrendous. | The left side. Really bad.
@@ -24,7 +29,7 @@ symptoms:
     timing: In waves. Twenty minutes or so, then it eases, then it's back. | It comes in waves.
     progression: Just as bad. It seems lower than it was. | No better.
     aggravating: Nothing. It does what it wants. | Moving doesn't affect it.
-    relieving: Nothing. I can't keep still. I've been pacing all night. | I keep pacing, but nothing helps.
+    relieving: Nothing. I can't keep still. I've been pacing since it woke me. | I keep pacing, but nothing helps.
     positional: No position helps. I can't keep still. | I'm pacing, lying, kneeling. No good.
     pleuritic: Breathing doesn't change it. | No worse on a breath.
     treatments-tried: Two paracetamol at four. I brought them up. | Paracetamol, which didn't stay down.
@@ -99,6 +104,7 @@ answers:
   immunisation: Had all my jabs. | Up to date.
   driving: I drive. Couldn't today. | Yes, usually.
   sexual-history: Only my wife. | Just her.
+  comfort: I can't keep still. Pacing, kneeling, nothing works. | I can't keep still at all.
 
 findings:
   radiation:
@@ -122,7 +128,7 @@ findings:
   restless:
     label: Cannot keep still
     weight: 2
-    topics: [flank-pain.relieving, flank-pain.positional]
+    topics: [flank-pain.relieving, flank-pain.positional, comfort]
     tells: [keep still]
     why: People with colic writhe, while those with peritonitis lie still.
     question: Does anything make the pain better?
@@ -214,7 +220,7 @@ tests:
     report: Contrast is held up at a 4 mm focus in the lower left ureter.
   cystoscopy:
     inappropriate: It is invasive and the cause is clear without it.
-reasonableTests: [urate, amylase, lipase, ultrasound-aorta, bladder-scan, ultrasound-scrotum, pth]
+reasonableTests: [urate, amylase, lipase, ultrasound-aorta, bladder-scan, ultrasound-scrotum, pth, blood-cultures, urine-calcium, group-and-save, chest-xray, sti-screen]
 
 diagnosis:
   title: Ureteric stone
@@ -282,7 +288,7 @@ hints:
       text: That rhythm belongs to a muscular tube. Follow the pain to learn which one.
     - needs: [finding.radiation]
       leadsTo: finding.afebrile
-      text: If a kidney cannot drain, you must know whether it is also infected.
+      text: Before you treat only the pain, find out whether infection is part of this.
   historyDone: The pain has moved down as though following something, and his urine shows a scratched lining.
   examinationDone: So much pain with so little to find suggests a source behind the peritoneum.
   investigationsDone: Note the size and position, the creatinine and the absence of infection. Together they decide whether he can wait.
