@@ -273,11 +273,6 @@ management:
       penalty: 2
       why: It does not reach useful levels in kidney tissue.
       wordings: [nitrofurantoin, fosfomycin]
-    resistant:
-      label: Relying on trimethoprim
-      penalty: 1
-      why: Resistance is common, so it needs a culture that shows sensitivity. Hers shows resistance.
-      wordings: [trimethoprim, co-trimoxazole]
   modelPlan: Send an MSU, then start cefalexin for seven to ten days and review the sensitivities. Paracetamol and plenty of fluids at home. Reassess at 48 hours, and go to hospital sooner for vomiting, faintness, confusion or worsening pain. Give prevention advice, including to void after sex.
 
 hints:
@@ -295,4 +290,4 @@ hints:
   examinationDone: The tender spot is at the back, under the twelfth rib, and her circulation is sound.
   investigationsDone: Nitrites mean gut bacteria in the urine. Choose a drug that reaches tissue as well as urine.
 
-teaching: Fever and loin pain after a few days of cystitis are pyelonephritis. Culture the urine first and exclude pregnancy. A well patient who can drink is treated at home with cefalexin, since nitrofurantoin does not reach the kidney. Admit for sepsis, vomiting or pregnancy, and image anyone with colic or no response in 48 hours.
+teaching: Fever and loin pain after a few days of cystitis are pyelonephritis. Culture the urine first and exclude pregnancy. A well patient who can drink is treated at home with cefalexin, since nitrofurantoin does not reach the kidney and trimethoprim needs a sensitive culture. Admit for sepsis, vomiting or pregnancy, and image anyone with colic or no response in 48 hours.

@@ -14,7 +14,7 @@ vitals: {heartRate: 118, bloodPressure: 138/84, respiratoryRate: 16, oxygenSatur
 topics:
   rhythm:
     name: Regular or irregular
-    examples: [Is it regular or irregular?, Can you tap out the rhythm?, Is the beat even or uneven?, Does it feel irregular?]
+    examples: [Is it regular or irregular?, Can you tap out the rhythm?, Is the beat even or uneven?, Does it feel irregular?, Does your heartbeat feel regular?]
 
 symptoms:
   palpitations:

@@ -14,7 +14,7 @@ vitals: {heartRate: 88, bloodPressure: 138/82, respiratoryRate: 16, oxygenSatura
 topics:
   skin-breaks:
     name: Breaks in the skin
-    examples: [Any cuts or breaks in the skin?, Do you have athlete's foot?, Any cracks between your toes?, "Any cuts, grazes or wounds on the leg or foot?"]
+    examples: [Any cuts or breaks in the skin?, Do you have athlete's foot?, Any cracks between your toes?, Is there any broken skin?, "Any cuts, grazes or wounds on the leg or foot?"]
   redness:
     name: Redness of the leg
     examples: [Has the leg changed colour?, Is the redness spreading?, Is the leg red?]

@@ -109,7 +109,7 @@ findings:
     why: Attacks that resolve completely are typical, and infection does not do that.
     question: Have you had this before?
     nudge: Find out whether this is his first time.
-    direction: How an earlier episode ended tells you what this one is.
+    direction: A first attack and a recurrent one have different likely causes.
   diuretic:
     label: Takes a thiazide-like diuretic
     weight: 3

@@ -11,6 +11,11 @@ setting: Outpatient clinic, 10:00
 briefing: Referred by his GP with jaundice. He has come alone, in a jacket and tie, and says that he feels well enough.
 vitals: {heartRate: 74, bloodPressure: 134/78, respiratoryRate: 15, oxygenSaturation: 97, temperature: 36.5}
 
+topics:
+  painful:
+    name: Pain with the jaundice
+    examples: [Is it painful?, Has the jaundice been painful or painless?, Did it come with any pain?]
+
 symptoms:
   jaundice:
     answer: My eyes are yellow, and my palms too. | I have gone yellow, yes.
@@ -100,12 +105,13 @@ answers:
   immunisation: I've had the jabs they offer at my age. | All of them.
   driving: I still drive. | Yes, I do.
   sexual-history: My wife only, for forty-eight years. | Only my wife.
+  painful: The colour came with no attacks of pain in my stomach at all. | No attacks of stomach pain.
 
 findings:
   painless:
     label: No attacks of abdominal pain
     weight: 2
-    topics: [abdominal-pain]
+    topics: [abdominal-pain, painful]
     tells: [no attacks of pain, attacks of stomach]
     why: Stones usually hurt. A duct that closes slowly does not.
     question: Have you had any pain in your tummy?

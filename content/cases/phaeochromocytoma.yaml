@@ -158,8 +158,8 @@ findings:
     tells: [propranolol]
     why: Blocking beta receptors leaves alpha constriction unopposed.
     question: Have you started or stopped any medicines recently?
-    nudge: Ask about medicines that have been tried and dropped.
-    direction: A paradoxical response is a clue to mechanism.
+    nudge: Ask about any changes to his medicines.
+    direction: How symptoms respond to a drug is a clue to their mechanism.
   mechanical:
     label: Provoked by bending
     weight: 1

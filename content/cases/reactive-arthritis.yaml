@@ -313,7 +313,7 @@ hints:
       text: It is inflamed, so map it. Find out whether the knee is really alone.
     - needs: [finding.enthesitis]
       leadsTo: finding.urethritis
-      text: That lopsided pattern in the legs often follows something. Ask about his gut and his waterworks a month ago.
+      text: That lopsided pattern in the legs often follows something. Ask about his gut and his waterworks in recent weeks.
   historyDone: Lay it out by date. An encounter, then one inflamed surface, then another, and only then the joints.
   examinationDone: A joint, a tendon's anchor and a whole digit are inflamed, along with skin and eyes. One family of diseases does that.
   investigationsDone: There is an organism, but it is not in the knee. Consider how it could cause trouble from a distance.

@@ -14,7 +14,7 @@ vitals: {heartRate: 186, bloodPressure: 112/72, respiratoryRate: 20, oxygenSatur
 topics:
   rhythm:
     name: Regular or irregular
-    examples: [Is it regular or irregular?, Can you tap out the rhythm?, Is the beat even or uneven?, Does it feel irregular?]
+    examples: [Is it regular or irregular?, Can you tap out the rhythm?, Is the beat even or uneven?, Does it feel irregular?, Does your heartbeat feel regular?]
   offset:
     name: How attacks end
     examples: [How do the attacks stop?, Does it stop suddenly or gradually?, How did it end the other times?]
@@ -125,8 +125,8 @@ findings:
     tells: [stopped dead]
     why: Ending with a vagal manoeuvre shows that the circuit includes the AV node.
     question: Has this happened before?
-    nudge: Ask about earlier attacks and how they ended.
-    direction: The way it stops is as telling as the way it starts.
+    nudge: Ask whether this has ever happened before.
+    direction: If it has, the way it stopped is as telling as the way it starts.
   order:
     label: The palpitations came before the fear
     weight: 1
