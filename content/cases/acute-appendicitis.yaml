@@ -14,7 +14,7 @@ vitals: {heartRate: 98, bloodPressure: 126/76, respiratoryRate: 18, oxygenSatura
 topics:
   first-site:
     name: Where the pain began
-    examples: [Where did the pain start?, Where was the pain at first?, Has the pain always been in the same place?, Did it begin somewhere else?]
+    examples: [Where did the pain start?, Where was the pain at first?, Did it start somewhere else?]
   journey:
     name: Pain on the journey in
     examples: [Did the bumps in the road hurt?, Was it painful going over speed bumps?, How was the car journey here?]

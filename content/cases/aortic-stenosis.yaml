@@ -14,10 +14,10 @@ vitals: {heartRate: 72, bloodPressure: 118/88, respiratoryRate: 16, oxygenSatura
 topics:
   witness:
     name: What a witness saw
-    examples: [Did anyone see what happened?, Were there any witnesses?, Did anyone see you faint?, Did anybody see you collapse?, What did the passer-by see?, Was anyone with you at the time?]
+    examples: [Did anyone see what happened?, Were there any witnesses?, Did anybody see you?, What did the passer-by see?, Was anyone with you at the time?]
   warning:
     name: Warning before the blackout
-    examples: [Did you get any warning?, Were there any warning signs?, Any warning before you fainted?, Did you have any warning before the blackout?, How did you feel just before?, Did you know you were going to pass out?]
+    examples: [Did you get any warning?, Were there any warning signs?, Any warning before it happened?, How did you feel just before?, Did you know you were going to pass out?]
   recovery:
     name: Recovery from the blackout
     examples: [How did you feel afterwards?, How quickly did you recover?, What happened when you came round?, How long did it take to get back to normal?]

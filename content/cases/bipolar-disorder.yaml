@@ -122,7 +122,7 @@ answers:
   thought-speed: My thoughts are racing, ten at once, and every one's a winner. | They're going like a train.
   risk-taking: I did a hundred and ten on the motorway on Sunday, and I've slept with two strangers this week. I call it living. | Fast driving and two strangers. It's not like me, I suppose.
   insight: I'm not unwell, I don't need treatment and I'm certainly not staying. | There's nothing to treat, so no.
-  past-lows: I've had depression twice, at nineteen and last winter. But that was a different person. | Twice, for months each time.
+  past-lows: I'm anything but low now. I've had depression twice, at nineteen and last winter, but that was a different person. | Twice, for months each time.
 
 findings:
   little-sleep:

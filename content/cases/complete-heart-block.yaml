@@ -14,10 +14,10 @@ vitals: {heartRate: 34, bloodPressure: 138/54, respiratoryRate: 16, oxygenSatura
 topics:
   witness:
     name: What a witness saw
-    examples: [What did your niece see?, Did anyone see what happened?, Were there any witnesses?, Did anyone see you faint?, Did anybody see you collapse?, How did your niece describe it?]
+    examples: [What did your niece see?, Did anyone see what happened?, Were there any witnesses?, Did anybody see you?, How did your niece describe it?]
   warning:
     name: Warning before the blackout
-    examples: [Was there any warning?, Were there any warning signs?, Any warning before you fainted?, Did you have any warning before the blackout?, How did you feel just before?, Did you know you were going to pass out?]
+    examples: [Was there any warning?, Were there any warning signs?, Any warning before it happened?, How did you feel just before?, Did you know you were going to pass out?]
   recovery:
     name: Recovery from the blackout
     examples: [How did you feel afterwards?, How quickly did you recover?, What happened when you came round?, How long did it take to get back to normal?]

@@ -323,7 +323,7 @@ management:
       label: Keeping her on steroids
       penalty: 2
       why: They do not maintain remission or heal a fistula.
-      wordings: [steroids indefinitely, prednisolone indefinitely, permanent steroids]
+      wordings: [long-term steroids, maintenance steroids, maintenance prednisolone]
   modelPlan: Arrange small bowel and pelvic MRI, and ask a colorectal surgeon to drain any sepsis and consider a seton. With no abscess, induce remission with a tapering course of budesonide. Screen for TB and hepatitis B, check TPMT, then start infliximab with azathioprine. Offer smoking cessation support. Refer to a dietitian, and replace iron and B12. Introduce the IBD nurse.
 
 hints:

@@ -17,7 +17,7 @@ topics:
     examples: [Any shoulder tip pain?, Do you have pain in your shoulder?, Does the tip of your shoulder hurt?]
   passed:
     name: Clots or tissue passed
-    examples: [Have you passed any clots or tissue?, Have you passed any clots?, Has anything solid come away?, Have you passed any products?]
+    examples: [Have you passed any clots or tissue?, Have you passed any clots?, Has anything solid come away?, Have you passed any products?, What colour is the blood?, Is the blood bright red or dark?]
   pads:
     name: Pads used
     examples: [How many pads have you used?, How often are you changing your pad?, Are you soaking through pads?, How heavy is the bleeding?, How much blood have you lost?]
@@ -109,7 +109,7 @@ answers:
   immunisation: I've had all my jabs, including MMR. | Up to date.
   driving: I drive, but Kwame brought me. | Yes, not today.
   shoulder-tip: No, I've no pain in either shoulder. Why, what would that mean? | My shoulders don't hurt at all.
-  passed: I've passed clots, and this morning a greyish piece of tissue, about the size of a walnut. | Clots, and one piece of tissue.
+  passed: The blood's red. I've passed clots, and this morning a greyish piece of tissue, about the size of a walnut. | Clots, and one piece of tissue.
   pads: I was changing a pad every two hours. It's heavier than a period, but I'm not flooding. | A pad every two hours.
   blood-group: I don't know my blood group. I've not had my booking bloods yet. | I've never been told my group.
 

@@ -25,8 +25,8 @@ topics:
     name: Blood group
     examples: [What is your blood group?, Are you rhesus negative?, Have you needed anti-D?]
   amount:
-    name: Amount of blood lost
-    examples: [How heavy is the bleeding?, How much blood have you lost?, How many pads have you used?]
+    name: Amount and colour of the blood
+    examples: [How heavy is the bleeding?, How much blood have you lost?, How many pads have you used?, What colour is the blood?, Is the blood bright red or dark?]
 
 symptoms:
   vaginal-bleeding:
