@@ -102,7 +102,7 @@ answers:
   immunisation: I've had all my jabs. | Up to date.
   sexual-history: Only my girlfriend, for two years. | Just her.
   driving: I drive a van. She drove today. | Yeah, but not today.
-  first-site: It began round my belly button. Overnight it shifted down on the right. | Belly button first, then down on the right.
+  first-site: It began round my belly button. Overnight it shifted down on the right, and now it never lets up. | Belly button first, then down on the right.
   journey: The speed bumps were agony. Every one. | Each bump in the road was agony.
 
 findings:
