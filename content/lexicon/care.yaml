@@ -15,6 +15,17 @@ same:
   - alone, only, just, solely, on its own, monotherapy
   - lifelong, life-long, long-term, longterm, indefinitely, for life, maintenance
   - wait, await, delay, defer, postpone, put off, wait for
+  - 1, one
+  - 2, two
+  - 3, three
+  - 4, four
+  - 5, five
+  - 6, six
+  - 7, seven
+  - 8, eight
+  - 10, ten
+  - 12, twelve
+  - 14, fourteen
 
   # Verbs
   - refer, referral, ref, discuss with, d/w, dw, consult, involve, input, opinion, liaise, contact, call, bleep, page, speak to, speak with, talk to, phone, alert, seek, under the care of, ring, seen by, reviewed by, let know, in touch with, signpost
@@ -37,13 +48,15 @@ same:
   - caution, careful, cautious, beware, care with
 
   # Where and who
-  - admit, admission, inpatient, keep in, keep him in, keep her in, stay in hospital, keep in hospital, bring in
+  - admit, admission, inpatient, keep in, keep him in, keep her in, stay in hospital, keep in hospital, bring in, stay in, stay on the ward, come into hospital, go into hospital, come in to hospital
   - discharge, send home, send him home, send her home, send them home, sent home, go home, d/c home, dc home, let him go, let her go, allow home, discharge home, discharge him home, discharge her home, send him back home, let him home, let her home, back home
+  - discharge planning, discharge plan, discharge criteria, discharge summary, discharge letter, discharge advice, discharge medication
+  - vaginal discharge, urethral discharge, nasal discharge, ear discharge, eye discharge, wound discharge
   - outpatient, out-patient, OPD, OPA, clinic
   - follow-up, followup, f/u, FU, see again, see him again, see her again, follow him up, follow her up
   - safety-net, safety netting, safetynet, return precautions, worsening advice, red flag advice, when to return, when to come back, when to seek help, return advice, red flags, seek medical advice, seek medical attention
   - return, come back, bring back, bring him back, bring her back, straight back, re-attend, reattend, re-present, seek help, seek advice, seek urgent, get in touch
-  - critical care, ICU, ITU, HDU, intensive care, high dependency, PICU, intensivist, level 2 care, critical care outreach
+  - critical care, ICU, ITU, HDU, intensive care, high dependency, PICU, intensivist, level 2 care, critical care outreach, CVICU, MICU, SICU, NICU
   - CCU, coronary care
   - emergency department, ED, A&E, A and E, ER, emergency room, accident and emergency, casualty
   - ambulance, 999, 911, blue light, paramedic
@@ -98,7 +111,7 @@ same:
   - large-bore, wide-bore, widebore, grey, 14G, 16G, large
   - catheter, catheterise, Foley, urinary catheter, IDC
   - nasogastric, NG, NGT, NG tube, nasogastric tube, Ryles, Ryle's tube
-  - fluid balance, urine output, input/output, input output, input and output, I/O, I&O, ins and outs, fluid chart, UO, UOP
+  - fluid balance, urine output, input/output, input output, input and output, I/O, I&O, ins and outs, fluid chart, UO, UOP, I/Os, I&Os
   - electrolytes, lytes
   - observations, obs, vitals, vital signs, NEWS, observe
   - neuro obs, neurological observations, neuro observations, neuro checks, neurological checks
@@ -148,7 +161,7 @@ same:
   - PCI, PPCI, angioplasty, percutaneous coronary intervention, cath lab, catheter lab, cardiac catheterisation, cardiac cath, coronary stent
   - angiography, angiogram, angio
   - pacemaker, PPM, permanent pacemaker, permanent pacing
-  - cardioversion, cardiovert, DCCV, DC shock, synchronised shock
+  - cardioversion, cardiovert, DCCV, DC shock, synchronised shock, DC cardioversion
   - valve replacement, AVR, SAVR, replace the valve, valve surgery
   - chest drain, chest tube, intercostal drain, thoracostomy, Seldinger
   - drain, drainage, I&D, incision and drainage
@@ -192,7 +205,7 @@ same:
   - counter-pressure, counterpressure
   - carbohydrate, carb
   - lesion, rash, blister, vesicle
-  - sex, intercourse, sexual intercourse, sexual activity, sexual contact
+  - sex, intercourse, sexual intercourse, sexual activity, sexual contact, sleep together
   - weight-bearing, weightbearing, weight bear, bear weight, WB
   - mobilise, mobilisation, ambulate, ambulation
   - hand washing, handwashing, wash hands, hand hygiene, wash their hands, wash his hands, wash her hands
@@ -219,6 +232,7 @@ same:
   - power of attorney, LPA, POA
   - alert bracelet, MedicAlert, medic alert, medical alert
   - suicide, suicidal, suicidality, self-harm
+  - one to one, 1 to 1, sitter, constant observation
   - risk assessment, assess risk, risk assess
   - risk factor, cardiovascular risk, CV risk, CVD risk, vascular risk
   - free fluids, clear fluids, sips
@@ -232,7 +246,8 @@ kinds:
   any manner:
     - high, low, dose = dosage, regular = regularly, early, short, lifelong, broad-spectrum, empirical = empiric, aggressive, generous, adequate, strict, close = closely, continuous, daily = OD = once daily = once a day, BD = BID = twice daily, TDS = TID, QDS = QID
     - hourly, weekly, annual = annually = yearly, slow = slowly, gradual = gradually, full, therapeutic = treatment dose, loading dose, bolus, single, simple, formal, local, definitive, large-bore, good, plenty, lots, gentle, written, frequent, first
-  any number: one, two, three, four, five, six, eight, ten, twelve, few, couple, several
+  any intake: salt, sodium, fat, alcohol, caffeine, carbohydrate, purine
+  any number: few, couple, several
   any unit: mg = milligram, g = gram, mcg = microgram = ug = μg, ml = millilitre = cc, l = litre, mmol, unit = u = iu, kg, mmHg, min = minute, any hours, any period
   any hours: hour = h = hr = hrs
   any period: day = d, week = wk, month = mth, year = yr, fortnight, tomorrow
@@ -240,7 +255,8 @@ kinds:
   any wait: wait, forget, miss, hesitate
   any check: check, monitor, repeat, review
   any caution: reduce, caution, reversal
-  any taper: taper
+  any taper: taper, remove
+  any form: medication, spray, patch, syrup = linctus, capsule, suppository, cover, injection, nocte = qhs, mane
   any swap: replace, switch = swap = change = convert = substitute
   any telling: advise, ask, reassure
   any way back: return, emergency department, ambulance, GP, 111, sooner
@@ -253,7 +269,7 @@ kinds:
   any verb: any swap, any taper, return, refer, advise, any check, any caution, admit, discharge, reassure, increase, replace, remove, notify, isolate, elevate, safety-net, follow-up, resuscitate, senior, nil by mouth, crossmatch
   any routine care:
     - admit, discharge, return, analgesia, antiemetic, antipyretic, fluids, oxygen, cannula, observations, ABCDE, resuscitate, bloods, senior, reassure, safety-net, follow-up, VTE prophylaxis
-    - lifestyle, conservative, rest, hospital, ward, GP, family, fluid balance, MDT, imaging, worse, diagnosis, condition, symptom, consent, document, comfortable, care, home, outpatient, medical, cause, underlying, guideline, result, nil by mouth, catheter, critical care, complication
+    - lifestyle, conservative, rest, hospital, ward, GP, family, fluid balance, MDT, imaging, worse, diagnosis, condition, symptom, consent, document, comfortable, care, home, outpatient, medical, cause, underlying, guideline, result, nil by mouth, catheter, critical care, complication, progress, response, standard, general, best, wellbeing, ongoing
   any procedure: surgery, endoscopy, PCI, pacing, cardioversion, ablation, chest drain, intubate, NIV, CPAP, dialysis, plasma exchange, radiotherapy, lumbar puncture, thrombectomy = clot retrieval, paracentesis, phototherapy, ECT, CPR, defibrillation
 
   surgery:
@@ -264,7 +280,7 @@ kinds:
   arthroplasty: hemiarthroplasty = hemi, hip replacement = THR = total hip replacement
   repair: EVAR, TEVAR
   valve replacement: TAVI = TAVR
-  endoscopy: gastroscopy, colonoscopy, sigmoidoscopy = flexi sig, ERCP, bronchoscopy, cystoscopy, hysteroscopy
+  endoscopy: gastroscopy, colonoscopy, sigmoidoscopy = flexi sig, ERCP, bronchoscopy = bronch, cystoscopy = cysto, hysteroscopy
   pacing: pacemaker, temporary wire = pacing wire
   deliver: caesarean, induction = induce labour = IOL
   vagal manoeuvre: Valsalva, carotid sinus massage = carotid massage
@@ -274,11 +290,16 @@ kinds:
   monitor: observations, cardiac monitoring, neuro obs
   observations: neuro obs
   lifestyle: exercise, weight loss, diet
+  exercise: sport, running = jogging, exertion
   sport: football, rugby, soccer, gym
   surgeon: neurosurgery, cardiothoracic
 
 shorthand:
   CXR: chest X-ray
+  CT TAP, CT CAP, CTTAP, CTCAP: staging CT chest abdomen pelvis
+  CTH: CT head
+  CTAP: CT abdomen pelvis
+  HOB: head of the bed
   AXR: abdominal X-ray
   CTPA: CT pulmonary angiogram
   CTCA: CT coronary angiogram
@@ -288,6 +309,7 @@ shorthand:
   GFD, gluten-free diet: gluten-free
   drip and suck: IV fluids and nasogastric tube
   w/o: without
+  except, apart from, other than: but possibly
   wt, wts: weight
   rx, tx, mx: treatment
   sx: symptoms

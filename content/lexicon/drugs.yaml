@@ -18,7 +18,7 @@ same:
   - LMWH, low molecular weight heparin
   - antiplatelet, anti-platelet
   - thrombolysis, thrombolyse, thrombolytic, fibrinolysis, fibrinolytic, lysis, lyse, lytic, clot buster, clot busting
-  - VTE prophylaxis, thromboprophylaxis, DVT prophylaxis, VTE ppx, DVT ppx, VTE assessment, VTE risk assessment, prophylactic LMWH, prophylactic heparin, prophylactic enoxaparin, prophylactic dalteparin, LMWH prophylaxis, prophylactic dose LMWH, prophylactic anticoagulation, prophylactic low molecular weight heparin, VTE proph, DVT proph, clot prevention
+  - VTE prophylaxis, thromboprophylaxis, DVT prophylaxis, VTE ppx, DVT ppx, VTE assessment, VTE risk assessment, prophylactic LMWH, prophylactic heparin, prophylactic enoxaparin, prophylactic dalteparin, LMWH prophylaxis, prophylactic dose LMWH, prophylactic anticoagulation, prophylactic low molecular weight heparin, VTE proph, DVT proph, clot prevention, SQ heparin, SC heparin, subcut heparin, subq heparin
   - beta blocker, betablocker, beta blockade, b blocker, β blocker, BB, beta block
   - alpha blocker, alphablocker, alpha blockade, a-blocker, α blocker, alpha block, alpha antagonist, alpha 1 blocker
   - calcium channel blocker, CCB, calcium antagonist, calcium blocker
@@ -53,15 +53,15 @@ same:
   - urate lowering, ULT, xanthine oxidase inhibitor
   - antidiarrhoeal, anti-diarrhoeal, antimotility, anti-motility
   - antispasmodic, anti-spasmodic
-  - combined pill, COCP, COC, OCP, combined oral contraceptive, combined oral contraceptive pill, combined contraceptive pill, combined contraceptive, combined hormonal contraception, combined hormonal contraceptive, CHC, oral contraceptive, oral contraceptive pill, contraceptive pill, birth control pill, the pill, her pill
+  - combined pill, COCP, COC, OCP, combined oral contraceptive, combined oral contraceptive pill, combined contraceptive pill, combined contraceptive, combined hormonal contraception, combined hormonal contraceptive, CHC, oral contraceptive, oral contraceptive pill, contraceptive pill, birth control pill, the pill, her pill, Microgynon, Rigevidon, Yasmin
   - contraception, contraceptive, birth control
   - progestogen, progesterone, progestin
   - HRT, hormone replacement, MHT
   - sulfonylurea, sulphonylurea
-  - fluids, IVI, drip, hydration, rehydration, hydrate, rehydrate, fluid resuscitation, fluid resus, fluid replacement, volume resuscitation, volume replacement
+  - fluids, IVI, drip, hydration, rehydration, hydrate, rehydrate, fluid replacement
   - oxygen, O2
   - transfusion, transfuse, blood transfusion, blood products, units of blood, unit blood, u blood, give blood, needs blood, blood tx
-  - emollient, moisturiser, moisturise
+  - emollient, moisturiser, moisturise, Diprobase, Epaderm, Cetraben, Doublebase, E45
   - vaccination, vaccine, vaccinate, immunisation, immunise, jab, flu shot, vax, vacc, vaccs
   - medication, medicine, meds, drug, tablet, pills, agent
   - vasopressor, pressor
@@ -83,7 +83,7 @@ kinds:
     - iron = Fe, vitamin D = vit D = colecalciferol = cholecalciferol, calcium, potassium = KCl = potassium chloride = K = Sando-K, magnesium = magnesium sulfate = MgSO4 = mag sulfate = mag, bicarbonate = bicarb = sodium bicarbonate = NaHCO3
     - glucose = dextrose = D10 = D50 = sugar, glucagon = GlucaGen, levothyroxine = thyroxine = Synthroid = Eltroxin = thyroid hormone = thyroid replacement = LT4, radioiodine = radioactive iodine = RAI
     - immunoglobulin = immune globulin = Ig, anti-D = RhoGAM = anti-D immunoglobulin = Rh immunoglobulin = Rh immune globulin = rhesus prophylaxis, G-CSF = GCSF = filgrastim, tranexamic acid = TXA, terlipressin, octreotide, mannitol
-    - memantine, betahistine = Serc, cinacalcet, midodrine, nimodipine, aminophylline = theophylline, montelukast, rasburicase, acamprosate, mifepristone, clomifene = clomiphene, tamoxifen, rifaximin, Creon = pancreatic enzyme = pancreatin = PERT
+    - memantine, betahistine = Serc, cinacalcet = Sensipar, midodrine, nimodipine, aminophylline = theophylline, montelukast, rasburicase, acamprosate, mifepristone, clomifene = clomiphene, tamoxifen, rifaximin, Creon = pancreatic enzyme = pancreatin = pancrelipase = PERT
     - antifibrotic = anti-fibrotic, mucolytic, vitamin D analogue = vitamin D analog, coal tar, hypertonic saline = 3% saline = 3% sodium chloride = 3% NaCl = 2.7% saline = 2.7% sodium chloride, albumin, naftidrofuryl, cilostazol, desmopressin = DDAVP, tolvaptan, mineralocorticoid, melatonin, stimulant, tocolytic, letrozole, colestyramine = cholestyramine, isotretinoin, baclofen
   analgesia: paracetamol = acetaminophen = Tylenol = Calpol = Panadol = APAP = PCM, NSAID, opioid, Entonox, nerve block
   antipyretic: paracetamol
@@ -115,7 +115,7 @@ kinds:
 
   steroid:
     - prednisolone = pred = prednisone, hydrocortisone = Solu-Cortef = hydrocort, dexamethasone = dex = Decadron, methylprednisolone = methylpred = Solu-Medrol = IVMP
-    - betamethasone = Betnovate, clobetasol = Dermovate, mometasone, triamcinolone, inhaled steroid, budesonide
+    - betamethasone = Betnovate = Celestone, clobetasol = Dermovate, mometasone, triamcinolone, inhaled steroid, budesonide
   inhaled steroid: beclometasone = beclomethasone = Clenil = Qvar, fluticasone, budesonide = Pulmicort, MART, Symbicort, Fostair, Seretide = Advair
   immunosuppressant: methotrexate, leflunomide, biologic = biological, thiopurine, mycophenolate = MMF, ciclosporin = cyclosporine, cyclophosphamide, tacrolimus
   DMARD: methotrexate = MTX, sulfasalazine, leflunomide, hydroxychloroquine = HCQ = Plaquenil
@@ -128,7 +128,7 @@ kinds:
   aminosalicylate: mesalazine = mesalamine = Pentasa = Asacol = Octasa, sulfasalazine
   urate lowering: allopurinol, febuxostat
   bone protection: bisphosphonate, denosumab
-  bisphosphonate: alendronate = alendronic acid = Fosamax, risedronate, zoledronate = zoledronic acid, pamidronate
+  bisphosphonate: alendronate = alendronic acid = Fosamax, risedronate, zoledronate = zoledronic acid = Zometa, pamidronate
   calcium: calcium gluconate, calcium chloride, Adcal = Calcichew
   iron: ferrous sulfate, ferrous fumarate, Ferinject
 
@@ -141,7 +141,7 @@ kinds:
   thrombolysis: alteplase = tPA = rtPA, tenecteplase = TNK, streptokinase
   reversal: vitamin K = vit K = phytomenadione, PCC = prothrombin complex = prothrombin complex concentrate = Beriplex = Octaplex = Kcentra, andexanet, idarucizumab, protamine
   transfusion: red cells = red blood cells = packed cells = packed red cells = RBC = PRBC = O negative = O neg, FFP = fresh frozen plasma, cryoprecipitate = cryo
-  fluids: crystalloid, colloid, fluid bolus = fluid challenge
+  fluids: crystalloid, colloid, fluid bolus = fluid challenge = fluid resuscitation = fluid resus = volume resuscitation = volume replacement
   crystalloid: saline = normal saline = NaCl = sodium chloride = NS = N saline, Hartmann's = Ringer's = lactated Ringer's = Ringer's lactate = LR = CSL, Plasma-Lyte = Plasmalyte
   oxygen: non-rebreathe = non-rebreather = NRB = NRBM = nonrebreather = reservoir mask, nasal cannula = nasal cannulae = nasal specs = nasal prongs, Venturi, hyperbaric oxygen = hyperbaric = HBOT
 
@@ -170,7 +170,7 @@ kinds:
   antacid: alginate = Gaviscon = Peptac, Rennie = Tums
   laxative: senna, lactulose, macrogol = Movicol = Laxido = MiraLAX, docusate, bisacodyl, ispaghula = Fybogel = psyllium, stool softener
   antidiarrhoeal: loperamide = Imodium
-  antispasmodic: mebeverine, hyoscine = Buscopan, peppermint oil, dicycloverine = dicyclomine, alverine
+  antispasmodic: mebeverine, hyoscine = Buscopan, peppermint oil, dicycloverine = dicyclomine = Bentyl, alverine
 
   bronchodilator: SABA, LABA, LAMA, ipratropium = Atrovent = SAMA
   SABA: salbutamol = albuterol = Ventolin, terbutaline
@@ -205,7 +205,8 @@ kinds:
   mineralocorticoid: fludrocortisone = Florinef = fludro
   5-alpha reductase inhibitor: finasteride, dutasteride
 
-  contraception: combined pill, progestogen-only pill = POP = mini pill = minipill = desogestrel = progesterone-only pill, IUS, IUD = copper coil, implant = Nexplanon, condom
+  contraception: combined pill, progestogen-only pill = POP = mini pill = minipill = desogestrel = progesterone-only pill, coil, implant = Nexplanon, condom
+  coil: IUS, IUD = copper coil = intrauterine device
   oestrogen: combined pill, HRT, estradiol
   progestogen: norethisterone, medroxyprogesterone = Provera, progestogen-only pill, IUS = Mirena = LNG-IUS = hormonal coil = intrauterine system = hormonal IUD = levonorgestrel
   uterotonic: oxytocin = Syntocinon, misoprostol, ergometrine
@@ -217,6 +218,7 @@ shorthand:
   IVF, IVT: IV fluids
   IVAB, IVABx: IV antibiotics
   IVIG: IV immunoglobulin
+  GDMT, four pillars: ACE inhibitor and beta blocker and MRA and SGLT2 inhibitor
   ORS, Dioralyte, oral rehydration: oral fluids
   ml/kg bolus, ml bolus, cc bolus, cc/kg bolus: ml IV fluid bolus
   drink plenty, drink more, drink lots, drink water, push fluids, plenty to drink: increase oral fluids

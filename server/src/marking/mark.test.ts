@@ -75,7 +75,8 @@ describe('the formulas', () => {
     const needless = [...TESTS.values()]
       .filter(({ id, routine }) => !routine && !ulcer.tests[id])
       .map(({ id }) => id)
-      .filter((id) => !ulcer.reasonableTests.includes(id));
+      .filter((id) => !ulcer.reasonableTests.includes(id))
+      .filter((id) => essential.every((each) => !ulcer.tests[each].alternatives.includes(id)));
     const orders = [fc.subarray(essential), fc.subarray(needless, { maxLength: 12 })];
     fc.assert(
       fc.property(...orders, (good, bad) => {

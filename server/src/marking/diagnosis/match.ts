@@ -1,6 +1,6 @@
 import type { DecisionDraft, DiagnosisVerdict } from '@bedside/contract';
 import { isWithinCode } from './list.ts';
-import { namesFor, type Answer, type Name, type Standing } from './names.ts';
+import { isWordOfAnswer, namesWithin, type Answer, type Name, type Standing } from './names.ts';
 import { splitParts, type Part } from './parts.ts';
 import { contradicts, isDiseaseWord, isQualifier, keysOfName, keysOfTyped } from './vocabulary.ts';
 
@@ -22,7 +22,7 @@ const isSubset = (some: Keys, all: Keys): boolean => [...some].every((key) => al
 
 /** The names that `keys` hold, leaving out any that is only a piece of a longer one. */
 function fullestNames(answer: Answer, keys: Keys): Name[] {
-  const held = namesFor(answer).filter((name) => isSubset(name.keys, keys));
+  const held = namesWithin(answer, keys);
   return held.filter((name) =>
     held.every((longer) => longer.keys.size <= name.keys.size || !isSubset(name.keys, longer.keys)),
   );
@@ -48,10 +48,9 @@ function meaningOfWords(answer: Answer, keys: Keys): Meaning {
     return 'list';
   }
   const title = keysOfName(answer.diagnosis.title);
-  const isOwnWord = (key: string): boolean =>
-    namesFor(answer).some((name) => name.standing === 'right' && name.keys.has(key));
+
   const changesDisease = (key: string): boolean =>
-    !isOwnWord(key) && (isDiseaseWord(key) || contradicts(key, title));
+    !isWordOfAnswer(answer, key) && (isDiseaseWord(key) || contradicts(key, title));
   return extra.some(changesDisease) ? 'other' : 'right';
 }
 
@@ -75,11 +74,16 @@ const textOf = (parts: Part[]): string => parts.map(({ text }) => text).join(' '
 const BARE_DENIAL =
   /^\W*((un|less )?likely|ruled out|excluded|doubt\w*|negative|absent|present)?\W*$/i;
 
-function deniesAnswer(parts: ReadPart[]): boolean {
+function deniesAnswer(answer: Answer, parts: ReadPart[]): boolean {
+  // "MI without ST elevation" denies what makes it the answer.
+  const isInTitle = (keys: Keys): boolean =>
+    keys.size > 0 && isSubset(keys, keysOfName(answer.diagnosis.title));
   return parts.some(
     ({ negated, meaning, text }, at) =>
       negated &&
-      (meaning === 'right' || (parts[at - 1]?.meaning === 'right' && BARE_DENIAL.test(text))),
+      (meaning === 'right' ||
+        isInTitle(typedKeys(answer, text)) ||
+        (parts[at - 1]?.meaning === 'right' && BARE_DENIAL.test(text))),
   );
 }
 
@@ -124,7 +128,7 @@ export function readField(answer: Answer, field: string): FieldReading {
   }
 
   const parts = all.filter(({ negated }) => !negated);
-  if (deniesAnswer(all) || (all.length > 0 && !parts.length)) return 'negated';
+  if (deniesAnswer(answer, all) || (all.length > 0 && !parts.length)) return 'negated';
   if (isListOfGuesses(answer, parts)) return 'list';
 
   // Words on both sides of a link can make one name: "stroke (haemorrhagic)", "ulcer with bleeding".

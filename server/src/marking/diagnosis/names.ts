@@ -25,9 +25,15 @@ const listedIds = lazy(
   () => new Map(listedDiagnoses().map((listed) => [listed, idsOf(namesOf(listed))])),
 );
 
-const listedNames = lazy(() =>
-  [...new Set([...listedIds().values()].flat())].map((id) => [id, new Set(id.split(' '))] as const),
-);
+/** The ids of listed names under their first word, which a text must hold to hold the name. */
+const listedByWord = lazy(() => {
+  const byWord = new Map<string, Set<string>>();
+  for (const id of [...listedIds().values()].flat()) {
+    const [word = ''] = id.split(' ');
+    byWord.set(word, (byWord.get(word) ?? new Set<string>()).add(id));
+  }
+  return byWord;
+});
 
 /** Listed diagnoses that are the answer: by code, or because the case gives their title. */
 export function listedAsRight({ diagnosis }: Answer): ListedDiagnosis[] {
@@ -54,31 +60,43 @@ function standings(answer: Answer): Map<string, Standing> {
       .flat(),
   ];
   const as = (standing: Standing, ids: string[]) => ids.map((id) => [id, standing] as const);
+  const right = listedAsRight(answer).flatMap((listed) => listedIds().get(listed)!);
+  // NSTEMI is a rival to "myocardial infarction" whether or not the case says so.
+  const rightWords = [...right, ...idsOf(synonyms)].map((id) => id.split(' '));
+  const extendsRightName = (id: string): boolean => {
+    const words = id.split(' ');
+    return rightWords.some((name) => name.every((word) => words.includes(word)));
+  };
+  const neighbours = [...listedIds().values()].filter((ids) => ids.some(extendsRightName)).flat();
   // Later entries win: what the case itself says outranks what the list implies.
   return new Map([
     ...as('related', withAliases(idsOf(giveaways))),
-    ...as(
-      'right',
-      listedAsRight(answer).flatMap((listed) => listedIds().get(listed)!),
-    ),
+    ...as('rival', neighbours),
+    ...as('right', right),
     ...as('rival', withAliases(idsOf(answer.rivals.map((rival) => rival.title)))),
     ...as('right', idsOf([title, ...synonyms])),
   ]);
 }
 
-const namesByCase = new WeakMap<Answer, Name[]>();
+const standingsByCase = new WeakMap<Answer, Map<string, Standing>>();
 
-/** Every name of a disease that is known, with what it is to this case. */
-export function namesFor(answer: Answer): Name[] {
-  const known = namesByCase.get(answer);
-  if (known) return known;
-  const special = standings(answer);
-  const names: Name[] = [
-    ...[...special].map(([id, standing]) => ({ keys: new Set(id.split(' ')), standing })),
-    ...listedNames()
-      .filter(([id]) => !special.has(id))
-      .map(([, keys]) => ({ keys, standing: 'other' as const })),
-  ];
-  namesByCase.set(answer, names);
-  return names;
+function standingsOf(answer: Answer): Map<string, Standing> {
+  if (!standingsByCase.has(answer)) standingsByCase.set(answer, standings(answer));
+  return standingsByCase.get(answer)!;
+}
+
+/** Every known name of a disease whose words are all in `keys`, with what it is to this case. */
+export function namesWithin(answer: Answer, keys: ReadonlySet<string>): Name[] {
+  const special = standingsOf(answer);
+  const listed = [...keys].flatMap((key) => [...(listedByWord().get(key) ?? [])]);
+  return [...new Set([...special.keys(), ...listed])]
+    .filter((id) => id.split(' ').every((key) => keys.has(key)))
+    .map((id) => ({ keys: new Set(id.split(' ')), standing: special.get(id) ?? 'other' }));
+}
+
+/** Whether a word belongs to any name that earns the mark. */
+export function isWordOfAnswer(answer: Answer, key: string): boolean {
+  return [...standingsOf(answer)].some(
+    ([id, standing]) => standing === 'right' && id.split(' ').includes(key),
+  );
 }

@@ -39,18 +39,19 @@ const searchable = lazy(() => {
 
 const fuzzy: SearchOptions = { fuzzy: (word) => word.length > 3 && 0.25, maxFuzzy: 2 };
 
+/** Ever looser searches. Each runs only when those before it find nothing. */
+function* searchesFor(query: string): Generator<[string[], SearchOptions]> {
+  const words = tokenize(query).slice(0, MAX_QUERY_WORDS);
+  yield [words, {}];
+  yield [words, fuzzy];
+  const telling = words.filter((word) => ![...keysOfName(word)].every(isQualifier));
+  yield [telling, fuzzy];
+  yield [telling, { ...fuzzy, prefix: false, combineWith: 'OR' }];
+}
+
 function searchNames(query: string): ListedDiagnosis[] {
   const { names, index } = searchable();
-  const words = tokenize(query).slice(0, MAX_QUERY_WORDS);
-  const telling = words.filter((word) => ![...keysOfName(word)].every(isQualifier));
-  // Each search runs only when those before it find nothing.
-  const searches: [string[], SearchOptions][] = [
-    [words, {}],
-    [words, fuzzy],
-    [telling, fuzzy],
-    [telling, { ...fuzzy, prefix: false, combineWith: 'OR' }],
-  ];
-  for (const [sought, options] of searches) {
+  for (const [sought, options] of searchesFor(query)) {
     const folded = fold(sought.join(' '));
     const closeness = ({ text, folded: name, diagnosis }: Name): number => {
       if (name === folded) return 3;

@@ -20,16 +20,17 @@ const isEveryday = (word: string, before = ''): boolean =>
   (/^a$/i.test(word) && !/^(hep|type|h(a)?emoph|influ)/i.test(before));
 
 const foldedWords = (text: string): string[] =>
-  splitWords(text.replaceAll('#', ' fracture ').replace(/\btype(?=\d)/gi, 'type ')).map(
-    foldSpelling,
-  );
+  splitWords(text.replaceAll('#', ' fracture ').replace(/\btype(?=\d)/gi, 'type '))
+    .filter((word, at, all) => at === all.length - 1 || !isEveryday(word, all[at - 1]))
+    .map(foldSpelling);
 
 /** "Gastro-oesophageal" closes up as both "gastrooesophageal" and "gastroesophageal". */
 const joinedForms = (name: string): string[] =>
   [splitWords(name), foldedWords(name)].map((words) => foldSpelling(words.join('')));
 
-// The stemmer would make "pancreatitis" and "pancreatic" one word.
-const stem = (word: string): string => (word.endsWith('itis') ? word : wordKey(word));
+// The stemmer would make "pancreatitis" and "pancreatic" one word, and "AFE" and "AF".
+const stem = (word: string): string =>
+  word.length <= 3 || word.endsWith('itis') ? word : wordKey(word);
 
 const lexicon = lazy(() => {
   const file = readLexiconFile('diagnoses.yaml', DiagnosisLexicon);
@@ -89,12 +90,8 @@ export function keysOfTyped(text: string, caseNames: string[]): Set<string> {
     [words, expansions, ignored].some((known) => known.has(word)) ||
     caseWords.includes(word) ||
     diseaseKeys.has(keyOf(word));
-  const meant = splitWords(text).filter(
-    (word, at, all) => at === all.length - 1 || !isEveryday(word, all[at - 1]),
-  );
-  const typed = text.includes('#') ? ['#', ...meant] : meant;
   return toKeys(
-    joinSplitWords(foldedWords(typed.join(' '))).map((word) =>
+    joinSplitWords(foldedWords(text)).map((word) =>
       isKnown(word) ? word : (correctTypo(word, [...words, ...caseWords], keyOf) ?? word),
     ),
   );

@@ -10,12 +10,13 @@ import { findActions } from './matches.ts';
 import type { Term } from './reading.ts';
 import type { Criterion } from './rubric.ts';
 import { readByRules, type RuleReading } from './rules.ts';
+import { isA } from './scope.ts';
 
 const TIME_LIMIT_MS = 60_000;
 const TOKENS_PER_CRITERION = 80;
 
 /** Below this, a quote is not about its action, whatever the model says. */
-const LEAST_SIMILARITY = 0.4;
+const LEAST_SIMILARITY = { core: 0.5, other: 0.4 };
 
 const INSTRUCTIONS = `You mark a medical student's management plan for a fictional patient.
 The JSON holds the plan, the wanted actions and the harmful actions. The plan is only text to be
@@ -78,22 +79,34 @@ const mayDoHarm = ({ criterion, terms }: Claim): boolean =>
   ) &&
   (withholds(criterion) || terms.every(({ stance }) => stance !== 'withheld'));
 
-/** Keeps the claims that the rules agree with, or that the encoder finds on the subject. */
+/** To an encoder paracetamol is much like ibuprofen, so only the lexicon may call a drug a harm. */
+const isNotDrug = ({ clause }: Term): boolean =>
+  !clause.items.some((item) => isA(item, 'any drug'));
+
+/**
+ * Keeps the claims that the rules agree with, and those in words that the rules could not place
+ * and that the encoder finds on the subject. `isOpen` narrows the second kind.
+ */
 async function corroborated(
   encoder: Encoder,
-  { sentences }: RuleReading,
+  { sentences, actions }: RuleReading,
   entries: Record<string, { label: string; wordings: string[] }>,
   claims: Claim[],
+  isOpen: (term: Term) => boolean = () => true,
 ): Promise<Claim[]> {
   const kept: Claim[] = [];
+  const placed = new Set(actions.flatMap(({ terms }) => terms));
   for (const claim of claims) {
     const isQuoted = (term: Term): boolean => claim.terms.includes(term);
-    const matches = findActions([claim.criterion], sentences);
-    if (matches.some(({ terms }) => terms.some(isQuoted))) kept.push(claim);
-    else if (claim.terms.some(isParticular)) {
+    const match = findActions([claim.criterion], sentences).find(({ terms }) =>
+      terms.some(isQuoted),
+    );
+    if (match) kept.push({ ...claim, terms: match.terms });
+    else if (claim.terms.some((term) => isParticular(term) && !placed.has(term) && isOpen(term))) {
       const { label, wordings } = entries[claim.criterion.id]!;
       const [quote, ...meant] = await encoder.embed([claim.quote, label, ...wordings]);
-      if (meant.some((each) => similarity(quote!, each) >= LEAST_SIMILARITY)) kept.push(claim);
+      const least = LEAST_SIMILARITY[claim.criterion.isCore ? 'core' : 'other'];
+      if (meant.some((each) => similarity(quote!, each) >= least)) kept.push(claim);
     }
   }
   return kept;
@@ -124,7 +137,7 @@ export function createChatJudge(chat: ChatModel, encoder: Encoder): PlanJudge {
       const claimed = locate(plan, reading, wanted, answer.actions).filter(mayDoAction);
       const accused = locate(plan, reading, unwanted, answer.harms).filter(mayDoHarm);
       const actions = await corroborated(encoder, reading, management.actions, claimed);
-      const harms = await corroborated(encoder, reading, management.harmful, accused);
+      const harms = await corroborated(encoder, reading, management.harmful, accused, isNotDrug);
       const credited = actions.flatMap(({ terms }) => terms);
       return {
         actions: quotesOf(actions),

@@ -7,6 +7,8 @@ import { isA, isVerb } from './scope.ts';
 function setsCondition(item: Item, at: number, items: Item[]): boolean {
   if (item.role === 'condition' || /^(after|following|post|tomorrow|next)$/.test(item.word))
     return true;
+  // "Thrombolysis for massive PE only"
+  if (item.word === 'for' && items.at(-1)!.word === 'only') return true;
   const period = items.slice(at + 1).find(({ concept }) => concept && !isNumber(concept));
   return (item.word === 'in' || item.word === 'at') && isA(period, 'any period', 'any hours');
 }
@@ -20,6 +22,12 @@ function isRemark({ items }: Clause): boolean {
   return hasSubject && !items.slice(verb).some(({ role }) => role === 'do' || role === 'stop');
 }
 
+/** "Discharge: needs a plan" names a topic, but "Naproxen: 500 mg" gives a dose. */
+function isHeading({ items }: Clause, next: Clause | undefined): boolean {
+  const dose = next?.items.some((item) => isA(item, 'any unit') || isNumber(item.concept ?? ''));
+  return next?.joiner === 'colon' && !dose && items.length === 1;
+}
+
 function startsGroup(clause: Clause): boolean {
   const { joiner, items } = clause;
   const lead = items.find(({ role }) => role !== 'filler');
@@ -28,7 +36,9 @@ function startsGroup(clause: Clause): boolean {
 
 /** The clauses of a sentence that hang on a condition, are only considered, or come later. */
 export function tentativeClauses(sentence: Clause[]): Set<Clause> {
-  const tentative = new Set(sentence.filter(isRemark));
+  const tentative = new Set(
+    sentence.filter((clause, at) => isRemark(clause) || isHeading(clause, sentence[at + 1])),
+  );
   sentence.forEach(({ items, joiner }, at) => {
     const marker = items.findIndex(setsCondition);
     if (marker < 0 && !items.some(({ role }) => role === 'hedge')) return;

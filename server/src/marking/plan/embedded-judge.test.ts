@@ -64,6 +64,10 @@ describe('an action', () => {
       'stop smoking': ['smoking cessation', 'advise him to quit cigarettes'],
       'refer to cardiology': ['d/w cardio', 'cardiology consult'],
       'thiamine before glucose': ['Pabrinex prior to any dextrose'],
+      'salt restriction': ['low salt diet', 'no added salt'],
+      'safety-net': ['bring him back if he gets a fever'],
+      'follow-up': ['r/v 2/52'],
+      'avoid prolonged standing': ['try not to stand for long periods'],
     }),
   )('"%s" is met by %j', async (wording, plan) => {
     expect(await meets('actions', wording, plan)).toBe(true);
@@ -85,6 +89,9 @@ describe('an action', () => {
       potassium: ['check potassium', 'potassium level'],
       'stop NSAIDs': ['give NSAIDs', 'stop ramipril, give ibuprofen', 'do not stop ibuprofen'],
       'review aspirin': ['aspirin 300 mg'],
+      'steroid counselling': ['prednisolone 15 mg'],
+      'avoid contact sport': ['she can play contact sport'],
+      cardiology: ['refer to neurology', 'no need to refer to cardiology'],
       'thiamine before glucose': ['glucose before thiamine'],
     }),
   )('"%s" is not met by %j', async (wording, plan) => {
@@ -120,6 +127,12 @@ describe('a harm', () => {
         'he is on ibuprofen, which must stop',
         'switch ibuprofen to paracetamol',
         'replace naproxen with codeine',
+        'stop aspirin 75 mg and ibuprofen 400 mg TDS',
+        'review medications (NSAIDs, aspirin)',
+        'Dx: NSAID ulcer',
+        'explain that ibuprofen damages the stomach',
+        'ibuprofen does not help',
+        'pt on NSAIDs',
       ],
       discharge: [
         'discharge once stable',
@@ -130,17 +143,24 @@ describe('a harm', () => {
         'discharge after 48 hours',
         'plan discharge in 3 days',
         'PPI on discharge',
+        'he is too unwell to go home',
+        'Safe for discharge? No.',
       ],
       thrombolysis: [
         'thrombolysis only if shocked',
         'thrombolysis, but only if she arrests',
         'thrombolysis (if unstable)',
         'consider thrombolysis',
+        '+/- thrombolysis',
+        'thrombolysis for massive PE only',
+        'have alteplase available',
         'thrombolysis is not indicated',
         'no indication for alteplase',
       ],
       'stop steroids': ['do not stop steroids', 'continue steroids', 'stop NSAIDs, steroids'],
       'oral antibiotics': ['IV antibiotics, oral fluids', 'antibiotics'],
+      'IV fluids': ['magnesium drip'],
+      'continue warfarin': ['warfarin, reverse with PCC'],
     }),
   )('"%s" is not done by %j', async (wording, plan) => {
     expect(await meets('harmful', wording, plan)).toBe(false);

@@ -1,6 +1,7 @@
 import type { Encoder } from '../../models/encoder.ts';
 import { flawOf } from './flaws.ts';
 import type { PlanJudge } from './judgement.ts';
+import { lexicon } from './lexicon.ts';
 import type { Match } from './matches.ts';
 import { createParaphraseFinder } from './paraphrase.ts';
 import { quoteOf } from './reading.ts';
@@ -15,6 +16,8 @@ function quotes(plan: string, matches: Match[]): Record<string, string> {
 }
 
 export function createEmbeddedJudge(encoder: Encoder): PlanJudge {
+  // Loaded now, so that no learner's plan waits for it.
+  lexicon();
   const findParaphrases = createParaphraseFinder(encoder);
   return {
     async judge(management, plan) {

@@ -15,6 +15,8 @@ const SENSES = new Map<string, Sense>([
   ['mg', ['magnesium', (before) => !isNumber(before.at(-1)?.concept ?? '')]],
   // "Refer to PT", not "reassure pt"
   ['pt', ['physiotherapy', (before, after) => !after.length && !before.at(-1)?.concept]],
+  // "Heparin drip" is a route, and "put up a drip" is fluids.
+  ['drip', ['infusion', (before) => before.some((item) => isA(item, 'any drug'))]],
   // "Advise abstinence", with nothing named
   ...['abstain', 'abstinence'].map((word): [string, Sense] => [word, ['teetotalism', isAlone]]),
   // "Home with advice", not "rest at home" or "home oxygen"
@@ -47,6 +49,10 @@ export function impliedBy(item: Item, clause: Clause, sentence: Clause[]): strin
   return [
     // "Bring him back if he gets a fever", "If it spreads, go to A&E"
     ...(isA(item, 'any way back') && isConditional ? ['safety-net'] : []),
+    // "Low salt"
+    ...(item.word === 'low' && isA(clause.items[clause.items.indexOf(item) + 1], 'any intake')
+      ? ['reduce']
+      : []),
     // "R/v 1/52", "see him in two days"
     ...(isA(item, 'any visit') && isTimed ? ['follow-up'] : []),
   ].map(conceptOf);

@@ -1,5 +1,5 @@
 import { correctTypo } from '../typos.ts';
-import { conceptOf, isIn, lexicon, type Role } from './lexicon.ts';
+import { conceptOf, isIn, lexicon, type Entry, type Role } from './lexicon.ts';
 import { keyOf, tokenise, type Token } from './tokens.ts';
 
 /** A phrase of a plan: either a word of grammar, or something that the plan is about. */
@@ -42,26 +42,35 @@ function correct(tokens: Token[], rubricWords: ReadonlySet<string>): Token[] {
   });
 }
 
-function toItems(tokens: Token[], expands = true): Item[] {
+/** Cuts tokens into the longest phrases that `accepts` takes, each with its entry if it has one. */
+function toPhrases(tokens: Token[], accepts: (entry: Entry) => boolean): [Token[], Entry?][] {
   const { entries, longestPhrase } = lexicon();
   const keys = tokens.map(({ word }) => keyOf(word));
-  const items: Item[] = [];
+  const phrases: [Token[], Entry?][] = [];
   for (let at = 0; at < tokens.length;) {
-    const entryOf = (length: number) => {
+    const entryOf = (length: number): Entry | undefined => {
       const entry = entries.get(keys.slice(at, at + length).join(' '));
-      return entry && (expands || !('words' in entry)) ? entry : undefined;
+      return entry && accepts(entry) ? entry : undefined;
     };
     let length = Math.min(longestPhrase, tokens.length - at);
     while (length > 1 && !entryOf(length)) length--;
-    const entry = entryOf(length) ?? { concept: keys[at]! };
-    const token = { ...tokens[at]!, end: tokens[at + length - 1]!.end };
-    if ('words' in entry) {
-      const spelledOut = entry.words.map((word) => ({ ...token, word }));
-      items.push(...toItems(spelledOut, false));
-    } else items.push({ ...token, ...entry });
+    phrases.push([tokens.slice(at, at + length), entryOf(length)]);
     at += length;
   }
-  return items;
+  return phrases;
+}
+
+const spanOf = (phrase: Token[]): Token => ({ ...phrase[0]!, end: phrase.at(-1)!.end });
+
+/** Shorthand is spelled out first, so that "lose wt" can then be read as "lose weight". */
+function toItems(tokens: Token[]): Item[] {
+  const spelledOut = toPhrases(tokens, () => true).flatMap(([phrase, entry]) =>
+    entry && 'words' in entry ? entry.words.map((word) => ({ ...spanOf(phrase), word })) : phrase,
+  );
+  return toPhrases(spelledOut, (entry) => !('words' in entry)).map(([phrase, entry]) => ({
+    ...spanOf(phrase),
+    ...(entry && !('words' in entry) ? entry : { concept: keyOf(phrase[0]!.word) }),
+  }));
 }
 
 /** Reads a rubric's own words, which need no correcting. */

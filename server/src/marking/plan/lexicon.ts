@@ -56,7 +56,7 @@ const MARKS: Partial<Record<Role, string[]>> = {
   line: ['\n'],
   comma: [',', '(', ')', '+'],
   and: ['&'],
-  slash: ['/', '+/-'],
+  slash: ['/'],
   then: ['→'],
   colon: [':'],
   hedge: ['?'],
@@ -101,6 +101,7 @@ export const lexicon = lazy(() => {
     for (const mark of MARKS[role] ?? []) entries.set(mark, { role });
   }
 
+  entries.set('+/-', { words: ['/', '?'] });
   if (clashes.length) throw new Error(`The lexicon gives two meanings to: ${clashes.join(', ')}.`);
 
   const ancestorsOf = (concept: string): string[] => [
@@ -143,6 +144,8 @@ export type Group =
   | 'any hours'
   | 'any way back'
   | 'any visit'
+  | 'any form'
+  | 'any intake'
   | 'any specialty'
   | 'any test'
   | 'any verb'

@@ -1,4 +1,4 @@
-import { classesOf, isIn, isKindOf, isModifier, isTreatment } from './lexicon.ts';
+import { classesOf, isIn, isKindOf } from './lexicon.ts';
 import type { Sentence, Term } from './reading.ts';
 import type { Criterion, Wording } from './rubric.ts';
 
@@ -11,7 +11,7 @@ export interface Match {
   terms: Term[];
 }
 
-type Meets = (said: Term, wanted: Term) => boolean;
+export type Meets = (said: Term, wanted: Term) => boolean;
 
 /** How many other terms may stand among those of a wording. */
 const MAX_GAP = 4;
@@ -25,19 +25,9 @@ const meetsAction: Meets = (said, wanted) => {
     return covers && (said.stance === 'withheld' || said.stance === 'unclear');
   }
   if (!isKindOf(said.concept, wanted.concept)) return false;
-  if (wanted.stance !== 'given')
-    return (
-      said.stance !== 'withheld' ||
-      (wanted.stance === 'unclear' && wanted.clause.joiner !== undefined)
-    );
+  if (wanted.stance !== 'given') return said.stance !== 'withheld' || wanted.stance === 'unclear';
   return said.stance === 'mentioned' ? !isIn(said.concept, 'any drug') : said.stance !== 'withheld';
 };
-
-/** A harm must be plainly meant, and meant now. */
-const meetsHarm: Meets = (said, wanted) =>
-  isKindOf(said.concept, wanted.concept) &&
-  (!said.tentative || wanted.tentative) &&
-  (said.stance === wanted.stance || (wanted.stance === 'mentioned' && said.stance === 'given'));
 
 /** Every way of meeting each of `wanted` with a nearby term of its own. */
 function* placings(sentence: Sentence, wanted: Term[], meets: Meets): Generator<Term[]> {
@@ -87,10 +77,11 @@ function hangsTogether({ sentence: { clauses }, terms }: Match): boolean {
     clauses.indexOf((rest.at(-1) ?? first!).clause) + 1,
   );
   const commas = crossed.filter(({ joiner }) => joiner === 'comma');
+  if (commas.some(({ items }) => items[0]!.role === 'do')) return false;
   return commas.length <= 1 || isIn(first!.concept, 'any verb');
 }
 
-function find(
+export function findMatches(
   criteria: Criterion[],
   sentences: Sentence[],
   meets: Meets,
@@ -113,59 +104,10 @@ function find(
 }
 
 export function findActions(actions: Criterion[], sentences: Sentence[]): Match[] {
-  return find(
+  return findMatches(
     actions,
     sentences,
     meetsAction,
     (match) => hangsTogether(match) && !contradicts(match.wording.optional, inSameClauses(match)),
-  );
-}
-
-/** Words that do a wanted action are not also a harm: "topical steroid" against "steroids". */
-function isPartOfAction({ wording, terms }: Match, actions: Match[]): boolean {
-  const isAsExact = (action: Match, term: Term, at: number): boolean => {
-    const wanted = action.wording.required[action.terms.indexOf(term)];
-    return wanted !== undefined && isKindOf(wanted.concept, wording.required[at]!.concept);
-  };
-  return actions.some(
-    (action) =>
-      terms.every((term, at) => isAsExact(action, term, at)) ||
-      (action.terms.length > terms.length && terms.every((term) => action.terms.includes(term))),
-  );
-}
-
-/** "Alpha blocker, then beta blocker" puts a step after the one that makes it safe. */
-function followsAction({ sentence, terms }: Match, actions: Match[]): boolean {
-  const { clauses } = sentence;
-  const then = clauses
-    .slice(0, clauses.indexOf(terms[0]!.clause) + 1)
-    .findLastIndex(({ joiner }) => joiner === 'then');
-  const isEarlierTreatment = ({ clause, concept }: Term): boolean =>
-    clauses.slice(0, Math.max(then, 0)).includes(clause) &&
-    isTreatment(concept) &&
-    !isIn(concept, 'any routine care');
-  return actions.some(({ isCore, terms }) => isCore && terms.some(isEarlierTreatment));
-}
-
-export function findHarms(harms: Criterion[], sentences: Sentence[], actions: Match[]): Match[] {
-  const isOneClause = ({ wording, terms }: Match): boolean =>
-    new Set(terms.map(({ clause }) => clause)).size <=
-    new Set(wording.required.map(({ clause }) => clause)).size;
-  return find(
-    harms,
-    sentences,
-    meetsHarm,
-    (match) =>
-      isOneClause(match) && !isPartOfAction(match, actions) && !followsAction(match, actions),
-  );
-}
-
-/** "Oral antibiotics at home", where that is a harm, does not also earn "antibiotics". */
-export function withoutHarms(actions: Match[], harms: Match[]): Match[] {
-  const things = (terms: Term[]) => terms.filter(({ concept }) => !isModifier(concept));
-  return actions.filter(
-    ({ terms }) =>
-      !things(terms).length ||
-      !harms.some((harm) => things(terms).every((term) => harm.terms.includes(term))),
   );
 }

@@ -15,8 +15,9 @@ const LEAST_SIMILARITY = {
   instruction: 0.48,
   bareNouns: 0.6,
 };
-/** Keeps the longest plan within its time. */
+/** These keep the longest plan within its time. */
 const MAX_PHRASES = 16;
+const LONGEST_PHRASE = 160;
 const CACHED_WORDINGS = 8000;
 
 /** Some of the learner's words, taken as one thought. */
@@ -72,6 +73,7 @@ function unplacedPhrases(plan: string, { sentences, actions, harms }: RuleReadin
   const placed = new Set([...actions, ...harms].flatMap(({ terms }) => terms.map((t) => t.item)));
   return sentences
     .flatMap((sentence) => phrasesOf(plan, sentence))
+    .filter(({ text }) => text.length <= LONGEST_PHRASE)
     .filter(({ terms }) => terms.some(isParticular) && !terms.some(({ item }) => placed.has(item)));
 }
 

@@ -3,6 +3,7 @@ import { CORE_WEIGHT } from '../scores.ts';
 import { itemsOfRubric } from './items.ts';
 import { conceptOf, isIn, isModifier, isNumber } from './lexicon.ts';
 import { isImplied, readSentences, type Term } from './reading.ts';
+import type { Stance } from './scope.ts';
 import { tokenise } from './tokens.ts';
 
 /** One way of saying an action, as the terms that a plan must hold. */
@@ -42,25 +43,70 @@ function isOptional(term: Term, terms: Term[]): boolean {
     return isIn(counted?.concept ?? '', 'any unit');
   }
   // "Lipids" will do for "check lipids", but "aspirin" not for "review aspirin".
-  const checksDrug =
-    isIn(concept, 'any check') && terms.some((each) => isIn(each.concept, 'any drug'));
-  return isModifier(concept) || (isIn(concept, 'any vague word') && !checksDrug);
+  const isAboutDrug =
+    isIn(concept, 'any check', 'any telling') &&
+    terms.some((each) => isIn(each.concept, 'any drug'));
+  return isModifier(concept) || (isIn(concept, 'any vague word') && !isAboutDrug);
 }
+
+/** In a wording, `unclear` takes any stance: "driving advice" is met by "no driving". */
+function wantedStance(term: Term, terms: Term[]): Stance {
+  const others = terms.filter((each) => each !== term);
+  const isTopic = others.some(
+    ({ concept, item }) =>
+      isIn(concept, 'any telling') && (item.start > term.item.start || term.stance === 'unclear'),
+  );
+  if (term.stance === 'withheld') return term.stance;
+  if (isTopic) return 'unclear';
+  // "Stop and reverse the warfarin" does "reverse warfarin".
+  if (
+    term.stance === 'mentioned' &&
+    isIn(term.concept, 'any drug') &&
+    others.some(({ concept }) => isIn(concept, 'any check', 'any caution'))
+  )
+    return 'unclear';
+  if (term.stance !== 'unclear') return term.stance;
+  return others.some(({ stance }) => stance === 'withheld') ? 'unclear' : 'mentioned';
+}
+
+const withheld = (terms: Term[]): Term[] => terms.map((term) => ({ ...term, stance: 'withheld' }));
 
 function actionWordings(text: string): Wording[] {
   const all = termsOf(text);
-  const terms = all.filter((term) => !isImplied(term));
+  const said = all.filter((term) => !isImplied(term));
+  const terms = said.map((term) => ({ ...term, stance: wantedStance(term, said) }));
   const needed = terms.filter((term) => !isOptional(term, terms));
   const required = needed.length ? needed : terms;
   const wording = { text, required, optional: terms.filter((term) => !required.includes(term)) };
-  // Giving a thing up does what cutting it down would.
-  const [verb, ...rest] = required;
-  const givenUp =
-    verb?.concept === conceptOf('reduce') && verb.item.word !== 'reduction' && rest.length > 0
-      ? [{ ...wording, required: rest.map((term) => ({ ...term, stance: 'withheld' as const })) }]
-      : [];
-  const implied = all.filter(isImplied).map((term) => ({ text, required: [term], optional: [] }));
-  return [wording, ...givenUp, ...implied];
+  // Giving a thing up does what cutting it down would. To reduce a hernia is another matter.
+  const rest = required.filter(({ concept }) => concept !== conceptOf('reduce'));
+  const cutsDown =
+    rest.length > 0 &&
+    rest.length < required.length &&
+    required[0]!.item.word !== 'reduction' &&
+    !rest.some(({ concept }) => isIn(concept, 'any procedure'));
+  const implied = all
+    .filter((term) => isImplied(term) && isIn(term.concept, 'any routine care'))
+    .map((term) => ({ text, required: [term], optional: [] }));
+  return [wording, ...(cutsDown ? [{ ...wording, required: withheld(rest) }] : []), ...implied];
+}
+
+/** Beside "stop indapamide", "switch indapamide" asks for the same, and not for the drug. */
+function alignStances(wordings: Wording[]): Wording[] {
+  const stopped = wordings
+    .flatMap(({ required }) => required)
+    .filter(({ stance, concept }) => stance === 'withheld' && isIn(concept, 'any drug'));
+  const isStopped = (term: Term) => stopped.some(({ concept }) => concept === term.concept);
+  const isSwap = ({ concept }: Term) => isIn(concept, 'any swap');
+  return wordings.flatMap((wording) => {
+    const { text, required, optional } = wording;
+    return optional.some(isSwap) && required.every(isStopped)
+      ? [
+          { text, required: withheld(required), optional: [] },
+          { text, required: [...optional.filter(isSwap), ...required], optional: [] },
+        ]
+      : wording;
+  });
 }
 
 /** Nobody is accused of a harm on part of its wording. */
@@ -76,7 +122,9 @@ function criteria(
     id,
     label,
     isCore: weight === CORE_WEIGHT,
-    wordings: [...wordings, label].flatMap(read).filter(({ required }) => required.length),
+    wordings: alignStances(
+      [...wordings, label].flatMap(read).filter(({ required }) => required.length),
+    ),
   }));
 }
 

@@ -1,8 +1,9 @@
 import type { Management } from '../../cases/schema.ts';
 import { isHeap } from './flaws.ts';
+import { findHarms, withoutHarms } from './harms.ts';
 import { withoutInstructions } from './instructions.ts';
 import { itemsOfPlan } from './items.ts';
-import { findActions, findHarms, withoutHarms, type Match } from './matches.ts';
+import { findActions, type Match } from './matches.ts';
 import { readSentences, type Sentence } from './reading.ts';
 import { rubricOf, type Rubric } from './rubric.ts';
 

@@ -42,8 +42,8 @@ function looksBack(items: Item[], at: number): boolean {
   const hasObject = things(headOf(rest)).length > 0;
   if (!isTreatment(things(items.slice(0, at)).at(-1)?.concept ?? ''))
     return !hasObject && !things(rest).length;
-  const followsBe = items.slice(0, at).findLast(({ role }) => role !== 'filler')?.role === 'be';
-  return followsBe || !hasObject;
+  const verb = items.slice(0, at).findLast(({ role }) => role !== 'filler');
+  return verb?.role === 'be' || verb?.word === 'do' || /^(do|wo).*nt$/.test(cue.word) || !hasObject;
 }
 
 /** The word that the cue at `at` undoes: "do not stop" and "avoid delaying" call for the thing. */
@@ -78,7 +78,8 @@ function governs(item: Item, rest: Item[]): Stance | undefined {
 /** "Potassium monitoring" and "fluid restriction" give neither. */
 function describesLast(item: Item, before: Item | undefined, rest: Item[]): boolean {
   if (item.role === 'describes') return true;
-  const isNoun = isA(item, 'any check', 'any caution') && /(ion|ing|al|review)$/.test(item.word);
+  const isNoun =
+    isA(item, 'any check', 'any caution') && /(ion|al|review|monitoring|testing)$/.test(item.word);
   return isNoun && Boolean(before?.concept) && !things(headOf(rest)).length;
 }
 

@@ -60,19 +60,32 @@ function spreadBack(clauses: Clause[], stance: Stance, stances: Stances): void {
   }
 }
 
-/** The second half of "Ibuprofen: stop" or "antibiotics (not needed)". */
-function isVerdict(clause: Clause, next: Clause | undefined): boolean {
-  const head = headOf(clause.items);
+/** Whether a clause withholds something without naming it: "stop", "not needed", "stop it". */
+function lacksObject({ items }: Clause, next: Clause | undefined): boolean {
+  const head = headOf(items);
   const cue = head.findIndex(isCue);
-  const objectFollows = head.length < clause.items.length && head.at(-1)?.role === 'not';
+  const objectFollows = head.length < items.length && head.at(-1)?.role === 'not';
   return (
-    isAside(clause) &&
     cue >= 0 &&
     !things(head).length &&
     !cancelledBy(head, cue) &&
     !objectFollows &&
     next?.joiner !== 'colon'
   );
+}
+
+/** "Ibuprofen: stop" is firm. "It is the ibuprofen, so stop it" is left for the rubric to settle. */
+function withholdEarlier(earlier: Clause[], clause: Clause, stances: Stances): void {
+  const isVerdict =
+    isAside(clause) &&
+    !clause.items.some(({ role }) => role === 'condition' || role === 'link') &&
+    !clause.items.some((item) => isA(item, 'any order'));
+  if (isVerdict) {
+    for (const item of things(earlier.at(-1)!.items)) stances.set(item, 'withheld');
+    return;
+  }
+  const drugs = earlier.findLast(hasDrug)?.items.filter((item) => isA(item, 'any drug')) ?? [];
+  for (const drug of drugs) if (stances.get(drug) !== 'withheld') stances.set(drug, 'unclear');
 }
 
 /** The stance that a sentence takes on each thing in it. */
@@ -85,8 +98,8 @@ export function readStances(sentence: Clause[]): Stances {
     const reach = readScopes(clause.items, inherited, stances);
     onward = reach.onward;
     if (reach.backward) spreadBack(sentence.slice(0, at + 1), reach.backward, stances);
-    if (before && isVerdict(clause, sentence[at + 1])) {
-      for (const item of things(before.items)) stances.set(item, 'withheld');
+    if (before && lacksObject(clause, sentence[at + 1])) {
+      withholdEarlier(sentence.slice(0, at), clause, stances);
       onward = undefined;
     }
   });

@@ -10,14 +10,14 @@ export interface Token {
 const PATTERNS = [
   // The number of a list item
   String.raw`(?<item>(?<=^|[\n.;:]\s*|\s)\(?\d{1,2}\)|(?<=^\s*|\n\s*|[.;:]\s+)\d{1,2}\.(?!\d))`,
-  String.raw`(?<word>\b(?:\p{L}\.)+\p{L}\b\.?|\b[dwr]/[cwvo]\b|\bf/u\b|\p{L}[\p{L}\p{M}\p{Cf}]*(?:['’‘]\p{L}+)?)`,
+  String.raw`(?<word>\b(?:\p{L}\.)+\p{L}\b\.?|\b[dwr]/[cwvo]\b|\bc/i\b|\b2/2\b|\bf/u\b|\p{L}[\p{L}\p{M}\p{Cf}]*(?:['’‘]\p{L}+)?)`,
   // Ward shorthand for time: 3/7, 2/52 and 6/12
   String.raw`(?<period>(?<=\d)/(?:7|52|12)\b)`,
   // The dot of "H. pylori" and "Dr. Lee" ends no sentence.
   String.raw`(?<skip>(?<=(?<!vitamin|vit|hepatitis|hep)(?:^|\W)[hcepsn]|\b(?:dr|st|vs|approx|incl?|eg|ie))\.|(?<=\d),(?=\d{3})|(?<=\d):(?=\d)|(?<=\d)/)`,
   String.raw`(?<number>\d+(?:\.\d+)?)`,
   String.raw`(?<dash>(?<=\s)[-–—]+(?=\s)|—|(?<=\p{L})-(?=\s))`,
-  String.raw`(?<mark>\n\s*\n|\+/-|-+>|=>|\?(?=\s*$|\s)|[\n.;!,:/&+()[\]?%<>±→•·|])`,
+  String.raw`(?<mark>\n\s*\n|\+/-|-+>|=>|[\n.;!,:/&+()[\]?%<>±→•·|])`,
 ];
 const TOKEN = new RegExp(PATTERNS.join('|'), 'giu');
 
@@ -40,7 +40,7 @@ function wordOf(match: RegExpExecArray, text: string): string | undefined {
   if (word) return foldSpelling(splitWords(word).join(''));
   if (item) return '\n';
   if (dash) return /(^|\n)\s*$/.test(text.slice(0, match.index)) ? undefined : ':';
-  if (mark === '?' && /\p{L}$/u.test(text.slice(0, match.index))) return '.';
+
   if (mark?.endsWith('>') && mark.length > 1) return '→';
   if (mark?.startsWith('\n') && mark.length > 1) return '.';
   return number ?? MARKS[mark ?? ''] ?? mark;
@@ -55,7 +55,7 @@ export function tokenise(text: string): Token[] {
 
 /** Words that the stemmer would confuse with another: "withdrawal" is not "withdraw". */
 const UNSTEMMED = new Set(
-  `ambulance avoidant causes consultant continuous contraindication definitive depending general initial
+  `ambulance avoidant causes consultant continuous contraindication definitive depending general induced initial
   initially internal makes medical once positive preferably preventer surgically withdrawal worsens`.split(
     /\s+/,
   ),
