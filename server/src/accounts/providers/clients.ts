@@ -1,6 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
 import type { Provider } from '@bedside/contract';
-import { SignJWT } from 'jose';
 import { isConfigured, type Config, type ConfigWith } from '../../config.ts';
 import { createOpenIdClient, type OpenIdClient } from './openid.ts';
 
@@ -12,15 +11,17 @@ function appleClient(config: ConfigWith<'appleSignIn'>): OpenIdClient {
     provider: 'apple',
     issuer: config.APPLE_ISSUER,
     clientId: config.APPLE_CLIENT_ID,
-    clientSecret: () =>
-      new SignJWT()
+    async clientSecret() {
+      const { SignJWT } = await import('jose');
+      return new SignJWT()
         .setProtectedHeader({ alg: 'ES256', kid: config.APPLE_KEY_ID })
         .setIssuer(config.APPLE_TEAM_ID)
         .setSubject(config.APPLE_CLIENT_ID)
         .setAudience(config.APPLE_ISSUER)
         .setIssuedAt()
         .setExpirationTime('5 minutes')
-        .sign(createPrivateKey(config.APPLE_KEY_FILE)),
+        .sign(createPrivateKey(config.APPLE_KEY_FILE));
+    },
     callbackUrl: `${config.PUBLIC_URL}/api/auth/apple/callback`,
     // Apple gives the email only to a callback that takes a form.
     parameters: { scope: 'email', response_mode: 'form_post' },

@@ -1,4 +1,4 @@
-import { createRemoteJWKSet, jwtVerify } from 'jose';
+import type { JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 import type { Profile } from '../../db/schema/accounts.ts';
 import { challengeFor } from '../secrets.ts';
@@ -53,13 +53,13 @@ async function call(url: string, init?: RequestInit): Promise<Response> {
 
 export function createOpenIdClient(settings: OpenIdSettings): OpenIdClient {
   const { provider, issuer, clientId, callbackUrl } = settings;
-  let discovered:
-    (z.infer<typeof Endpoints> & { keys: ReturnType<typeof createRemoteJWKSet> }) | undefined;
+  let discovered: (z.infer<typeof Endpoints> & { keys: JWTVerifyGetKey }) | undefined;
 
   async function discover(): Promise<NonNullable<typeof discovered>> {
     if (discovered) return discovered;
     const document = await call(`${issuer}/.well-known/openid-configuration`);
     const endpoints = Endpoints.parse(await document.json());
+    const { createRemoteJWKSet } = await import('jose');
     discovered = { ...endpoints, keys: createRemoteJWKSet(new URL(endpoints.jwks_uri)) };
     return discovered;
   }
@@ -93,6 +93,7 @@ export function createOpenIdClient(settings: OpenIdSettings): OpenIdClient {
         code_verifier: codeVerifier,
       });
       const tokens = Tokens.parse(await response.json());
+      const { jwtVerify } = await import('jose');
       const { payload } = await jwtVerify(tokens.id_token, keys, {
         issuer,
         audience: clientId,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { jwtVerify } from 'jose';
-import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { learnerWith, PASSWORD, refusal } from '../../../test/learner.ts';
 import { startMailbox } from '../../../test/mailbox.ts';
 import { startOpenId } from '../../../test/openid.ts';
@@ -223,6 +223,9 @@ describe('deleting an account', () => {
   test('ends every session, revokes the Apple token and leaves nothing in any table', async () => {
     const bystander = await signUp();
     const { learner, other, refreshToken, traces } = await busyLearner();
+    const testEnd = new Promise((resolve) => onTestFinished(() => resolve()));
+    await services.jobs.work('stuck', () => testEnd);
+    await services.jobs.send('stuck', traces[2]);
     expect(await tablesHolding(traces)).toEqual(
       expect.arrayContaining([
         'pgboss.job',
