@@ -1,4 +1,5 @@
-// Reports the longest main-thread task in each long list and large screen, with the CPU slowed four times.
+// Reports the longest main-thread task in each long list and large screen, as on a CPU four times
+// slower. It scales CPU time, which unlike Chromium's throttling holds up on a busy machine.
 // Usage: npx tsx e2e/responsiveness.ts [ADDRESS]
 import { chromium, expect } from '@playwright/test';
 import { App } from './support/app.ts';
@@ -9,6 +10,16 @@ import { QUESTIONS, STRONG, ULCER, WEAK } from './support/ulcer.ts';
 const SLOWDOWN = 4;
 const ATTEMPTS = 2000;
 const TURNS = 115;
+const SETTLE_MS = 2000;
+
+interface TraceEvent {
+  name: string;
+  pid: number;
+  tid: number;
+  /** The thread's CPU time, in microseconds. */
+  tdur?: number;
+  args?: { name?: string };
+}
 
 const browser = await chromium.launch({ executablePath: chromiumPath() });
 const page = await browser.newPage({
@@ -18,19 +29,23 @@ const page = await browser.newPage({
 const app = new App(page);
 
 async function measure(name: string, action: () => Promise<unknown>): Promise<void> {
-  const tasks = await page.evaluateHandle(() => {
-    const durations: number[] = [];
-    new PerformanceObserver((list) =>
-      durations.push(...list.getEntries().map(({ duration }) => duration)),
-    ).observe({ type: 'longtask' });
-    return durations;
-  });
+  await browser.startTracing(page, { categories: ['disabled-by-default-devtools.timeline'] });
   await action();
-  await page.waitForTimeout(1500);
-  const durations = await tasks.jsonValue();
-  const over = durations.filter((duration) => duration > 100).length;
+  await page.waitForTimeout(SETTLE_MS);
+  const { traceEvents } = JSON.parse(String(await browser.stopTracing())) as {
+    traceEvents: TraceEvent[];
+  };
+  const mainThreads = traceEvents.filter(({ args }) => args?.name === 'CrRendererMain');
+  const tasks = traceEvents
+    .filter(
+      (event) =>
+        event.name === 'RunTask' &&
+        mainThreads.some(({ pid, tid }) => pid === event.pid && tid === event.tid),
+    )
+    .map(({ tdur = 0 }) => Math.round((SLOWDOWN * tdur) / 1000))
+    .sort((a, b) => b - a);
   console.log(
-    `${name}: longest ${durations.length > 0 ? Math.max(...durations) : 'under 50'} ms, ${over} over 100 ms`,
+    `${name}: longest ${tasks[0]} ms, ${tasks.filter((task) => task > 100).length} over 100 ms`,
   );
 }
 
@@ -45,7 +60,7 @@ async function scroll(steps: number, pixels: number): Promise<void> {
 /** Lets the app finish starting and fetching ahead, which are not what is measured. */
 async function open(learner: Learner, path: string): Promise<void> {
   await learner.open(page, path);
-  await page.waitForTimeout(10_000);
+  await page.waitForTimeout(3 * SETTLE_MS);
 }
 
 try {
@@ -58,8 +73,6 @@ try {
   const attemptId = await learner.play(ULCER.id, {
     questions: Array<string>(TURNS).fill(QUESTIONS.medicines),
   });
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setCPUThrottlingRate', { rate: SLOWDOWN });
 
   await open(learner, '/');
   await measure('Search the Library', () =>
@@ -85,7 +98,7 @@ try {
 
   await open(learner, '/history');
   await expect(app.screen).toContainText(`${ATTEMPTS} finished attempts`);
-  await measure('Scroll History', () => scroll(600, 280));
+  await measure('Scroll History', () => scroll(300, 560));
   await measure('Open a scorecard', () => page.mouse.click(195, 500));
   await measure('Open Compare', () => page.click('[aria-label="Compare attempts"]'));
 } finally {

@@ -1,5 +1,5 @@
-import { expect } from '@playwright/test';
 import type { App } from './app.ts';
+import { expect } from './expect.ts';
 import type { Learner } from './learner.ts';
 import { QUESTIONS, STRONG, ULCER, WEAK } from './ulcer.ts';
 
