@@ -247,6 +247,7 @@ kinds:
     - high, low, dose = dosage, regular = regularly, early, short, lifelong, broad-spectrum, empirical = empiric, aggressive, generous, adequate, strict, close = closely, continuous, daily = OD = once daily = once a day, BD = BID = twice daily, TDS = TID, QDS = QID
     - hourly, weekly, annual = annually = yearly, slow = slowly, gradual = gradually, full, therapeutic = treatment dose, loading dose, bolus, single, simple, formal, local, definitive, large-bore, good, plenty, lots, gentle, written, frequent, first
   any intake: salt, sodium, fat, alcohol, caffeine, carbohydrate, purine
+  any habit: smoking, alcohol, caffeine, drive
   any number: few, couple, several
   any unit: mg = milligram, g = gram, mcg = microgram = ug = μg, ml = millilitre = cc, l = litre, mmol, unit = u = iu, kg, mmHg, min = minute, any hours, any period
   any hours: hour = h = hr = hrs

@@ -182,6 +182,18 @@ describe('a whole plan', () => {
     expect(await scoreOf(plan)).toBe(9);
   });
 
+  it('is not accused for naming the illness in a harm’s label', async () => {
+    const lysis = {
+      label: 'Treating it as a stroke',
+      wordings: ['thrombolysis'],
+      penalty: 3,
+      why: '',
+    };
+    expect(
+      (await judge({ ...ULCER_RUBRIC, harmful: { lysis } }, 'Stroke. Scan his head.')).harms,
+    ).toEqual({});
+  });
+
   it('earns the same when dictated without punctuation', async () => {
     const spoken =
       'i would give him iv fluids crossmatch four units arrange an ogd stop the ibuprofen start a ppi';

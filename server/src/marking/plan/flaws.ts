@@ -1,14 +1,6 @@
 import type { Item } from './items.ts';
 import type { PlanJudgement } from './judgement.ts';
-import {
-  classesOf,
-  conceptOf,
-  isIn,
-  isKindOf,
-  isModifier,
-  isNumber,
-  isTreatment,
-} from './lexicon.ts';
+import { classesOf, conceptOf, isIn, isKindOf, isModifier, isTreatment } from './lexicon.ts';
 import type { Match } from './matches.ts';
 import type { Sentence, Term } from './reading.ts';
 import type { Rubric } from './rubric.ts';
@@ -33,11 +25,12 @@ export function isParticular({ concept, stance, tentative }: Term): boolean {
   return isIn(concept, 'any drug') && (isChosen || stance === 'withheld');
 }
 
+const isDose = (item: Item | undefined): boolean =>
+  isA(item, 'any unit') && !isA(item, 'any period', 'any hours');
+
 /** The "stop" of "stop NSAIDs" is part of a keyword. */
 const isGrammar = (item: Item): boolean =>
-  item.concept
-    ? isNumber(item.concept) || isA(item, 'any unit')
-    : item.role !== 'stop' && item.role !== 'free';
+  item.role ? item.role !== 'stop' && item.role !== 'free' : isDose(item);
 
 /** Many actions in one breath, with no punctuation and next to no verbs or doses. */
 function hasBareRun(sentences: Sentence[], actions: Match[]): boolean {
@@ -45,7 +38,9 @@ function hasBareRun(sentences: Sentence[], actions: Match[]): boolean {
     .flatMap(({ clauses }) => clauses)
     .some((clause) => {
       const met = actions.filter(({ terms }) => terms[0]!.clause === clause).map(({ id }) => id);
-      const grammar = clause.items.filter(isGrammar);
+      const grammar = clause.items.filter(
+        (item, at, all) => isGrammar(item) || isDose(all[at + 1]),
+      );
       return (
         new Set(met).size >= BARE_RUN.actions &&
         grammar.length < BARE_RUN.grammarShare * clause.items.length

@@ -144,6 +144,7 @@ export type Group =
   | 'any hours'
   | 'any way back'
   | 'any visit'
+  | 'any habit'
   | 'any form'
   | 'any intake'
   | 'any specialty'

@@ -46,7 +46,7 @@ function phrasesOf(plan: string, { clauses, terms }: Sentence): Phrase[] {
 
 /** To an encoder one drug, test or specialty is much like the next, so the lexicon decides those. */
 const isNamed = ({ concept }: Term): boolean =>
-  isIn(concept, 'any drug', 'any procedure', 'any specialty', 'any test');
+  isIn(concept, 'any drug', 'any procedure', 'any specialty', 'any test', 'any habit');
 
 function namesSomethingElse({ terms }: Phrase, { wordings }: Criterion): boolean {
   const own = wordings.flatMap(({ required }) => required.map(({ concept }) => concept));

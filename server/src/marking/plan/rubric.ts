@@ -1,7 +1,7 @@
 import type { Management } from '../../cases/schema.ts';
 import { CORE_WEIGHT } from '../scores.ts';
 import { itemsOfRubric } from './items.ts';
-import { conceptOf, isIn, isModifier, isNumber } from './lexicon.ts';
+import { conceptOf, isIn, isModifier, isNumber, isTreatment } from './lexicon.ts';
 import { isImplied, readSentences, type Term } from './reading.ts';
 import type { Stance } from './scope.ts';
 import { tokenise } from './tokens.ts';
@@ -109,23 +109,26 @@ function alignStances(wordings: Wording[]): Wording[] {
   });
 }
 
-/** Nobody is accused of a harm on part of its wording. */
-const harmWordings = (text: string): Wording[] => [
-  { text, required: termsOf(text).filter((term) => !isImplied(term)), optional: [] },
-];
+function actionOf([id, { label, weight, wordings }]: [
+  string,
+  Management['actions'][string],
+]): Criterion {
+  const read = [...wordings, label]
+    .flatMap(actionWordings)
+    .filter(({ required }) => required.length);
+  return { id, label, isCore: weight === CORE_WEIGHT, wordings: alignStances(read) };
+}
 
-function criteria(
-  entries: Record<string, { label: string; weight?: number; wordings: string[] }>,
-  read: (text: string) => Wording[],
-): Criterion[] {
-  return Object.entries(entries).map(([id, { label, weight, wordings }]) => ({
-    id,
-    label,
-    isCore: weight === CORE_WEIGHT,
-    wordings: alignStances(
-      [...wordings, label].flatMap(read).filter(({ required }) => required.length),
-    ),
-  }));
+/** Nobody is accused of a harm on part of its wording. */
+function harmWording(text: string): Wording {
+  return { text, required: termsOf(text).filter((term) => !isImplied(term)), optional: [] };
+}
+
+function harmOf([id, { label, wordings }]: [string, Management['harmful'][string]]): Criterion {
+  // "Giving an NSAID" can serve as a wording. "Treating it as a stroke" would catch any "stroke".
+  const namesTreatment = termsOf(label).some(({ concept }) => isTreatment(concept));
+  const read = [...wordings, ...(namesTreatment ? [label] : [])].map(harmWording);
+  return { id, label, isCore: false, wordings: read.filter(({ required }) => required.length) };
 }
 
 const rubrics = new WeakMap<Management, Rubric>();
@@ -139,8 +142,8 @@ export function rubricOf(management: Management): Rubric {
   const wanted = [modelPlan, ...textsOf(Object.values(actions))];
   const texts = [...wanted, ...textsOf(Object.values(harmful))];
   const rubric = {
-    actions: criteria(actions, actionWordings),
-    harms: criteria(harmful, harmWordings),
+    actions: Object.entries(actions).map(actionOf),
+    harms: Object.entries(harmful).map(harmOf),
     words: new Set(texts.flatMap(tokenise).map(({ word }) => word)),
     concepts: new Set(wanted.flatMap(termsOf).map(({ concept }) => concept)),
   };

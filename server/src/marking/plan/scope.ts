@@ -37,8 +37,13 @@ function looksBack(items: Item[], at: number): boolean {
   const cue = items[at]!;
   const subject = items.slice(0, at).findLast(({ concept }) => concept && !isNumber(concept));
   const rest = items.slice(at + 1);
-  if (!subject) return false;
-  if (cue.role === 'ruledOut' || /(ed|held)$/.test(cue.word)) return true;
+  const isPassive = /(ed|held)$/.test(cue.word);
+  // "He should avoid" and "he must stop" have a subject of their own.
+  const hasOwnSubject = items
+    .slice(Math.max(at - 2, 0), at)
+    .some(({ word }) => /^(he|she|they|i|we)$/.test(word));
+  if (!subject || hasOwnSubject) return false;
+  if (cue.role === 'ruledOut' || isPassive) return true;
   const hasObject = things(headOf(rest)).length > 0;
   if (!isTreatment(things(items.slice(0, at)).at(-1)?.concept ?? ''))
     return !hasObject && !things(rest).length;
@@ -83,6 +88,16 @@ function describesLast(item: Item, before: Item | undefined, rest: Item[]): bool
   return isNoun && Boolean(before?.concept) && !things(headOf(rest)).length;
 }
 
+/** In dictated text with no stops, a negation must not reach back through the whole plan. */
+const LONGEST_SUBJECT = 8;
+
+/** Nor forward into what is plainly the next order: "IV clindamycin", "omeprazole 20 mg". */
+function startsOrder(item: Item, [next]: Item[]): boolean {
+  return isA(item, 'any route')
+    ? isA(next, 'any drug')
+    : isA(item, 'any drug') && isNumber(next?.concept ?? '');
+}
+
 export interface Reach {
   /** What the clause passes on to a list that continues it. */
   onward: Stance | undefined;
@@ -100,7 +115,7 @@ export function readScopes(items: Item[], inherited: Stance | undefined, stances
     [scope, taken] = [stance, []];
   };
   const reachBack = (before: Item[], stance: Stance, count = Infinity): void => {
-    const phrase = before.slice(before.findLastIndex(startsAside) + 1);
+    const phrase = before.slice(before.findLastIndex(startsAside) + 1).slice(-LONGEST_SUBJECT);
     for (const item of count === Infinity ? phrase : things(phrase).slice(-count)) {
       if (stances.get(item) !== 'withheld') stances.set(item, stance);
     }
@@ -123,13 +138,14 @@ export function readScopes(items: Item[], inherited: Stance | undefined, stances
       else if (inCondition && role !== 'stop') open('unclear');
       else if (looksBack(items, at)) reachBack(before, 'withheld');
       else open('withheld');
-    } else if (role === 'free') reachBack(before, 'withheld', 1);
+    } else if (role === 'free' && before.at(-1)?.concept) reachBack(before, 'withheld', 1);
     else if (describesLast(item, before.at(-1), rest)) reachBack(before, 'mentioned', 1);
     else if (role === 'reason') open(scope === 'withheld' && !taken.length ? scope : 'mentioned');
     else if (role === 'condition') open(undefined);
     else if (topic && (hasObject || scope !== 'withheld')) open(topic);
     else if (hasObject && isPreposition(item)) open(scope === 'withheld' ? 'unclear' : scope);
     else if (hasObject && (isVerb(item) || startsAside(item))) open(undefined);
+    else if (hasObject && scope && startsOrder(item, rest)) open('unclear');
     if (!concept || item === cancelled) return;
 
     // "Stop NSAIDs PPI" has lost its comma.
