@@ -39,7 +39,7 @@ class Batch:
 
 def encode(turn: Turn, tokenizer: PreTrainedTokenizerBase) -> Encoded:
     def tokens(text: str) -> list[int]:
-        return list(tokenizer.backend_tokenizer.encode(text, add_special_tokens=False).ids)
+        return list(tokenizer.encode(text, add_special_tokens=False))
 
     ids, spans = [tokenizer.cls_token_id], []
     for part in turn.parts:

@@ -11,8 +11,7 @@ from .templates import Templates
 # The server removes hesitations and stammers before the encoder sees a turn.
 HESITATION = re.compile(r"\b(?:u+[hm]+|erm?|h?mm+(?:-hmm)?)\b[,.]*\s*")
 STAMMER = re.compile(r"\b(\w[\w']*(?: [\w']+){0,2})(?:,? \1\b)+")
-OPENERS = ("ok,", "okay.", "ok, and", "and", "so", "right, and", "alright,", "i see. and", "ok so")
-OPENERS += ("no, ok.", "yeah, ok, and", "good. and then", "great,", "now,", "no, and", "sorry,")
+STANDS_ALONE = re.compile(r"\b(the|your|pain|hurt)\b|.{45}")
 JOINS = ("", "", "", "and", "or", "and also", "like")
 ASIDES = ("like", "you know,", "sort of", "kind of", "just", "i guess", "i mean,", "actually")
 RELATIVES = {"you": "he", "your": "his", "yourself": "himself", "you're": "he's", "you've": "he's"}
@@ -102,7 +101,7 @@ class Turns:
             says_whose = re.search(r"\b(you|your|he|she)\b", line.text.lower())
             if group == "past history" and "family-history" in last.labels and not says_whose:
                 continue
-            needs_subject = group.startswith("attribute") and len(line.text.split()) < 8
+            needs_subject = group.startswith("attribute") and not STANDS_ALONE.search(line.text)
             if not (needs_subject and last_groups.intersection(HISTORY_GROUPS)):
                 return last.text
 
@@ -168,7 +167,7 @@ class Turns:
             at = parts.index(main)
             parts[at] = replace(
                 main,
-                text=f"{self.random.choice(OPENERS)} {main.text}",
+                text=f"{self.templates.phrase('opener')} {main.text}",
                 unjudged=(*main.unjudged, "acknowledgement"),
             )
 

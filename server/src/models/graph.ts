@@ -24,7 +24,7 @@ function decode(file: Buffer, path: string) {
 async function derive(path: string, adapter?: Weights): Promise<Uint8Array> {
   const file = await readFile(path);
   const model = decode(file, path);
-  if (adapter) applyAdapter(model, adapter.tensors);
+  if (adapter) applyAdapter(model, adapter.floats);
   for (const weight of model.graph!.initializer!) {
     const bytes = weight.rawData!;
     // A decoded tensor is a view into the file's bytes, unless the adapter has replaced it.

@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 export interface Weights {
-  tensors: ReadonlyMap<string, Float32Array>;
+  floats: ReadonlyMap<string, Float32Array>;
+  integers: ReadonlyMap<string, Int32Array | Uint8Array>;
   metadata: Record<string, string>;
   /** Changes whenever the file does. */
   digest: string;
@@ -13,20 +14,26 @@ interface Entry {
   data_offsets: [number, number];
 }
 
-/** Reads a safetensors file of bfloat16 values, which are the upper halves of float32 ones. */
+/** A bfloat16 value is the upper half of a float32 one. */
+function widen(halves: Uint16Array): Float32Array {
+  const bits = new Uint32Array(halves.length);
+  for (let i = 0; i < bits.length; i++) bits[i] = halves[i]! << 16;
+  return new Float32Array(bits.buffer);
+}
+
+/** Reads a safetensors file, in the three number types that training writes. */
 export async function readWeights(path: string): Promise<Weights> {
   const file = await readFile(path);
   const dataStart = 8 + Number(file.readBigUInt64LE(0));
   const { __metadata__: metadata, ...entries } = JSON.parse(file.toString('utf8', 8, dataStart));
-  const tensors = new Map<string, Float32Array>();
-  for (const [name, entry] of Object.entries<Entry>(entries)) {
-    if (entry.dtype !== 'BF16') throw new Error(`${path}: ${name} is ${entry.dtype}, not BF16`);
-    const [start, end] = entry.data_offsets;
-    const bits = new Uint32Array((end - start) / 2);
-    for (let i = 0; i < bits.length; i++) {
-      bits[i] = file.readUInt16LE(dataStart + start + 2 * i) << 16;
-    }
-    tensors.set(name, new Float32Array(bits.buffer));
+  const floats = new Map<string, Float32Array>();
+  const integers = new Map<string, Int32Array | Uint8Array>();
+  for (const [name, { dtype, data_offsets: offsets }] of Object.entries<Entry>(entries)) {
+    const bytes = new Uint8Array(file.subarray(dataStart + offsets[0], dataStart + offsets[1]));
+    if (dtype === 'BF16') floats.set(name, widen(new Uint16Array(bytes.buffer)));
+    else if (dtype === 'I32') integers.set(name, new Int32Array(bytes.buffer));
+    else if (dtype === 'U8') integers.set(name, bytes);
+    else throw new Error(`${path}: cannot read ${name}, which is ${dtype}`);
   }
-  return { tensors, metadata, digest: createHash('sha256').update(file).digest('hex') };
+  return { floats, integers, metadata, digest: createHash('sha256').update(file).digest('hex') };
 }

@@ -1,62 +1,96 @@
+import { distance } from 'fastest-levenshtein';
 import { LRUCache } from 'lru-cache';
 import { stemmer } from 'stemmer';
 import type { Encoder } from '../../models/encoder.ts';
 import { similarity } from '../../models/vectors.ts';
+import { TOPICS } from '../topics.ts';
 import type { AddedTopic } from './types.ts';
 
 const CACHED_TEXTS = 5000;
-/** A word that the training lines use this much tells one topic from another too poorly. */
-const COMMON_WORDS = 400;
-const SHARED_WORD_BONUS = 0.12;
+/** A word in common counts for more the lower it ranks among the words of the training lines. */
+const WORD_BONUSES = [
+  { fromRank: 3000, bonus: 0.3 },
+  { fromRank: 500, bonus: 0.15 },
+];
+/** The closeness needed where no shared topic is understood, and where one is. */
+const NEEDED = { alone: 0.62, contested: 0.78 };
+/** How much closer an example must be than the description of the shared topic it displaces. */
+const CLEARLY_CLOSER = 0.2;
+
+interface Profile {
+  text: string;
+  stems: string[];
+  vector(): Promise<Float32Array>;
+}
 
 export interface AddedMatch {
   id: string;
-  /** Cosine similarity to the nearest example, plus a little for a telling word in common. */
-  closeness: number;
+  /** The shared topics that were only a misreading of the added one. */
+  displaced: string[];
 }
 
-export interface AddedTopicMatcher {
-  /** The added topic nearest to a question. */
-  nearest(question: string, topics: AddedTopic[]): Promise<AddedMatch | undefined>;
-  /** How near a question is to some other text, on the same scale. */
-  closeness(question: string, text: string): Promise<number>;
-}
+/** The added topic that a clause asks about, given the shared topics heard in it. */
+export type AddedTopicMatcher = (
+  clause: string,
+  heard: string[],
+  topics: AddedTopic[],
+) => Promise<AddedMatch | undefined>;
 
-/** Matches questions to a case's own topics by their examples, with no training. */
+const isSameStem = (a: string, b: string) =>
+  a === b || (Math.min(a.length, b.length) > 5 && a[0] === b[0] && distance(a, b) <= 2);
+
+/** Matches questions to a case's own topics by meaning and by words, with no training. */
 export function createAddedTopicMatcher(
   encoder: Encoder,
   normalise: (text: string) => string,
   vocabulary: readonly string[],
 ): AddedTopicMatcher {
-  const common = new Set(vocabulary.slice(0, COMMON_WORDS).map(stemmer));
-  const profiles = new LRUCache<string, { vector: Float32Array; stems: string[] }>({
-    max: CACHED_TEXTS,
-    ignoreFetchAbort: true,
-    async fetchMethod(text) {
-      const words = normalise(text).match(/[a-z\d']+/g) ?? [];
-      const [vector] = await encoder.embed([`${words.join(' ')}?`]);
-      const stems = words.filter((word) => word.length > 2).map(stemmer);
-      return { vector: vector!, stems: stems.filter((stem) => !common.has(stem)) };
-    },
-  });
+  const rankOf = new Map(vocabulary.map((word, rank) => [stemmer(word), rank] as const).reverse());
+  const bonusFor = (stem: string) =>
+    WORD_BONUSES.find(({ fromRank }) => (rankOf.get(stem) ?? Infinity) >= fromRank)?.bonus ?? 0;
 
-  async function closeness(question: string, text: string): Promise<number> {
-    const [a, b] = [await profiles.forceFetch(question), await profiles.forceFetch(text)];
-    const sharesWord = a.stems.some((stem) => b.stems.includes(stem));
-    return similarity(a.vector, b.vector) + (sharesWord ? SHARED_WORD_BONUS : 0);
+  function profileOf(original: string): Profile {
+    const words = normalise(original).match(/[a-z\d']+/g) ?? [];
+    const text = words.join(' ');
+    let vector: Float32Array | undefined;
+    return {
+      text,
+      stems: words.filter((word) => /^[a-z]{3,}$/.test(word)).map(stemmer),
+      vector: async () => (vector ??= (await encoder.embed([`${text}?`]))[0]!),
+    };
   }
+  const profiles = new LRUCache<string, Profile>({ max: CACHED_TEXTS, memoMethod: profileOf });
+  const described = (topic: string) => profiles.memo(TOPICS.get(topic)!.description);
 
-  return {
-    closeness,
-    async nearest(question, topics) {
-      let best: AddedMatch | undefined;
-      for (const { id, examples } of topics) {
-        for (const example of examples) {
-          const match = { id, closeness: await closeness(question, example) };
-          if (!best || match.closeness > best.closeness) best = match;
-        }
+  const sharedStems = (a: Profile, b: Profile) =>
+    b.stems.filter((stem) => a.stems.some((other) => isSameStem(stem, other)));
+  const wordBonus = (a: Profile, b: Profile) => Math.max(0, ...sharedStems(a, b).map(bonusFor));
+  const closeness = async (a: Profile, b: Profile) =>
+    similarity(await a.vector(), await b.vector()) + wordBonus(a, b);
+
+  return async (clause, heard, topics) => {
+    const asked = profileOf(clause);
+    let best: { id: string; example: Profile; closeness: number } | undefined;
+    for (const { id, examples } of topics) {
+      for (const example of examples.map((text) => profiles.memo(text))) {
+        // Most turns plainly ask a shared topic, and this spares them a second run of the encoder.
+        if (heard.length > 0 && !wordBonus(asked, example) && asked.text !== example.text) continue;
+        const match = { id, example, closeness: await closeness(asked, example) };
+        if (match.closeness > (best?.closeness ?? NEEDED.alone)) best = match;
       }
-      return best;
-    },
+    }
+    if (!best) return undefined;
+
+    // In "any cough or hiccups?" the cough is asked in its own words, so it stays.
+    const { stems } = best.example;
+    const isListed = (topic: string) =>
+      / or |, /.test(clause) &&
+      sharedStems(asked, described(topic)).some((stem) => !stems.includes(stem));
+    const displaced = heard.filter((topic) => !isListed(topic));
+    for (const topic of displaced) {
+      const rival = await closeness(asked, described(topic));
+      if (best.closeness < Math.max(NEEDED.contested, rival + CLEARLY_CLOSER)) return undefined;
+    }
+    return { id: best.id, displaced };
   };
 }

@@ -1,29 +1,10 @@
-import { z } from 'zod';
 import type { Encoder } from '../../models/encoder.ts';
-import { readWeights } from '../../models/safetensors.ts';
-import { packagePath } from '../../paths.ts';
-import { createNormaliser } from './normalise.ts';
+import { createNgramScorer, SEPARATOR, START } from './ngrams.ts';
 import type { Utterance } from './types.ts';
+import type { Trained } from './weights.ts';
 
-export const WEIGHTS_PATH =
-  process.env.W ?? packagePath('server', 'weights', 'questions.safetensors');
-
-/** What training records beside the weights. */
-const notesSchema = z.object({
-  labels: z.array(z.string()),
-  context: z.object({
-    questionUpTo: z.number(),
-    lastQuestion: z.number(),
-    answerUpTo: z.number(),
-    lastAnswer: z.number(),
-  }),
-  symptomNames: z.record(z.string(), z.array(z.string())),
-  vocabulary: z.array(z.string()),
-});
-
-const START = 101;
-const SEPARATOR = 102;
-const MAX_TOKENS = 160;
+const MAX_TOKENS = 256;
+const NGRAM_SHARE = 0.4;
 
 export interface Rating {
   /** A topic or an act. */
@@ -35,66 +16,52 @@ export interface Rating {
 }
 
 export interface Reading {
-  /** The turn as clean text. */
-  text: string;
   tokens: number[];
   /** Every label, best first. */
   ratings: Rating[];
 }
 
-export interface Classifier {
-  labels: string[];
-  symptomNames: Record<string, string[]>;
-  vocabulary: string[];
-  normalise(text: string): string;
-  read(utterance: Utterance): Promise<Reading>;
-}
-
-/** Pools the scores of a turn's own tokens, which follow the start marker, as training did. */
-function rate(labels: string[], scores: Float32Array, tokenCount: number): Rating[] {
-  const ratings = labels.map((label, column) => {
-    let [odds, weightedPosition] = [0, 0];
-    for (let position = 0; position < tokenCount; position++) {
-      const tokenOdds = Math.exp(scores[(position + 1) * labels.length + column]!);
-      odds += tokenOdds;
-      weightedPosition += tokenOdds * position;
-    }
-    return { label, score: Math.log(odds), position: weightedPosition / odds };
-  });
-  return ratings.sort((a, b) => b.score - a.score);
-}
-
-/** The encoder as tuned by training/train.py, which rates a turn for every topic and act. */
-export async function loadClassifier(encoder: Encoder): Promise<Classifier> {
-  const weights = await readWeights(WEIGHTS_PATH);
-  const { labels, context, symptomNames, vocabulary } = notesSchema.parse(
-    JSON.parse(weights.metadata.notes!),
-  );
-  const scoreTokens = await encoder.tune(weights);
-  const normalise = createNormaliser(vocabulary, (word) => encoder.tokenise(word).length === 1);
-
-  // A long turn stands by itself, and leaving its context out keeps it quick.
-  function contextFor(length: number, { lastQuestion, lastAnswer }: Utterance): number[] {
-    if (length > context.questionUpTo || !lastQuestion.trim()) return [];
-    const asked = encoder.tokenise(normalise(lastQuestion)).slice(-context.lastQuestion);
-    const answered = length > context.answerUpTo ? [] : encoder.tokenise(lastAnswer);
-    return [...asked, SEPARATOR, ...answered.slice(0, context.lastAnswer)];
+/** One label's scores over a turn's own tokens, pooled as in training. */
+function pool(byToken: Float32Array, width: number, column: number, tokenCount: number) {
+  let [odds, weightedPosition] = [0, 0];
+  for (let position = 0; position < tokenCount; position++) {
+    // The first row belongs to the start marker.
+    const tokenOdds = Math.exp(byToken[(position + 1) * width + column]!);
+    odds += tokenOdds;
+    weightedPosition += tokenOdds * position;
   }
+  return { score: Math.log(odds), position: weightedPosition / odds };
+}
 
-  return {
-    labels,
-    symptomNames,
-    vocabulary,
-    normalise,
-    async read(utterance) {
-      const text = normalise(utterance.question);
-      const tokens = encoder.tokenise(text).slice(-MAX_TOKENS);
-      if (tokens.length === 0) return { text, tokens, ratings: [] };
-      const own = [START, ...tokens, SEPARATOR];
-      const ids = [...own, ...contextFor(tokens.length, utterance)];
-      const segments = ids.map((_, index) => (index < own.length ? 0 : 1));
-      const scores = await scoreTokens({ ids, segments });
-      return { text, tokens, ratings: rate(labels, scores, tokens.length) };
-    },
+/** Rates a normalised turn for every topic and act, by the tuned encoder and the n-gram model. */
+export async function createClassifier(
+  encoder: Encoder,
+  { adapter, ngrams }: Trained,
+): Promise<(utterance: Utterance) => Promise<Reading>> {
+  const { labels, context } = adapter;
+  const scoreTokens = await encoder.tune(adapter);
+  const scoreNgrams = createNgramScorer(ngrams);
+
+  return async ({ question, lastQuestion, lastAnswer }) => {
+    const tokens = encoder.tokenise(question).slice(-MAX_TOKENS);
+    if (tokens.length === 0) return { tokens, ratings: [] };
+    const asked = encoder.tokenise(lastQuestion).slice(-context.lastQuestion);
+    const ids = [START, ...tokens, SEPARATOR];
+    // A long turn stands by itself, and leaving its context out keeps it quick.
+    if (asked.length > 0 && tokens.length <= context.questionUpTo) {
+      ids.push(...asked, SEPARATOR);
+      if (tokens.length <= context.answerUpTo) {
+        ids.push(...encoder.tokenise(lastAnswer).slice(0, context.lastAnswer));
+      }
+    }
+    const segments = ids.map((_, index) => (index < tokens.length + 2 ? 0 : 1));
+    const byToken = await scoreTokens({ ids, segments });
+    const byNgrams = scoreNgrams(tokens, asked);
+    const ratings = labels.map((label, column) => {
+      const { score, position } = pool(byToken, labels.length, column, tokens.length);
+      const blended = (1 - NGRAM_SHARE) * score + NGRAM_SHARE * byNgrams[column]!;
+      return { label, score: blended, position };
+    });
+    return { tokens, ratings: ratings.sort((a, b) => b.score - a.score) };
   };
 }

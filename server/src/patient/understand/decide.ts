@@ -2,59 +2,109 @@ import { TOPICS } from '../topics.ts';
 import type { Rating } from './classifier.ts';
 import type { Act } from './types.ts';
 
-// All in log odds, and chosen on the tuning half of the evaluation sets.
-const CONFIDENT = 0.5;
-/** The best topic needs less, if nothing else comes close to it. */
-const LEADING = { score: -0.5, margin: 1 };
-const WORTH_ASKING_BACK = -4;
-const WORTH_ASKING_AS_WELL = -1.5;
+// Scores are log odds. These limits were chosen on the tuning half of the evaluation sets.
+const CONFIDENT = -0.25;
+/** Two topics read from the same words are usually one question, so the second needs more. */
+const CONFIDENT_IN_SAME_WORDS = 0.5;
+const OWN_ILLNESS_TOO = 1.5;
+/** The best topic needs less, if it is clear of the next. */
+const LEADING = { score: -3, margin: 0.7 };
+const WORTH_ASKING_BACK = -5.5;
+/** With something already understood, the patient asks about a likely second question or a tie. */
+const WORTH_ASKING_AS_WELL = { score: -2.2, margin: 1.5 };
+/** How far an act must outscore a doubtful topic to stop it being answered, or asked about. */
+const OVERRULES = { answer: 1, askBack: 3 };
+const PLAIN_ACT = 1;
+const SAME_WORDS_TOKENS = 1.5;
+const SAME_PHRASE_TOKENS = 3;
 
-const REFUSED: ReadonlySet<string> = new Set<Act>(['wants-answer', 'out-of-role']);
-/** Acts that still deserve a reply when the turn also asks something. */
-const HEARD_BESIDE_A_QUESTION: ReadonlySet<string> = new Set<Act>(['empathy', 'thanks', 'examine']);
-/** "Okay" opens all kinds of turn, so any other act says more about it. */
-const FILLER: Act = 'acknowledgement';
+const REFUSED = new Set<string>(['wants-answer', 'out-of-role'] satisfies Act[]);
+/** Acts that describe a whole turn. The rest may be just its opening words. */
+const WHOLE_TURN = new Set<string>([...REFUSED, 'other-question', 'say-again', 'unintelligible']);
+const HEARD_BESIDE_A_QUESTION = new Set<string>(['empathy', 'thanks', 'examine'] satisfies Act[]);
+/** Open invitations, which a specific question in the same turn replaces. */
+const VAGUE = new Set(['anything-else', 'tell-more']);
 
 export interface Decision {
-  asked: Rating[];
+  asked: Pick<Rating, 'label' | 'position'>[];
   unsure?: Rating;
   act?: Act;
+  /** False when the turn is plainly not a question for the patient, whatever its words. */
+  mayAsk: boolean;
 }
 
-function mainAct(acts: Rating[]): Rating | undefined {
-  return acts.find(({ label, score }) => label !== FILLER && score > 0) ?? acts[0];
-}
+const isClinical = ({ label }: Rating) => TOPICS.get(label)?.kind !== 'conversation';
+const gap = (a: Rating, b: Rating) => Math.abs(a.position - b.position);
 
-/** Settles which topics a turn asks about and what else it does, from ratings given best first. */
-export function decide(ratings: Rating[]): Decision {
+/** The topics in the running. A relative's illness must not be taken for the patient's own. */
+function candidates(ratings: Rating[]): Rating[] {
   const topics = ratings.filter(({ label }) => TOPICS.has(label));
+  if (!topics.some(({ label, score }) => label === 'family-history' && score > CONFIDENT)) {
+    return topics;
+  }
+  return topics.filter(
+    ({ label, score }) => TOPICS.get(label)?.group !== 'past history' || score > OWN_ILLNESS_TOO,
+  );
+}
+
+function afterBest(best: Rating, others: Rating[], acts: Rating[]): Decision {
+  const asked = [best];
+  const sharesWords = (topic: Rating) => asked.some((ask) => gap(ask, topic) < SAME_WORDS_TOKENS);
+  for (const topic of others) {
+    if (topic.score > (sharesWords(topic) ? CONFIDENT_IN_SAME_WORDS : CONFIDENT)) asked.push(topic);
+  }
+  const unsure = others.find(
+    (topic) =>
+      !asked.includes(topic) &&
+      isClinical(topic) &&
+      (best.score - topic.score < WORTH_ASKING_AS_WELL.margin ||
+        (topic.score > WORTH_ASKING_AS_WELL.score && !sharesWords(topic))),
+  );
+  const beside = acts.find(
+    ({ label, score }) => HEARD_BESIDE_A_QUESTION.has(label) && score > PLAIN_ACT,
+  );
+  return {
+    asked: asked
+      .filter(({ label }) => !VAGUE.has(label) || !asked.some(isClinical))
+      .sort((a, b) => a.position - b.position),
+    unsure,
+    act: beside?.label as Act | undefined,
+    mayAsk: true,
+  };
+}
+
+/** Settles what a normalised turn asks about and what else it does, from ratings best first. */
+export function decide(ratings: Rating[], text: string): Decision {
+  const [best, ...others] = candidates(ratings);
   const acts = ratings.filter(({ label }) => !TOPICS.has(label));
-  const [best, second] = topics;
-  const act = mainAct(acts);
-  if (!best || !second || !act) return { asked: [], act: 'unintelligible' };
+  // "Okay" opens all kinds of turn, so any other act says more about it.
+  const act = acts.find(({ label, score }) => label !== 'acknowledgement' && score > 0) ?? acts[0];
+  if (!best || !act) return { asked: [], act: 'unintelligible', mayAsk: false };
 
   const refused = acts.find(({ label }) => REFUSED.has(label));
-  if (refused && refused.score > Math.min(best.score, CONFIDENT) && refused.score > -1) {
-    return { asked: [], act: refused.label as Act };
+  if (refused && refused.score > Math.max(Math.min(best.score, PLAIN_ACT), LEADING.score)) {
+    return { asked: [], act: refused.label as Act, mayAsk: refused.score < PLAIN_ACT };
   }
-  const outside = acts.find(({ label }) => label === 'other-question')?.score ?? -Infinity;
-  const leads = best.score > LEADING.score && best.score - second.score > LEADING.margin;
-  const asked = topics.filter(
-    (topic) => best.score > outside && (topic.score > CONFIDENT || (topic === best && leads)),
-  );
-  const next = topics[asked.length];
 
-  if (asked.length > 0) {
-    const beside = acts.find(({ label, score }) => HEARD_BESIDE_A_QUESTION.has(label) && score > 1);
-    return {
-      asked: asked.toSorted((a, b) => a.position - b.position),
-      unsure: next && next.score > WORTH_ASKING_AS_WELL ? next : undefined,
-      act: beside?.label as Act | undefined,
-    };
+  const isQuestion = text.endsWith('?');
+  const rival = acts.find(
+    (each) => WHOLE_TURN.has(each.label) || (!isQuestion && gap(each, best) < SAME_PHRASE_TOKENS),
+  )!;
+  // The nearest topic to a question that has none would be answered with a false "no".
+  const outside = acts.find(({ label }) => label === 'other-question')!;
+  const isOutside = outside.score > Math.max(best.score, LEADING.score);
+  const leads =
+    best.score > LEADING.score &&
+    best.score - Math.max(others[0]!.score, outside.score) > LEADING.margin &&
+    rival.score - best.score < OVERRULES.answer;
+  if (!isOutside && (best.score > CONFIDENT || leads)) return afterBest(best, others, acts);
+  // A turn that is plainly a statement, or a request to examine, leaves nothing to ask back about.
+  const isSettled = isQuestion ? act.label === 'examine' : act.label !== 'acknowledgement';
+  const floor = isSettled && act.score > PLAIN_ACT ? LEADING.score : WORTH_ASKING_BACK;
+  if (!isOutside && best.score > Math.max(floor, rival.score - OVERRULES.askBack)) {
+    return { asked: [], unsure: best, mayAsk: true };
   }
-  const rival = act.label === FILLER ? act.score - 4 : act.score;
-  if (best.score > WORTH_ASKING_BACK && best.score > rival - 1 && best.score > outside) {
-    return { asked, unsure: best };
-  }
-  return { asked, act: act.label as Act };
+  const isUnplaced = isOutside || (isQuestion && act.score < CONFIDENT && /[a-z] [a-z]/.test(text));
+  if (isUnplaced) return { asked: [], act: 'other-question', mayAsk: true };
+  return { asked: [], act: act.label as Act, mayAsk: act.score < PLAIN_ACT };
 }

@@ -52,7 +52,8 @@ export function createNormaliser(
     return fluent
       .replace(SHORTHAND_FORM, (word) => {
         const meaning = SHORTHAND.get(word);
-        return meaning ? ` ${meaning}` : correct(word);
+        if (!meaning) return correct(word);
+        return /^[&+]$|\/$/.test(word) ? ` ${meaning} ` : meaning;
       })
       .replace(/ +/g, ' ')
       .trim();

@@ -35,7 +35,7 @@ export const SHORTHAND = table(`
   pnd = waking at night gasping for breath; loc = loss of consciousness; abdo abd = abdominal
   n/v n&v n+v = nausea or vomiting; d&v d+v d/v = diarrhoea or vomiting; h/a = headache
   n/v/d = nausea, vomiting or diarrhoea; f/c = fever or chills; wt = weight; temp = temperature
-  lmp = last menstrual period; imb = bleeding between periods; pcb = bleeding after sex
+  lmp = last period; imb = bleeding between periods; pcb = bleeding after sex
   pmb = bleeding after the menopause; pv = vaginal; pr = rectal; luts = urinary symptoms
   brbpr haematochezia hematochezia = rectal bleeding; melena melaena = black stools
   bm bms = bowel movements; cibh = change in bowel habit; gord gerd = acid reflux
