@@ -5,9 +5,14 @@ import { attemptEvents, attempts, type AttemptRow } from '../db/schema/attempts.
 import { notFound, Refusal } from '../errors.ts';
 import type { EventKind, EventPayloads, Happened, Timeline } from './events.ts';
 
+/** The database would fail on an id that is not a UUID. */
+export function checkAttemptId(attemptId: string): void {
+  if (!RequestId.safeParse(attemptId).success) throw notFound('attempt');
+}
+
 /** Matches the attempt only for its owner, so that another user's is simply not found. */
 export function isOwnAttempt(userId: string, attemptId: string): SQL {
-  if (!RequestId.safeParse(attemptId).success) throw notFound('attempt');
+  checkAttemptId(attemptId);
   return and(eq(attempts.id, attemptId), eq(attempts.userId, userId)) as SQL;
 }
 

@@ -1,14 +1,14 @@
-import { and, eq, sql } from 'drizzle-orm';
 import type { Case } from '../cases/schema.ts';
-import { attemptEvents, attempts, type AttemptRow } from '../db/schema/attempts.ts';
+import type { AttemptRow } from '../db/schema/attempts.ts';
 import { notFound, Refusal } from '../errors.ts';
 import type { Services } from '../services.ts';
 import type { EventKind, EventPayloads, Happened } from './events.ts';
-import { asHappened, attemptClosed, IS_OPEN, isOwnAttempt } from './queries.ts';
+import { asHappened, attemptClosed, checkAttemptId } from './queries.ts';
+import { appendStatement, readStatement, type Totals } from './statements.ts';
 
 interface Outcome<Kind extends EventKind> {
   payload: EventPayloads[Kind];
-  changes: Partial<AttemptRow>;
+  changes: Partial<Totals>;
 }
 
 interface EventRequest<Kind extends EventKind> {
@@ -31,17 +31,9 @@ export async function recordEvent<Kind extends EventKind>(
   request: EventRequest<Kind>,
 ): Promise<{ event: Happened<Kind>; attempt: AttemptRow; record: Case }> {
   const { userId, attemptId, kind, requestId } = request;
-  const isThisEvent = and(
-    eq(attemptEvents.attemptId, attempts.id),
-    eq(attemptEvents.kind, kind),
-    eq(attemptEvents.requestId, requestId),
-  );
+  checkAttemptId(attemptId);
   for (;;) {
-    const [found] = await db
-      .select({ attempt: attempts, stored: attemptEvents })
-      .from(attempts)
-      .leftJoin(attemptEvents, isThisEvent)
-      .where(isOwnAttempt(userId, attemptId));
+    const [found] = await readStatement(db).execute({ userId, attemptId, kind, requestId });
     if (!found) throw notFound('attempt');
     const { attempt, stored } = found;
     const record = await readCase(attempt);
@@ -54,21 +46,10 @@ export async function recordEvent<Kind extends EventKind>(
     if (attempt.status !== 'in_progress') throw attemptClosed(attempt);
 
     const { payload, changes } = await request.decide(attempt, record);
-    const position = attempt.eventCount + 1;
-    const createdAt = now();
-    const advance = db
-      .update(attempts)
-      .set({ ...changes, eventCount: position })
-      .where(and(eq(attempts.id, attempt.id), eq(attempts.eventCount, attempt.eventCount), IS_OPEN))
-      .returning({ id: attempts.id });
-    const { rows } = await db.execute(sql`
-      with advanced as ${advance}
-      insert into ${attemptEvents} (attempt_id, kind, request_id, position, created_at, payload)
-      select id, ${kind}, ${requestId}, ${position}, ${createdAt.toISOString()}, ${JSON.stringify(payload)}::text::json
-      from advanced returning position`);
-    if (rows.length) {
-      const event = asHappened<Kind>({ attemptId, kind, requestId, position, createdAt, payload });
-      return { event, attempt: { ...attempt, ...changes }, record };
-    }
+    const changed = { ...attempt, ...changes };
+    const event = { attemptId, kind, requestId, createdAt: now(), payload };
+    const [written] = await appendStatement(db).execute({ ...changed, ...event });
+    if (written)
+      return { event: asHappened<Kind>({ ...event, ...written }), attempt: changed, record };
   }
 }

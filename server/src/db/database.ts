@@ -28,6 +28,12 @@ export function clientOf<Client>(transaction: Db): Client {
   return (transaction as unknown as { session: { client: Client } }).session.client;
 }
 
+/** For prepared statements, which belong to the database that they were built on. */
+export function oncePerDatabase<Built>(build: (db: Db) => Built): (db: Db) => Built {
+  const built = new WeakMap<Db, Built>();
+  return (db) => built.get(db) ?? built.set(db, build(db)).get(db)!;
+}
+
 /** Makes transactions that name the same thing take turns, across servers too. */
 export async function takeTurns(transaction: Db, name: string): Promise<void> {
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
