@@ -1,4 +1,4 @@
-export type VoiceProblem = 'denied' | 'unavailable' | 'nothingHeard' | 'failed';
+export type VoiceProblem = 'denied' | 'unavailable' | 'installing' | 'nothingHeard' | 'failed';
 
 /** A dictation finishes with exactly one call, to `onEnd` or `onProblem`, unless it is cancelled. */
 export interface VoiceListener {
@@ -13,3 +13,14 @@ export interface Dictation {
   stop(): void;
   cancel(): void;
 }
+
+export interface RecogniserEvents {
+  onStart(): void;
+  onWords(words: string): void;
+  /** Takes the Web Speech API's error codes, which the phones' module also uses. */
+  onError(code: string): void;
+  onEnd(): void;
+}
+
+/** Opens the microphone. `cancel` on the result closes it, and silences the events. */
+export type Recogniser = (events: RecogniserEvents) => Dictation;

@@ -24,6 +24,8 @@ export async function restoreSession(): Promise<void> {
   if (token && user) {
     await openCache(user.id);
     useSession.setState({ ready: true, token });
+    // The phone may be in another time zone by now.
+    if (user.reminderOn) void scheduleReminder();
   } else {
     useSession.setState({ ready: true, user: null });
   }
@@ -57,6 +59,9 @@ export async function updateUser(user: User): Promise<void> {
   const known = useSession.getState().user;
   if (known?.id !== user.id) return;
   useSession.setState({ user });
+  // The reminder may have been switched on another device.
+  if (known.reminderOn !== user.reminderOn)
+    void (user.reminderOn ? scheduleReminder() : cancelReminder());
   if (known.tier !== user.tier)
     await queryClient.refetchQueries({ queryKey: queries.library.queryKey });
 }
@@ -83,7 +88,7 @@ export async function setReminder(on: boolean): Promise<ReminderOutcome | 'off'>
 
 async function endSession(): Promise<void> {
   useSession.setState({ token: null, user: null });
-  await Promise.all([tokenStorage.clear(), clearCache()]);
+  await Promise.all([tokenStorage.clear(), clearCache(), cancelReminder()]);
 }
 
 /** After a 401. Unsent questions and drafts wait for the same user to sign in again. */
@@ -97,7 +102,7 @@ async function forgetUser(): Promise<void> {
   const ended = endSession();
   outbox.remove((question) => question.userId === userId);
   clearDrafts();
-  await Promise.all([ended, cancelReminder(), clearImages()]);
+  await Promise.all([ended, clearImages()]);
 }
 
 /** Works offline too: the device forgets the token whether or not the server hears. */

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { haptics } from '../../services/haptics';
 import { stopSpeaking } from '../../services/speech';
 import { startDictation } from '../../services/voice';
@@ -17,7 +18,16 @@ export function useDictation(onDictated: (words: string) => void): HoldToTalk {
   const dictation = useRef<Dictation>(null);
   const [heard, setHeard] = useState<string | null>(null);
   const [problem, setProblem] = useState<VoiceProblem | null>(null);
-  useEffect(() => () => dictation.current?.cancel(), []);
+  // A covered screen stays mounted, and must not go on listening.
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        dictation.current?.cancel();
+        setHeard(null);
+      },
+      [],
+    ),
+  );
 
   function fail(reason: VoiceProblem): void {
     setHeard(null);

@@ -56,6 +56,7 @@ export const account = {
     signOutUnsent_other: '{{count}} questions have not been sent, and will be lost.',
     version: 'Bedside {{version}}',
   },
+  reminder: { title: 'A new patient is waiting', body: 'This week’s case is ready for you.' },
   deletion: {
     title: 'Delete account',
     question: 'Delete your account?',

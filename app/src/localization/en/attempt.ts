@@ -39,6 +39,8 @@ export const attempt = {
     denied: 'Bedside may not use the microphone. Allow it in your settings, or type your question.',
     unavailable:
       'Voice needs speech recognition that runs on this device, and none is available. Type your question instead.',
+    installing:
+      'Your browser must download its speech recognition first. Try again in a minute, or type your question.',
     nothingHeard: 'Nothing was heard. Hold the microphone down while you speak.',
     failed: 'Your speech could not be recognised. Try again, or type your question.',
   },
