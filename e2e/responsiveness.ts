@@ -28,7 +28,7 @@ const page = await browser.newPage({
 });
 const app = new App(page);
 
-async function measure(name: string, action: () => Promise<unknown>): Promise<void> {
+async function timeTasks(action: () => Promise<unknown>): Promise<number[]> {
   await browser.startTracing(page, { categories: ['disabled-by-default-devtools.timeline'] });
   await action();
   await page.waitForTimeout(SETTLE_MS);
@@ -36,14 +36,20 @@ async function measure(name: string, action: () => Promise<unknown>): Promise<vo
     traceEvents: TraceEvent[];
   };
   const mainThreads = traceEvents.filter(({ args }) => args?.name === 'CrRendererMain');
-  const tasks = traceEvents
+  return traceEvents
     .filter(
       (event) =>
         event.name === 'RunTask' &&
         mainThreads.some(({ pid, tid }) => pid === event.pid && tid === event.tid),
     )
-    .map(({ tdur = 0 }) => Math.round((SLOWDOWN * tdur) / 1000))
-    .sort((a, b) => b - a);
+    .map(({ tdur = 0 }) => Math.round((SLOWDOWN * tdur) / 1000));
+}
+
+/** A long action is traced in rounds, since one trace of it would not fit in a string. */
+async function measure(name: string, action: () => Promise<unknown>, rounds = 1): Promise<void> {
+  let tasks: number[] = [];
+  for (let round = 0; round < rounds; round += 1) tasks = tasks.concat(await timeTasks(action));
+  tasks.sort((a, b) => b - a);
   console.log(
     `${name}: longest ${tasks[0]} ms, ${tasks.filter((task) => task > 100).length} over 100 ms`,
   );
@@ -98,7 +104,7 @@ try {
 
   await open(learner, '/history');
   await expect(app.screen).toContainText(`${ATTEMPTS} finished attempts`);
-  await measure('Scroll History', () => scroll(300, 560));
+  await measure('Scroll History', () => scroll(30, 560), 10);
   await measure('Open a scorecard', () => page.mouse.click(195, 500));
   await measure('Open Compare', () => page.click('[aria-label="Compare attempts"]'));
 } finally {

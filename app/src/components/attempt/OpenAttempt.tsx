@@ -1,4 +1,4 @@
-import type { Attempt, Step } from '@bedside/contract';
+import type { Attempt, AttemptStatus, Step } from '@bedside/contract';
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
@@ -19,12 +19,18 @@ interface Props {
   children(attempt: Attempt): ReactElement;
 }
 
-/** Loads an attempt for one of its steps, and records the step for Resume. A closed attempt goes to its review. */
-export function OpenAttempt({ attemptId, step, children }: Props): ReactElement {
-  const { t } = useTranslation();
+interface KeeperProps {
+  attemptId: string;
+  status: AttemptStatus;
+  step: Step;
+}
+
+/**
+ * Records the step in view for Resume, and sends a closed attempt to its review. It is a component
+ * of its own so that a change of focus does not redraw the step.
+ */
+function PlaceKeeper({ attemptId, status, step }: KeeperProps): null {
   const navigation = useNavigation<RootNavigation>();
-  const query = useQuery(queries.attempt(attemptId));
-  const status = query.data?.status;
   const online = useOnline();
   const focused = useIsFocused();
 
@@ -33,7 +39,7 @@ export function OpenAttempt({ attemptId, step, children }: Props): ReactElement 
   }, [attemptId, focused, status, step, online]);
 
   useEffect(() => {
-    if (!focused || status === undefined || status === 'in_progress') return;
+    if (!focused || status === 'in_progress') return;
     discardUnsent(attemptId);
     navigation.dispatch((state) =>
       CommonActions.reset({
@@ -45,11 +51,25 @@ export function OpenAttempt({ attemptId, step, children }: Props): ReactElement 
     );
   }, [attemptId, focused, navigation, status]);
 
-  if (query.data?.status === 'in_progress') return children(query.data);
+  return null;
+}
+
+/** Loads an attempt for one of its steps. */
+export function OpenAttempt({ attemptId, step, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const query = useQuery(queries.attempt(attemptId));
+  const attempt = query.data;
   return (
-    <Screen header={<Header title={t(`${step}.title`)} />}>
-      <Unloaded query={query} />
-    </Screen>
+    <>
+      {attempt && <PlaceKeeper attemptId={attemptId} status={attempt.status} step={step} />}
+      {attempt?.status === 'in_progress' ? (
+        children(attempt)
+      ) : (
+        <Screen header={<Header title={t(`${step}.title`)} />}>
+          <Unloaded query={query} />
+        </Screen>
+      )}
+    </>
   );
 }
 
