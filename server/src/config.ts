@@ -45,6 +45,7 @@ const Settings = z.object({
   LLM_MODEL: z.string().default('default'),
   LLM_API_KEY: z.string().optional(),
   NODE_ENV: z.string().optional(),
+  EXPO_PUBLIC_SENTRY_DSN: WebAddress.optional(),
 
   PUBLIC_URL: WebAddress.optional(),
   TRUST_PROXY: CommaList.pipe(z.array(Proxy)).optional(),

@@ -88,10 +88,15 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   acceptEmptyJson(app);
   hangUpWhenClosing(app);
 
+  const dsn = services.config.EXPO_PUBLIC_SENTRY_DSN;
   await app.register(helmet, {
     // A school may serve plain HTTP on its own network; the app's styles are inline.
     contentSecurityPolicy: {
-      directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'data:', 'blob:'] },
+      directives: {
+        upgradeInsecureRequests: null,
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", ...(dsn ? [new URL(dsn).origin] : [])],
+      },
     },
     // The sign-in window must still know its opener when it comes back from Apple or Google.
     crossOriginOpenerPolicy: false,

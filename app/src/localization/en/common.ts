@@ -31,6 +31,10 @@ export const common = {
     timeout: 'The server took too long to answer. Try again.',
     unknown: 'Something went wrong. Try again.',
   },
+  crash: {
+    title: 'Something went wrong',
+    help: 'Your attempts and unsent questions are saved.',
+  },
   validation: {
     email: 'Enter a valid email address.',
     passwordMissing: 'Enter your password.',
