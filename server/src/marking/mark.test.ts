@@ -136,6 +136,13 @@ describe('tests', () => {
     expect(mark({ record, work: { orderedTestIds } }).investigationsRow.score).toBe(10);
   });
 
+  it('explains the mark when no test was essential', () => {
+    expect(mark({ record: { ...ulcer, tests: {} } }).investigationsRow).toMatchObject({
+      score: 10,
+      rationale: 'No test was essential for this patient. You ordered nothing unnecessary.',
+    });
+  });
+
   it('charges for a routine test only when the case objects to it', () => {
     const work = { orderedTestIds: ['crp'] };
     const crp = { inappropriate: 'It changes nothing.', alternatives: [] };

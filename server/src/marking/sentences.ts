@@ -4,7 +4,8 @@ export function counted(count: number, noun: string): string {
 }
 
 /** Words that keep their capital inside a sentence. */
-const PROPER_NOUN = /^(\p{L}+['’]s|Doppler|Dix|Holter|Epley|Glasgow|Synacthen|Monospot|Mantoux)\b/u;
+const PROPER_NOUN =
+  /^(\p{L}+['’]s|Dix|Doppler|Epley|Epworth|Glasgow|Helicobacter|Holter|Kleihauer|Legionella|Lyme|Monospot|Reed)\b/u;
 
 /** A label as it reads inside a sentence. "ECG" and "H. pylori" keep their capitals. */
 export function inSentence(label: string): string {

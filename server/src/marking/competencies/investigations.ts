@@ -32,13 +32,14 @@ function cost(count: number, each: number): string {
 
 function explain(done: string[], missed: string[], needless: string[]): string {
   return paragraph(
+    !done.length && !missed.length && 'No test was essential for this patient.',
     done.length > 0 &&
       `You ordered ${missed.length ? 'some of what' : 'all that'} was essential: ${names(done)}.`,
     missed.length > 0 &&
       `Essential but not ordered, at ${cost(missed.length, COST_OF_MISSED_TEST)}: ${names(missed)}.`,
     needless.length > 0 &&
       `Not needed here, at ${cost(needless.length, COST_OF_NEEDLESS_TEST)}: ${names(needless)}.`,
-    !needless.length && done.length > 0 && 'Nothing you ordered was unnecessary.',
+    !needless.length && 'You ordered nothing unnecessary.',
   );
 }
 

@@ -92,7 +92,7 @@ function followsAction({ sentence, terms }: Match, actions: Match[]): boolean {
   return actions.some(({ isCore, terms }) => isCore && terms.some(isEarlierTreatment));
 }
 
-/** A drug that is stopped elsewhere in the plan, or that the patient already takes, needs a verb or dose. */
+/** A drug that the plan stops elsewhere, or that the patient is on, needs a verb or a dose. */
 function isBareMention({ wording, terms }: Match, sentences: Sentence[]): boolean {
   const isOrdered = terms.some(({ clause }) =>
     clause.items.some(({ role, concept = '' }) => role === 'do' || isModifier(concept)),
