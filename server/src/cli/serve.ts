@@ -2,6 +2,7 @@ import { readConfig } from '../config.ts';
 import { UserError } from '../errors.ts';
 import { lazy } from '../marking/lazy.ts';
 import { createServer } from '../server.ts';
+import { warmUp } from '../warm-up.ts';
 
 /** Long enough for a turn that waits on a language model, and for the jobs after it. */
 const SHUTDOWN_TIMEOUT_MS = 35_000;
@@ -9,7 +10,8 @@ const SHUTDOWN_TIMEOUT_MS = 35_000;
 export async function serve(): Promise<void> {
   const config = readConfig(process.env);
   console.error('Starting Bedside');
-  const { app } = await createServer(config, { onProgress: console.error });
+  const { app, services } = await createServer(config, { onProgress: console.error });
+  await warmUp(services);
   try {
     await app.listen({ host: config.HOST, port: config.PORT });
   } catch (error) {
