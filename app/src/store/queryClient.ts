@@ -5,6 +5,8 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       gcTime: Infinity,
+      // By default only fields already read cause a render, and a deferred screen reads them late.
+      notifyOnChangeProps: ['data', 'error', 'fetchStatus'],
       // A retry waits for the connection, so a call that found none resumes when it returns.
       retry: (failures, error) => toFailure(error).kind === 'offline' && failures < 3,
     },
