@@ -245,7 +245,7 @@ management:
     acetazolamide:
       label: Give IV acetazolamide
       weight: 3
-      wordings: [acetazolamide, Diamox, carbonic anhydrase inhibitor, mannitol]
+      wordings: [acetazolamide, oral acetazolamide, Diamox, carbonic anhydrase inhibitor, mannitol]
     drops:
       label: Give pressure-lowering drops and pilocarpine
       weight: 3

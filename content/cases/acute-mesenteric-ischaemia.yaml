@@ -292,7 +292,7 @@ management:
     heparin:
       label: Start intravenous heparin
       weight: 2
-      wordings: [heparin, UFH, anticoagulate, anticoagulation]
+      wordings: [heparin, UFH, subcutaneous LMWH, anticoagulate, anticoagulation]
     antibiotics:
       label: Give broad-spectrum antibiotics
       weight: 2

@@ -268,7 +268,7 @@ rivals:
     against: {answer.eating-behaviour: Wants to regain weight, finding.pigment: Pigmentation}
 management:
   actions:
-    hydrocortisone: {label: Give hydrocortisone 100 mg at once and then 200 mg a day, weight: 3, wordings: [hydrocortisone, IV steroids, glucocorticoid, steroid replacement]}
+    hydrocortisone: {label: Give IV or IM hydrocortisone 100 mg at once and then 200 mg a day, weight: 3, wordings: [hydrocortisone, IV steroids, glucocorticoid, steroid replacement]}
     saline: {label: Resuscitate with 0.9% saline, weight: 2, wordings: [IV fluids, saline, fluid resuscitation, fluid bolus, sodium chloride]}
     glucose: {label: Correct the low glucose, weight: 1, wordings: [dextrose, IV glucose, treat hypoglycaemia, monitor glucose]}
     electrolytes: {label: Follow potassium and limit the rise in sodium, weight: 1, wordings: [monitor electrolytes, repeat U&E, monitor sodium, cardiac monitoring]}

@@ -291,7 +291,7 @@ management:
     repeat:
       label: Repeat it after five minutes if she is no better
       weight: 2
-      wordings: [repeat adrenaline, second dose, repeat after 5 minutes, adrenaline infusion, refractory algorithm]
+      wordings: [repeat adrenaline, second dose, repeat after 5 minutes, refractory]
     position:
       label: Keep her lying, with legs raised
       weight: 2

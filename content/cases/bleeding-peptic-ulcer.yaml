@@ -250,6 +250,7 @@ tests:
     nudge: Check his urea and electrolytes, and compare the urea with the creatinine.
   group-and-save:
     essential: He may need blood at short notice.
+    alternatives: [crossmatch]
     nudge: Think ahead to what the transfusion laboratory would need from you.
   coagulation:
     essential: A clotting defect would have to be corrected before endoscopy.

@@ -231,7 +231,7 @@ management:
     antibiotic:
       label: Give an oral antibiotic that is not a penicillin
       weight: 3
-      wordings: [doxycycline, clarithromycin, erythromycin, macrolide, clindamycin]
+      wordings: [doxycycline, clarithromycin, erythromycin, macrolide, clindamycin, IV clindamycin]
     mark:
       label: Mark the edge
       weight: 2

@@ -219,7 +219,7 @@ reasonableTests: [bnp, peak-flow, feno, alpha-1-antitrypsin, sputum-culture, ech
 diagnosis:
   title: Chronic obstructive pulmonary disease
   code: J44
-  synonyms: [COPD, emphysema, chronic bronchitis, chronic obstructive airways disease, COAD, chronic obstructive lung disease]
+  synonyms: [COPD, stable COPD, emphysema, chronic bronchitis, chronic obstructive airways disease, COAD, chronic obstructive lung disease]
   for:
     finding.smoker: Forty-eight pack-years
     finding.productive: Chronic productive cough

@@ -213,7 +213,7 @@ management:
     steroid:
       label: Give a single dose of oral dexamethasone
       weight: 3
-      wordings: [dexamethasone, dex, steroid, prednisolone, budesonide, corticosteroid]
+      wordings: [dexamethasone, dex, steroid, prednisolone, nebulised budesonide, budesonide, IM dexamethasone, corticosteroid]
     calm:
       label: Keep her calm and with her father
       weight: 2

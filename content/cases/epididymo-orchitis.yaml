@@ -217,7 +217,7 @@ rivals:
     against: {exam.abdominal: No hernia, finding.dysuria: Urethral symptoms}
 management:
   actions:
-    ceftriaxone: {label: Give ceftriaxone 1 g intramuscularly, weight: 2, wordings: [ceftriaxone, cephalosporin, cover gonorrhoea, Rocephin]}
+    ceftriaxone: {label: Give ceftriaxone 1 g intramuscularly, weight: 2, wordings: [ceftriaxone, parenteral ceftriaxone, cephalosporin, cover gonorrhoea, Rocephin]}
     doxycycline: {label: Give doxycycline for 10 to 14 days, weight: 3, wordings: [doxycycline, doxy, ofloxacin, tetracycline]}
     partners: {label: Notify and treat partners, weight: 3, wordings: [partner notification, contact tracing, treat partner, notify partners, inform partner]}
     clinic: {label: Refer to sexual health for a full screen, weight: 2, wordings: [sexual health clinic, GUM, STI screen, HIV test]}

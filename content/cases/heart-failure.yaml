@@ -263,7 +263,7 @@ reasonableTests: [troponin, abg, ferritin, iron-studies, lipids, urine-acr, resp
 diagnosis:
   title: Heart failure
   code: I50
-  synonyms: [cardiac failure, congestive heart failure, congestive cardiac failure, CCF, CHF, HF, HFrEF, decompensated heart failure, left ventricular failure, LVF, left ventricular systolic dysfunction, cardiogenic pulmonary oedema, acute pulmonary oedema, pulmonary oedema]
+  synonyms: [cardiac failure, congestive heart failure, congestive cardiac failure, CCF, CHF, HF, HFrEF, heart failure with reduced ejection fraction, decompensated heart failure, left ventricular failure, LVF, left ventricular systolic dysfunction, cardiogenic pulmonary oedema, acute pulmonary oedema, pulmonary oedema]
   for:
     finding.orthopnoea: Orthopnoea
     finding.infarct: Old infarct

@@ -245,7 +245,7 @@ reasonableTests: [lipids, troponin, carotid-doppler, chest-xray, group-and-save]
 diagnosis:
   title: Ischaemic stroke
   code: I63
-  synonyms: [stroke, cerebral infarction, cerebral infarct, CVA, cerebrovascular accident, MCA infarct, cardioembolic stroke, PACS, partial anterior circulation stroke]
+  synonyms: [stroke, cerebral infarction, cerebral infarct, CVA, cerebrovascular accident, MCA infarct, cortical stroke, cortical infarct, cardioembolic stroke, PACS, partial anterior circulation stroke]
   giveaways: [infarct, thrombolysis, thrombectomy]
   for:
     finding.sudden: Instant onset
@@ -268,7 +268,7 @@ management:
     retrieve: {label: Refer for thrombectomy, weight: 3, wordings: [thrombectomy, clot retrieval, endovascular treatment, interventional neuroradiology]}
     unit: {label: Call the stroke team and admit to a stroke unit, weight: 2, wordings: [stroke unit, stroke team, HASU, stroke call, stroke consultant]}
     swallow: {label: Keep nil by mouth until her swallow is screened, weight: 2, wordings: [swallow screen, swallow assessment, nil by mouth, NBM, SALT]}
-    aspirin: {label: Start aspirin after a clear scan at 24 hours, weight: 1, wordings: [aspirin, antiplatelet, repeat CT, clopidogrel]}
+    aspirin: {label: "Start aspirin later, after a clear scan at 24 hours", weight: 1, wordings: [aspirin, antiplatelet, repeat CT, clopidogrel]}
     prevent: {label: Plan later anticoagulation for atrial fibrillation, weight: 2, wordings: [anticoagulation, DOAC, apixaban, edoxaban]}
     observe: {label: Monitor neurology and keep pressure below 185/110, weight: 1, wordings: [neuro obs, neurological observations, monitor blood pressure, BP control]}
     rehab: {label: Begin rehabilitation, weight: 1, wordings: [physiotherapy, rehabilitation, occupational therapy, physio]}

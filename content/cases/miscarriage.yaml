@@ -276,7 +276,7 @@ management:
       weight: 1
       wordings: [safety net, return if, 24-hour contact, red flag advice]
     rhesus:
-      label: Check whether anti-D applies
+      label: Check her RhD group, and give anti-D if current policy advises it
       weight: 1
       wordings: [anti-D, rhesus status, RhD, blood group]
   harmful:
@@ -285,7 +285,7 @@ management:
       penalty: 2
       why: The pregnancy was in the uterus, so she would be harmed for nothing.
       wordings: [methotrexate, salpingectomy]
-  modelPlan: Tell her and her partner in private, make clear that it is not her fault, and offer written information and emotional support. Offer expectant management for one to two weeks, or misoprostol or vacuum aspiration if she prefers. Give analgesia. She is RhD positive, so anti-D does not apply. Give a 24-hour contact number, and ask her to return if she floods pads, faints or is feverish. Repeat a pregnancy test in three weeks.
+  modelPlan: Tell her and her partner in private, make clear that it is not her fault, and offer written information and emotional support. Offer expectant management for one to two weeks, or misoprostol or vacuum aspiration if she prefers. Give analgesia. She is RhD positive, so she needs no anti-D. Were she negative, it would be by local policy. Give a 24-hour contact number, and ask her to return if she floods pads, faints or is feverish. Repeat a pregnancy test in three weeks.
 
 hints:
   thinking:

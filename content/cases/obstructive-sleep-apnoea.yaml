@@ -239,7 +239,7 @@ management:
     driving: {label: Tell him to stop driving until the sleepiness is controlled, weight: 3, wordings: [stop driving, avoid driving, must not drive, cease driving]}
     dvla: {label: Explain that he must tell the DVLA once it is confirmed, weight: 2, wordings: [DVLA, licensing authority, inform licensing, DVA]}
     refer: {label: Refer urgently to a sleep service, weight: 2, wordings: [sleep clinic, sleep service, sleep study, respiratory referral, polysomnography]}
-    cpap: {label: Treat with CPAP, weight: 3, wordings: [CPAP, continuous positive airway pressure, APAP, positive pressure mask]}
+    cpap: {label: Treat with CPAP, weight: 3, wordings: [CPAP, continuous positive airway pressure, auto-PAP, positive pressure mask]}
     weight: {label: Support weight loss, weight: 2, wordings: [weight loss, lose weight, weight management, bariatric]}
     alcohol: {label: Cut evening alcohol, weight: 1, wordings: [reduce alcohol, avoid alcohol, cut down alcohol, stop drinking]}
     pressure: {label: Control his blood pressure, weight: 1, wordings: [blood pressure control, antihypertensives, indapamide, cardiovascular risk, optimise BP]}

@@ -229,7 +229,7 @@ management:
     ceftriaxone:
       label: Give intramuscular ceftriaxone today
       weight: 3
-      wordings: [ceftriaxone, cephalosporin, gonorrhoea cover, triple antibiotics]
+      wordings: [ceftriaxone, parenteral ceftriaxone, cephalosporin, gonorrhoea cover, triple antibiotics]
     oral:
       label: Give fourteen days of doxycycline and metronidazole
       weight: 3

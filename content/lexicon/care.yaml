@@ -2,7 +2,7 @@
 
 same:
   # How and when
-  - IV, intravenous, intravenously, parenteral, into a vein, through a vein, through the vein, into the vein
+  - IV, intravenous, intravenously, into a vein, through a vein, through the vein, into the vein
   - oral, orally, PO, by mouth
   - IM, intramuscular, intramuscularly
   - subcutaneous, subcut, SC, s/c, SQ, subq
@@ -135,6 +135,8 @@ same:
   - clotting, coagulation, coag, INR
   - lipids, cholesterol, lipid profile
   - HbA1c, A1c
+  - AFP, alpha fetoprotein
+  - antitrypsin, alpha 1 antitrypsin
   - hCG, beta hCG, bhCG, b-hCG, βhCG
   - iron studies, ferritin
   - ECG, EKG, electrocardiogram
@@ -221,7 +223,8 @@ same:
   - seizure, convulsion
   - stool, faeces, faecal
   - household, housemate, flatmate, roommate
-  - hypertension, high blood pressure  - fly, flying, flight, air travel
+  - hypertension, high blood pressure
+  - fly, flying, flight, air travel
   - CBT, cognitive behavioural therapy, cognitive behavioral therapy, cognitive behaviour therapy
   - psychological therapy, talking therapy, psychotherapy, psychology, psychologist, psychological, IAPT, talk therapy, therapist
   - rehabilitation, rehab
@@ -238,7 +241,8 @@ same:
   - free fluids, clear fluids, sips
 
 kinds:
-  any route: IV, oral, IM, subcutaneous, topical, inhaled, rectal = PR, sublingual = SL, intra-articular = intraarticular
+  any route: parenteral = parenterally, oral, topical, inhaled, rectal = PR, sublingual = SL, intra-articular = intraarticular
+  parenteral: IV, IM, subcutaneous
   IV: infusion = infuse = gtt
   inhaled: nebulised, MDI
   topical: drops = eye drops = eyedrops, gel
@@ -247,6 +251,8 @@ kinds:
     - high, low, dose = dosage, regular = regularly, early, short, lifelong, broad-spectrum, empirical = empiric, aggressive, generous, adequate, strict, close = closely, continuous, daily = OD = once daily = once a day, BD = BID = twice daily, TDS = TID, QDS = QID
     - hourly, weekly, annual = annually = yearly, slow = slowly, gradual = gradually, full, therapeutic = treatment dose, loading dose, bolus, single, simple, formal, local, definitive, large-bore, good, plenty, lots, gentle, written, frequent, first
   any intake: salt, sodium, fat, alcohol, caffeine, carbohydrate, purine
+  any state: unstable = instability, stable, shocked, hypotensive = hypotension, arrest, worse, refractory, better, improving, response, massive
+  any stock step: reduce, culture, antibiotic, paracetamol, smoking, alcohol, exercise, diet, weight loss, ECG, blood cultures, blood gas, electrolytes
   any habit: smoking, alcohol, caffeine, drive
   any number: few, couple, several
   any unit: mg = milligram, g = gram, mcg = microgram = ug = μg, ml = millilitre = cc, l = litre, mmol, unit = u = iu, kg, mmHg, min = minute, any hours, any period

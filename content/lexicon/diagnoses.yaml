@@ -95,5 +95,19 @@ opposites:
   - 1, 2, 3
   - A, B, C, D, E
 
+# A word is refused when the case's title or synonyms hold another on its line, and not the word.
+subtypes:
+  - anterior, inferior, posterior, inferolateral, inferoposterior
+  - primary, secondary
+  - complete, incomplete
+  - stable, exacerbation
+  - cortical, lacunar
+  - generalised, focal, temporal, absence, status, ocular
+  - reduced, preserved
+  - systolic, diastolic
+  - active, latent
+  - viral, bacterial
+  - A, B
+
 # Words that no listed name need hold, but that are no slip for another and change a diagnosis.
 distinct: non, pseudo, pre, post, para, hyperglycaemia, nephritic, urethral, unruptured, vivax, ovale, fungal, cytopenia, prophylaxis, vaccine, phobia, family, previous, resolved

@@ -20,7 +20,8 @@ same:
   - thrombolysis, thrombolyse, thrombolytic, fibrinolysis, fibrinolytic, lysis, lyse, lytic, clot buster, clot busting
   - VTE prophylaxis, thromboprophylaxis, DVT prophylaxis, VTE ppx, DVT ppx, VTE assessment, VTE risk assessment, prophylactic LMWH, prophylactic heparin, prophylactic enoxaparin, prophylactic dalteparin, LMWH prophylaxis, prophylactic dose LMWH, prophylactic anticoagulation, prophylactic low molecular weight heparin, VTE proph, DVT proph, clot prevention, SQ heparin, SC heparin, subcut heparin, subq heparin
   - beta blocker, betablocker, beta blockade, b blocker, β blocker, BB, beta block
-  - alpha blocker, alphablocker, alpha blockade, a-blocker, α blocker, alpha block, alpha antagonist, alpha 1 blocker
+  - alpha blocker, alphablocker, alpha blockade, a-blocker, α blocker, alpha block, alpha antagonist, alpha 1 blocker, alpha
+  - alpha agonist, alpha 2 agonist
   - calcium channel blocker, CCB, calcium antagonist, calcium blocker
   - ACE inhibitor, ACEi, ACE-I, ACE, angiotensin converting enzyme inhibitor
   - ARB, angiotensin receptor blocker, angiotensin II receptor blocker, A2RB, sartan
@@ -79,7 +80,7 @@ kinds:
     - antidiarrhoeal, antispasmodic, contraception, oestrogen, progestogen, diabetes medication, fluids, oxygen, transfusion, emollient, vaccination, nephrotoxic, chemotherapy, cycloplegic
     - triptan, dopaminergic, neuropathic agent, vestibular sedative, glaucoma drops, scabicide, smoking aid, 5-alpha reductase inhibitor = 5-ARI, aminosalicylate = 5-ASA, GnRH analogue = GnRH agonist, reversal = reverse, antipyretic, uterotonic
     - electrolytes, phosphate, adenosine, atropine, isoprenaline = isoproterenol, colchicine, acetylcysteine = NAC = N-acetylcysteine = Parvolex, charcoal = activated charcoal, naloxone = Narcan, flumazenil
-    - thiamine = Pabrinex = vitamin B1 = B1 = B vitamins = vitamin B complex, B12 = vitamin B12 = vit B12 = hydroxocobalamin = cyanocobalamin = cobalamin, folic acid = folate, pyridoxine = vitamin B6 = B6
+    - thiamine = vitamin B1 = B1 = B vitamins = vitamin B complex, B12 = vitamin B12 = vit B12 = hydroxocobalamin = cyanocobalamin = cobalamin, folic acid = folate, pyridoxine = vitamin B6 = B6
     - iron = Fe, vitamin D = vit D = colecalciferol = cholecalciferol, calcium, potassium = KCl = potassium chloride = K = Sando-K, magnesium = magnesium sulfate = MgSO4 = mag sulfate = mag, bicarbonate = bicarb = sodium bicarbonate = NaHCO3
     - glucose = dextrose = D10 = D50 = sugar, glucagon = GlucaGen, levothyroxine = thyroxine = Synthroid = Eltroxin = thyroid hormone = thyroid replacement = LT4, radioiodine = radioactive iodine = RAI
     - immunoglobulin = immune globulin = Ig, anti-D = RhoGAM = anti-D immunoglobulin = Rh immunoglobulin = Rh immune globulin = rhesus prophylaxis, G-CSF = GCSF = filgrastim, tranexamic acid = TXA, terlipressin, octreotide, mannitol
@@ -217,6 +218,7 @@ kinds:
 shorthand:
   IVF, IVT: IV fluids
   IVAB, IVABx: IV antibiotics
+  Pabrinex: parenteral thiamine
   IVIG: IV immunoglobulin
   GDMT, four pillars: ACE inhibitor and beta blocker and MRA and SGLT2 inhibitor
   ORS, Dioralyte, oral rehydration: oral fluids

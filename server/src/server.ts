@@ -10,12 +10,13 @@ import type { Config } from './config.ts';
 import { openDatabase } from './db/open.ts';
 import { buildApp } from './http/app.ts';
 import { startJobs } from './jobs/queue.ts';
+import { lazy } from './lazy.ts';
 import { loadBundledCases } from './library/bundled.ts';
 import { createCaseReader } from './library/case-reader.ts';
 import { createLimits } from './limits/limits.ts';
 import { loadModels } from './load-models.ts';
 import { createLogger } from './log.ts';
-import { lazy } from './marking/lazy.ts';
+import { warmUp } from './marking/warm-up.ts';
 import type { Services } from './services.ts';
 import { createImages } from './studies/images.ts';
 
@@ -86,6 +87,7 @@ export async function createServer(config: Config, options: ServerOptions = {}):
   try {
     const server = await assemble(config, options, (close) => opened.push(close));
     await server.app.addHook('onClose', closeAll).ready();
+    warmUp().catch((err: unknown) => server.services.log.error({ err }, 'warm-up failed'));
     return server;
   } catch (error) {
     await closeAll();

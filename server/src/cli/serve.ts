@@ -1,6 +1,6 @@
 import { readConfig } from '../config.ts';
 import { UserError } from '../errors.ts';
-import { lazy } from '../marking/lazy.ts';
+import { lazy } from '../lazy.ts';
 import { createServer } from '../server.ts';
 import { warmUp } from '../warm-up.ts';
 

@@ -10,6 +10,10 @@ export const GENERIC_PLAN =
   'analgesia as needed. Senior review and refer to the appropriate specialist. Explain, ' +
   'reassure, give lifestyle advice, safety-net and arrange follow-up.';
 
+export const STOCK_PLAN =
+  'ABCDE, oxygen, IV access, fluids, bloods, analgesia, antibiotics, senior review, admit, ' +
+  'monitor, safety-net, stop smoking';
+
 async function* checkPlans({ management }: Case, judge: PlanJudge): AsyncGenerator<Problem> {
   const path = ['management', 'modelPlan'];
   const model = await judge.judge(management, management.modelPlan);
@@ -32,8 +36,9 @@ async function* checkPlans({ management }: Case, judge: PlanJudge): AsyncGenerat
       }
     }
   }
-  const { score } = markManagement(management, await judge.judge(management, GENERIC_PLAN));
-  if (score > UNFOCUSED_PLAN_CAP) {
+  for (const plan of [GENERIC_PLAN, STOCK_PLAN]) {
+    const { score } = markManagement(management, await judge.judge(management, plan));
+    if (score <= UNFOCUSED_PLAN_CAP) continue;
     yield {
       path: ['management', 'actions'],
       message: `A plan that fits any patient scores ${score}. Keep weight 3 for particular steps.`,

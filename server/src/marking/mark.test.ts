@@ -81,8 +81,11 @@ describe('the formulas', () => {
     fc.assert(
       fc.property(...orders, (good, bad) => {
         const orderedTestIds = [...good, ...bad, ...ulcer.reasonableTests];
+        const missed = essential.filter((id) =>
+          [id, ...ulcer.tests[id].alternatives].every((way) => !orderedTestIds.includes(way)),
+        );
         expect(mark({ work: { orderedTestIds } }).investigationsRow.score).toBe(
-          Math.max(0, 10 - 2 * (essential.length - good.length) - bad.length),
+          Math.max(0, 10 - 2 * missed.length - bad.length),
         );
       }),
       seeded,

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Diagnosis } from '@bedside/contract';
+import { lazy } from '../../lazy.ts';
 import { packagePath } from '../../paths.ts';
-import { lazy } from '../lazy.ts';
 
 export interface ListedDiagnosis extends Diagnosis {
   aliases: string[];

@@ -52,7 +52,8 @@ const TYPED = [
     `T2DM | type 2 DM | diabetes mellitus type 2 | Type II diabetes | new type2 diabetes |
     diabetes, type 2 | type two diabetes | E11.9 | diabetes (type 2)`,
     `type 1 diabetes | T1DM | type I diabetes | diabetes insipidus | pre-diabetes |
-    type 1 or 2 diabetes | diabetes type 1`,
+    type 1 or 2 diabetes | diabetes type 1 | type 1 diabetes mellitus | type I diabetes mellitus |
+    juvenile diabetes`,
   ],
   [
     'Hypothyroidism',
@@ -193,6 +194,38 @@ it('takes a giveaway beside the answer for no second guess', () => {
   const answer = answerOf('Diabetic ketoacidosis', 'E10.1', { giveaways: ['type 1 diabetes'] });
   expect(earns(answer, 'DKA and T1DM')).toBe(true);
   expect(earns(answer, 'T1DM')).toBe(false);
+});
+
+it.each([
+  [
+    ['ST-elevation myocardial infarction', 'I21.3', 'anterior STEMI'],
+    'STEMI | anterolateral STEMI | anterior STEMI with reciprocal inferior changes',
+    'inferior STEMI | STEMI (inferior) | inferior MI with ST elevation',
+  ],
+  [
+    ['Spontaneous pneumothorax', 'J93.1', 'primary pneumothorax'],
+    'pneumothorax | pneumothorax secondary to a bleb',
+    'secondary pneumothorax | secondary spontaneous pneumothorax',
+  ],
+  [
+    ['Miscarriage', 'O03', 'incomplete miscarriage'],
+    'miscarriage | O03.4',
+    'complete miscarriage | miscarriage - complete',
+  ],
+  [
+    ['Chronic obstructive pulmonary disease', 'J44', 'stable COPD'],
+    'COPD | COPD, no exacerbation | COPD with recurrent exacerbations',
+    'infective exacerbation of COPD | AECOPD | COPD with acute exacerbation',
+  ],
+  [
+    ['Ischaemic stroke', 'I63', 'cortical stroke'],
+    'stroke | left MCA stroke',
+    'lacunar stroke | stroke (lacunar)',
+  ],
+])('refuses a subtype that %j rules out', ([title, code, synonym], right, wrong) => {
+  const answer = answerOf(title, code, { synonyms: [synonym] });
+  const typed = [...fields(right), ...fields(wrong)];
+  expect(typed.filter((field) => earns(answer, field))).toEqual(fields(right));
 });
 
 describe('a picked code', () => {

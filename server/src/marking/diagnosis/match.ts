@@ -1,6 +1,13 @@
 import type { DecisionDraft, DiagnosisVerdict } from '@bedside/contract';
 import { isWithinCode } from './list.ts';
-import { isWordOfAnswer, namesWithin, type Answer, type Name, type Standing } from './names.ts';
+import {
+  isWordOfAnswer,
+  namesOtherSubtype,
+  namesWithin,
+  type Answer,
+  type Name,
+  type Standing,
+} from './names.ts';
 import { splitParts, type Part } from './parts.ts';
 import { contradicts, isDiseaseWord, isQualifier, keysOfName, keysOfTyped } from './vocabulary.ts';
 
@@ -48,10 +55,9 @@ function meaningOfWords(answer: Answer, keys: Keys): Meaning {
     return 'list';
   }
   const title = keysOfName(answer.diagnosis.title);
-
   const changesDisease = (key: string): boolean =>
     !isWordOfAnswer(answer, key) && (isDiseaseWord(key) || contradicts(key, title));
-  return extra.some(changesDisease) ? 'other' : 'right';
+  return extra.some(changesDisease) || namesOtherSubtype(answer, keys) ? 'other' : 'right';
 }
 
 function meaningOf(answer: Answer, text: string): Meaning {
@@ -117,6 +123,12 @@ function isListOfGuesses(answer: Answer, parts: ReadPart[]): boolean {
   });
 }
 
+/** "COPD with recurrent exacerbations" does not say that this is one. */
+const tellsOfPast = ({ link, meaning, text }: ReadPart): boolean =>
+  link === 'cause' &&
+  meaning !== 'right' &&
+  /^\s*(?:\w+ )?(?:exacerbations|flares)\s*$/i.test(text);
+
 /** Reads one field: the primary diagnosis, or one differential. */
 export function readField(answer: Answer, field: string): FieldReading {
   const all = splitParts(field).map((part) => ({ ...part, meaning: meaningOf(answer, part.text) }));
@@ -127,12 +139,13 @@ export function readField(answer: Answer, field: string): FieldReading {
     return exact.standing === 'right' ? 'right' : 'other';
   }
 
-  const parts = all.filter(({ negated }) => !negated);
+  const parts = all.filter((part) => !part.negated && !tellsOfPast(part));
   if (deniesAnswer(answer, all) || (all.length > 0 && !parts.length)) return 'negated';
   if (isListOfGuesses(answer, parts)) return 'list';
 
   // Words on both sides of a link can make one name: "stroke (haemorrhagic)", "ulcer with bleeding".
-  const together = fullestNames(answer, typedKeys(answer, textOf(parts)));
+  const keys = typedKeys(answer, textOf(parts));
+  const together = fullestNames(answer, keys);
   const makesRightName = together.some(({ standing }) => standing === 'right');
   if (parts.some(({ meaning }) => meaning === 'right')) {
     const detailed = parts.filter(({ meaning }) => meaning === 'right' || meaning === 'detail');
@@ -140,7 +153,7 @@ export function readField(answer: Answer, field: string): FieldReading {
     return meaningOf(answer, textOf(detailed)) === 'right' && !becomesOther ? 'right' : 'other';
   }
   if (parts.length > 1 && makesRightName && parts.every(({ meaning }) => meaning !== 'rival')) {
-    return 'right';
+    return namesOtherSubtype(answer, keys) ? 'other' : 'right';
   }
   return parts.some(namesDisease) ? 'other' : 'unknown';
 }

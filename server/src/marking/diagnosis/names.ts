@@ -1,7 +1,7 @@
 import type { Case } from '../../cases/schema.ts';
-import { lazy } from '../lazy.ts';
+import { lazyInSteps, mapInSteps } from '../../lazy.ts';
 import { isWithinCode, listedDiagnoses, namesOf, type ListedDiagnosis } from './list.ts';
-import { keysOfName } from './vocabulary.ts';
+import { isOtherSubtype, keysOfName } from './vocabulary.ts';
 
 export type Answer = Pick<Case, 'diagnosis' | 'rivals'>;
 
@@ -21,22 +21,33 @@ const idOf = (keys: ReadonlySet<string>): string => [...keys].sort().join(' ');
 const idsOf = (names: string[]): string[] => names.map((name) => idOf(keysOfName(name)));
 
 /** Each listed diagnosis with the ids of its names, the title's first. */
-const listedIds = lazy(
-  () => new Map(listedDiagnoses().map((listed) => [listed, idsOf(namesOf(listed))])),
-);
+export const listedIds = lazyInSteps(function* () {
+  return new Map(
+    yield* mapInSteps(listedDiagnoses(), (listed) => [listed, idsOf(namesOf(listed))] as const),
+  );
+});
 
 /** The ids of listed names under their first word, which a text must hold to hold the name. */
-const listedByWord = lazy(() => {
+export const listedByWord = lazyInSteps(function* () {
   const byWord = new Map<string, Set<string>>();
   for (const id of [...listedIds().values()].flat()) {
     const [word = ''] = id.split(' ');
     byWord.set(word, (byWord.get(word) ?? new Set<string>()).add(id));
+    yield;
   }
   return byWord;
 });
 
+/** Whether `keys` name a subtype that the case's own names rule out. */
+export function namesOtherSubtype({ diagnosis }: Answer, keys: Iterable<string>): boolean {
+  const names = [diagnosis.title, ...diagnosis.synonyms];
+  const own = new Set(names.flatMap((name) => [...keysOfName(name)]));
+  return [...keys].some((key) => isOtherSubtype(key, own));
+}
+
 /** Listed diagnoses that are the answer: by code, or because the case gives their title. */
-export function listedAsRight({ diagnosis }: Answer): ListedDiagnosis[] {
+export function listedAsRight(answer: Answer): ListedDiagnosis[] {
+  const { diagnosis } = answer;
   const own = idsOf([diagnosis.title, ...diagnosis.synonyms]);
   const all = [...listedIds()];
   // ICD-10-CM files some unlike diseases under one code.
@@ -47,6 +58,7 @@ export function listedAsRight({ diagnosis }: Answer): ListedDiagnosis[] {
         ? ids.some((id) => own.includes(id))
         : isWithinCode(code, diagnosis.code) || own.includes(ids[0]!),
     )
+    .filter(([, [title]]) => !namesOtherSubtype(answer, title!.split(' ')))
     .map(([listed]) => listed);
 }
 

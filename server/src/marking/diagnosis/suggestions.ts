@@ -1,7 +1,7 @@
 import type { Diagnosis } from '@bedside/contract';
 import MiniSearch, { type SearchOptions } from 'minisearch';
+import { lazyInSteps, mapInSteps } from '../../lazy.ts';
 import { foldSpelling, splitWords } from '../../text/words.ts';
-import { lazy } from '../lazy.ts';
 import { listedDiagnoses, namesOf, plainCode, type ListedDiagnosis } from './list.ts';
 import { isQualifier, keysOfName } from './vocabulary.ts';
 
@@ -22,10 +22,15 @@ const tokenize = (text: string): string[] =>
 
 const fold = (text: string): string => tokenize(text).map(foldSpelling).join(' ');
 
-const searchable = lazy(() => {
-  const names: Name[] = listedDiagnoses()
-    .flatMap((diagnosis) => namesOf(diagnosis).map((text) => ({ text, diagnosis })))
-    .map((name, id) => ({ ...name, id, folded: fold(name.text) }));
+export const searchable = lazyInSteps(function* () {
+  const listed = listedDiagnoses().flatMap((diagnosis) =>
+    namesOf(diagnosis).map((text) => ({ text, diagnosis })),
+  );
+  const names: Name[] = yield* mapInSteps([...listed.entries()], ([id, name]) => ({
+    ...name,
+    id,
+    folded: fold(name.text),
+  }));
   const index = new MiniSearch<Name>({
     fields: ['text'],
     tokenize,
@@ -33,7 +38,7 @@ const searchable = lazy(() => {
     processTerm: (word) => [...new Set([foldSpelling(word), word.toLowerCase()])],
     searchOptions: { processTerm: foldSpelling, prefix: true, combineWith: 'AND' },
   });
-  index.addAll(names);
+  yield* mapInSteps(names, (name) => index.add(name));
   return { names, index };
 });
 

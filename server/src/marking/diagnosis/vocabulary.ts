@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { lazyInSteps, mapInSteps } from '../../lazy.ts';
 import { foldSpelling, splitWords, wordKey } from '../../text/words.ts';
-import { lazy } from '../lazy.ts';
 import { Phrases, readLexiconFile } from '../lexicon-file.ts';
 import { correctTypo } from '../typos.ts';
 import { listedDiagnoses, namesOf } from './list.ts';
@@ -11,6 +11,7 @@ const DiagnosisLexicon = z.strictObject({
   shorthand: z.record(z.string(), z.string()),
   qualifiers: z.array(Phrases),
   opposites: z.array(Phrases),
+  subtypes: z.array(Phrases),
   distinct: Phrases,
 });
 
@@ -20,7 +21,12 @@ const isEveryday = (word: string, before = ''): boolean =>
   (/^a$/i.test(word) && !/^(hep|type|h(a)?emoph|influ)/i.test(before));
 
 const foldedWords = (text: string): string[] =>
-  splitWords(text.replaceAll('#', ' fracture ').replace(/\btype(?=\d)/gi, 'type '))
+  splitWords(
+    text
+      .replaceAll('#', ' fracture ')
+      .replace(/\btype(?=\d)/gi, 'type ')
+      .replace(/\btype[\s-]+i\b/gi, 'type 1'),
+  )
     .filter((word, at, all) => at === all.length - 1 || !isEveryday(word, all[at - 1]))
     .map(foldSpelling);
 
@@ -32,8 +38,9 @@ const joinedForms = (name: string): string[] =>
 const stem = (word: string): string =>
   word.length <= 3 || word.endsWith('itis') ? word : wordKey(word);
 
-const lexicon = lazy(() => {
+export const lexicon = lazyInSteps(function* () {
   const file = readLexiconFile('diagnoses.yaml', DiagnosisLexicon);
+  yield;
   const firstOfSame = new Map(
     file.same.flatMap((words) => {
       const stems = words.map((word) => stem(foldSpelling(word)));
@@ -43,7 +50,11 @@ const lexicon = lazy(() => {
   const keyOf = (word: string): string => firstOfSame.get(stem(word)) ?? stem(word);
   const keysOf = (phrases: string[]): string[] => phrases.flatMap(foldedWords).map(keyOf);
   const names = listedDiagnoses().flatMap(namesOf);
-  const diseaseWords = [...names, ...file.distinct];
+  const diseaseWords = new Set(
+    (yield* mapInSteps([...names, ...file.distinct], foldedWords)).flat(),
+  );
+  const diseaseKeys = new Set(yield* mapInSteps([...diseaseWords], keyOf));
+  const qualifiers = [...file.qualifiers, ...file.subtypes].flat();
   const hyphenated = names.flatMap((name) => name.match(/\p{L}+(?:-\p{L}+)+/gu) ?? []);
   return {
     keyOf,
@@ -53,9 +64,10 @@ const lexicon = lazy(() => {
       ...hyphenated.flatMap((name) => joinedForms(name).map((form) => [form, foldedWords(name)])),
       ...Object.entries(file.shorthand).map(([short, long]) => [short, foldedWords(long)]),
     ] as [string, string[]][]),
-    words: new Set([diseaseWords, file.same, file.qualifiers].flat(2).flatMap(foldedWords)),
-    diseaseKeys: new Set(keysOf(diseaseWords)),
-    qualifiers: new Set(keysOf(file.qualifiers.flat())),
+    words: new Set([...diseaseWords, ...[...file.same.flat(), ...qualifiers].flatMap(foldedWords)]),
+    diseaseKeys,
+    qualifiers: new Set(keysOf(qualifiers)),
+    subtypes: file.subtypes.map(keysOf),
     opposites: file.opposites.map(keysOf),
   };
 });
@@ -107,10 +119,16 @@ export function isDiseaseWord(key: string): boolean {
   return lexicon().diseaseKeys.has(key) && !isQualifier(key);
 }
 
+const denies = (groups: string[][], key: string, words: ReadonlySet<string>): boolean =>
+  !words.has(key) &&
+  groups.some((group) => group.includes(key) && group.some((each) => words.has(each)));
+
 /** Whether `key` denies a word of `name`, as "chronic" denies "acute pancreatitis". */
 export function contradicts(key: string, name: ReadonlySet<string>): boolean {
-  return (
-    !name.has(key) &&
-    lexicon().opposites.some((group) => group.includes(key) && group.some((each) => name.has(each)))
-  );
+  return denies(lexicon().opposites, key, name);
+}
+
+/** Whether `key` names another subtype than `words` do, as "inferior" beside "anterior STEMI". */
+export function isOtherSubtype(key: string, words: ReadonlySet<string>): boolean {
+  return denies(lexicon().subtypes, key, words);
 }

@@ -142,7 +142,7 @@ export function createChatJudge(chat: ChatModel, encoder: Encoder): PlanJudge {
       return {
         actions: quotesOf(actions),
         harms: quotesOf(harms),
-        ...flawOf(reading.heap, credited),
+        ...flawOf(reading, credited),
       };
     },
   };

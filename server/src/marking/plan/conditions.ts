@@ -1,7 +1,7 @@
 import { isAlternative, runsOn, type Clause } from './clauses.ts';
 import type { Item } from './items.ts';
 import { isNumber, isTreatment } from './lexicon.ts';
-import { isA, isVerb } from './scope.ts';
+import { headOf, isA, isCue, isVerb, things } from './scope.ts';
 
 /** "In six weeks" and "after endoscopy" put a step off, as "once stable" does. */
 function setsCondition(item: Item, at: number, items: Item[]): boolean {
@@ -28,6 +28,24 @@ function isHeading({ items }: Clause, next: Clause | undefined): boolean {
   return next?.joiner === 'colon' && !dose && items.length === 1;
 }
 
+/** "Unstable: thrombolysis" leaves out its "if". */
+function namesState({ items }: Clause, next: Clause | undefined): boolean {
+  const named = things(items);
+  const leadsOn = next?.joiner === 'colon' || next?.joiner === 'then';
+  return leadsOn && named.length <= 2 && isA(named.at(-1), 'any state') && !items.some(isVerb);
+}
+
+/** "Flucloxacillin, but he is allergic" takes back what it began with. */
+function isTakenBack(next: Clause | undefined): boolean {
+  if (next?.joiner !== 'but') return false;
+  const { items } = next;
+  if (items.some(({ role }) => role === 'ruledOut')) return !things(headOf(items)).length;
+  return (
+    items.some(({ word }) => /^(allerg|resistan|intoleran)/.test(word)) &&
+    !items.some((item) => isCue(item) || isA(item, 'any check'))
+  );
+}
+
 function startsGroup(clause: Clause): boolean {
   const { joiner, items } = clause;
   const lead = items.find(({ role }) => role !== 'filler');
@@ -37,7 +55,13 @@ function startsGroup(clause: Clause): boolean {
 /** The clauses of a sentence that hang on a condition, are only considered, or come later. */
 export function tentativeClauses(sentence: Clause[]): Set<Clause> {
   const tentative = new Set(
-    sentence.filter((clause, at) => isRemark(clause) || isHeading(clause, sentence[at + 1])),
+    sentence.filter(
+      (clause, at) =>
+        isRemark(clause) ||
+        isHeading(clause, sentence[at + 1]) ||
+        isTakenBack(sentence[at + 1]) ||
+        sentence.slice(0, at).some((earlier, index) => namesState(earlier, sentence[index + 1])),
+    ),
   );
   sentence.forEach(({ items, joiner }, at) => {
     const marker = items.findIndex(setsCondition);

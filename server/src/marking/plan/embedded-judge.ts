@@ -22,7 +22,7 @@ export function createEmbeddedJudge(encoder: Encoder): PlanJudge {
   return {
     async judge(management, plan) {
       const reading = readByRules(management, plan);
-      const { actions, harms, heap } = reading;
+      const { actions, harms } = reading;
       const paraphrases = [...(await findParaphrases(plan, reading))];
       const credited = [...actions, ...paraphrases.map(([, phrase]) => phrase)].flatMap(
         ({ terms }) => terms,
@@ -33,7 +33,7 @@ export function createEmbeddedJudge(encoder: Encoder): PlanJudge {
           ...Object.fromEntries(paraphrases.map(([id, { text }]) => [id, text])),
         },
         harms: quotes(plan, harms),
-        ...flawOf(heap, credited),
+        ...flawOf(reading, credited),
       };
     },
   };

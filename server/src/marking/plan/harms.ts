@@ -2,6 +2,7 @@ import type { Clause } from './clauses.ts';
 import type { Item } from './items.ts';
 import { conceptOf, isIn, isKindOf, isModifier, isTreatment } from './lexicon.ts';
 import { findMatches, type Match, type Meets } from './matches.ts';
+import { belongsElsewhere } from './modifiers.ts';
 import type { Sentence, Term } from './reading.ts';
 import type { Criterion } from './rubric.ts';
 import { isA, isCue, isVerb } from './scope.ts';
@@ -107,6 +108,34 @@ function isBareMention({ wording, terms }: Match, sentences: Sentence[]): boolea
   return !isOrdered && (/^continu/i.test(wording.text) || terms.some(isStoppedElsewhere));
 }
 
+const borrowsModifier = ({ terms }: Match): boolean =>
+  terms.some((term) => isModifier(term.concept) && belongsElsewhere(term, terms));
+
+const OTHER_PEOPLE = /^(partners?|contacts?|household|family|relatives|carers?|staff)$/;
+
+/** "PrEP for partners" is not given to the patient. */
+function isForSomeoneElse({ terms }: Match): boolean {
+  const { items } = terms[0]!.clause;
+  const own = terms.map(({ item }) => item);
+  const isRecipient = (item: Item, at: number): boolean => {
+    const lead = items.slice(0, at).findLast(({ role }) => role && role !== 'filler');
+    return OTHER_PEOPLE.test(item.word) && /^(for|to|offer|give)$/.test(lead?.word ?? '');
+  };
+  // "Discharge to his family" is still about him.
+  return (
+    !own.some(isVerb) && items.some((item, at) => !own.includes(item) && isRecipient(item, at))
+  );
+}
+
+function isAccompanied({ wording: { unless = [] } }: Match, sentences: Sentence[]): boolean {
+  return sentences
+    .flatMap(({ terms }) => terms)
+    .some(
+      ({ concept, stance }) =>
+        stance !== 'withheld' && unless.some((wanted) => isKindOf(concept, wanted)),
+    );
+}
+
 export function findHarms(harms: Criterion[], sentences: Sentence[], actions: Match[]): Match[] {
   const isOneClause = ({ wording, terms }: Match): boolean =>
     new Set(terms.map(({ clause }) => clause)).size <=
@@ -118,6 +147,9 @@ export function findHarms(harms: Criterion[], sentences: Sentence[], actions: Ma
     (match) =>
       isOneClause(match) &&
       isPlainOrder(match) &&
+      !borrowsModifier(match) &&
+      !isForSomeoneElse(match) &&
+      !isAccompanied(match, sentences) &&
       !isBareMention(match, sentences) &&
       !isPartOfAction(match, actions) &&
       !followsAction(match, actions),

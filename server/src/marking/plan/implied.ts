@@ -31,11 +31,19 @@ const SENSES = new Map<string, Sense>([
   ],
 ]);
 
+/** "Ibuprofen off" and "off ibuprofen" stop it, and "off-label" and "start off with" do not. */
+function isOffDrug(before: Item[], [next]: Item[]): boolean {
+  if (!before.length) return !next || isA(next, 'any drug');
+  return isA(things(before).at(-1), 'any drug') && !before.at(-1)!.role && !next?.concept;
+}
+
 export function resolveSenses(clause: Clause): Clause {
   const items = clause.items.map((item, at, all): Item => {
     const [sense, applies] = SENSES.get(item.word) ?? [];
     const { word, start, end } = item;
-    return sense && applies?.(all.slice(0, at), all.slice(at + 1))
+    const [before, after] = [all.slice(0, at), all.slice(at + 1)];
+    if (word === 'off' && isOffDrug(before, after)) return { word, start, end, role: 'stop' };
+    return sense && applies?.(before, after)
       ? { word, start, end, concept: conceptOf(sense) }
       : item;
   });

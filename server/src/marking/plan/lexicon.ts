@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
-import { lazy } from '../lazy.ts';
+import { lazy } from '../../lazy.ts';
 import { Phrases, readLexiconFile } from '../lexicon-file.ts';
 import { keyOf, tokenise } from './tokens.ts';
 
@@ -145,6 +145,8 @@ export type Group =
   | 'any way back'
   | 'any visit'
   | 'any habit'
+  | 'any state'
+  | 'any stock step'
   | 'any form'
   | 'any intake'
   | 'any specialty'

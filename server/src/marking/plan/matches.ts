@@ -1,6 +1,8 @@
-import { classesOf, isIn, isKindOf } from './lexicon.ts';
+import { classesOf, conceptOf, isIn, isKindOf } from './lexicon.ts';
+import { belongsElsewhere, drugsIn, routesIn } from './modifiers.ts';
 import type { Sentence, Term } from './reading.ts';
 import type { Criterion, Wording } from './rubric.ts';
+import { isA } from './scope.ts';
 
 /** Where a plan says one wording of an action or a harm. */
 export interface Match {
@@ -65,8 +67,46 @@ export function contradicts(wanted: Term[], said: Term[]): boolean {
   });
 }
 
-function inSameClauses({ sentence, terms }: Match): Term[] {
-  return sentence.terms.filter(({ clause }) => terms.some((term) => term.clause === clause));
+/** What a match's clauses say of it. "IV not oral thiamine" says only "IV". */
+function saidOf({ sentence, terms }: Match): Term[] {
+  return sentence.terms.filter(
+    (said) =>
+      terms.some(
+        ({ clause, stance }) =>
+          clause === said.clause && (said.stance !== 'withheld' || stance === 'withheld'),
+      ) && !belongsElsewhere(said, terms),
+  );
+}
+
+/** "Aspirin now" is not the aspirin that must wait for tomorrow's scan. */
+function isTooSoon({ wording, terms }: Match): boolean {
+  const isNow = ({ clause, tentative }: Term): boolean =>
+    !tentative &&
+    clause.items.some(
+      (item) =>
+        (item.word === 'now' || item.concept === conceptOf('urgent')) &&
+        !belongsElsewhere({ item, clause }, terms),
+    );
+  return wording.isDeferred === true && drugsIn(terms).some(isNow);
+}
+
+const isContradicted = (match: Match): boolean =>
+  contradicts(match.wording.optional, saidOf(match)) || isTooSoon(match);
+
+/** In "oral co-amoxiclav and metronidazole", the route goes for both. */
+function sharesRoute(match: Match, earlier: Match): boolean {
+  const { clauses } = match.sentence;
+  const [from, to] = [earlier, match].map(({ terms }) => clauses.indexOf(terms[0]!.clause));
+  const follows = to === from! + 1 && ['and', 'comma'].includes(clauses[to]!.joiner!);
+  return (
+    earlier.id === match.id &&
+    earlier.sentence === match.sentence &&
+    follows &&
+    drugsIn(match.terms).length > 0 &&
+    routesIn(saidOf(earlier)).length > 0 &&
+    !routesIn(saidOf(match)).length &&
+    !clauses[to]!.items.some((item) => item.role === 'do' || isA(item, 'any timing'))
+  );
 }
 
 /** Items of a list do not combine, though a verb or a heading reaches along it. */
@@ -104,10 +144,13 @@ export function findMatches(
 }
 
 export function findActions(actions: Criterion[], sentences: Sentence[]): Match[] {
-  return findMatches(
-    actions,
-    sentences,
-    meetsAction,
-    (match) => hangsTogether(match) && !contradicts(match.wording.optional, inSameClauses(match)),
-  );
+  const find = (contradicted: boolean): Match[] =>
+    findMatches(
+      actions,
+      sentences,
+      meetsAction,
+      (match) => hangsTogether(match) && isContradicted(match) === contradicted,
+    );
+  const refused = find(true);
+  return find(false).filter((match) => !refused.some((earlier) => sharesRoute(match, earlier)));
 }

@@ -2,6 +2,7 @@ import type { Management } from '../../cases/schema.ts';
 import { CORE_WEIGHT } from '../scores.ts';
 import { itemsOfRubric } from './items.ts';
 import { conceptOf, isIn, isModifier, isNumber, isTreatment } from './lexicon.ts';
+import { drugsIn, routesIn } from './modifiers.ts';
 import { isImplied, readSentences, type Term } from './reading.ts';
 import type { Stance } from './scope.ts';
 import { tokenise } from './tokens.ts';
@@ -12,6 +13,10 @@ export interface Wording {
   required: Term[];
   /** A plan may leave these out, but not say otherwise: the "IV" of "IV antibiotics". */
   optional: Term[];
+  /** The action's label says "later", so that to do it now is to do something else. */
+  isDeferred?: boolean;
+  /** The harm lies in giving this alone, so it is done only by a plan with none of these. */
+  unless?: string[];
 }
 
 export interface Criterion {
@@ -98,13 +103,28 @@ function alignStances(wordings: Wording[]): Wording[] {
     .filter(({ stance, concept }) => stance === 'withheld' && isIn(concept, 'any drug'));
   const isStopped = (term: Term) => stopped.some(({ concept }) => concept === term.concept);
   const isSwap = ({ concept }: Term) => isIn(concept, 'any swap');
-  return wordings.flatMap((wording) => {
+  return wordings.flatMap((wording): Wording | Wording[] => {
     const { text, required, optional } = wording;
     return optional.some(isSwap) && required.every(isStopped)
       ? [
           { text, required: withheld(required), optional: [] },
           { text, required: [...optional.filter(isSwap), ...required], optional: [] },
         ]
+      : wording;
+  });
+}
+
+/** A label that gives a drug by a route allows that route, and those of its wordings, alone. */
+function bindRoutes(label: string, wordings: Wording[]): Wording[] {
+  const ofLabel = termsOf(label);
+  if (!routesIn(ofLabel).length || drugsIn(ofLabel).length > 1) return wordings;
+  const routes = wordings.flatMap(({ required, optional }) => routesIn([...required, ...optional]));
+  return wordings.map((wording) => {
+    const { required, optional } = wording;
+    const isDrugOrDose =
+      drugsIn(required).length > 0 || required.every(({ concept }) => isNumber(concept));
+    return isDrugOrDose && !routesIn([...required, ...optional]).length
+      ? { ...wording, optional: [...optional, ...routes] }
       : wording;
   });
 }
@@ -116,7 +136,9 @@ function actionOf([id, { label, weight, wordings }]: [
   const read = [...wordings, label]
     .flatMap(actionWordings)
     .filter(({ required }) => required.length);
-  return { id, label, isCore: weight === CORE_WEIGHT, wordings: alignStances(read) };
+  const isDeferred = /\blater\b/i.test(label);
+  const bound = bindRoutes(label, alignStances(read)).map((each) => ({ ...each, isDeferred }));
+  return { id, label, isCore: weight === CORE_WEIGHT, wordings: bound };
 }
 
 /** Nobody is accused of a harm on part of its wording. */
@@ -124,10 +146,26 @@ function harmWording(text: string): Wording {
   return { text, required: termsOf(text).filter((term) => !isImplied(term)), optional: [] };
 }
 
-function harmOf([id, { label, wordings }]: [string, Management['harmful'][string]]): Criterion {
+/** "Beta blocker alone" needs no "alone" in a plan that lacks the drugs that matter most. */
+function withAloneImplied(wording: Wording, actions: Criterion[]): Wording[] {
+  const required = wording.required.filter(({ concept }) => concept !== conceptOf('alone'));
+  if (required.length === wording.required.length || !drugsIn(required).length) return [wording];
+  const core = actions
+    .filter(({ isCore }) => isCore)
+    .flatMap(({ wordings }) => wordings.flatMap((each) => each.required));
+  const wanted = drugsIn(core).length ? drugsIn(core) : core;
+  return [wording, { ...wording, required, unless: wanted.map(({ concept }) => concept) }];
+}
+
+function harmOf(
+  [id, { label, wordings }]: [string, Management['harmful'][string]],
+  actions: Criterion[],
+): Criterion {
   // "Giving an NSAID" can serve as a wording. "Treating it as a stroke" would catch any "stroke".
   const namesTreatment = termsOf(label).some(({ concept }) => isTreatment(concept));
-  const read = [...wordings, ...(namesTreatment ? [label] : [])].map(harmWording);
+  const read = [...wordings, ...(namesTreatment ? [label] : [])]
+    .map(harmWording)
+    .flatMap((wording) => withAloneImplied(wording, actions));
   return { id, label, isCore: false, wordings: read.filter(({ required }) => required.length) };
 }
 
@@ -141,9 +179,10 @@ export function rubricOf(management: Management): Rubric {
     entries.flatMap(({ label, wordings }) => [label, ...wordings]);
   const wanted = [modelPlan, ...textsOf(Object.values(actions))];
   const texts = [...wanted, ...textsOf(Object.values(harmful))];
+  const criteria = Object.entries(actions).map(actionOf);
   const rubric = {
-    actions: Object.entries(actions).map(actionOf),
-    harms: Object.entries(harmful).map(harmOf),
+    actions: criteria,
+    harms: Object.entries(harmful).map((harm) => harmOf(harm, criteria)),
     words: new Set(texts.flatMap(tokenise).map(({ word }) => word)),
     concepts: new Set(wanted.flatMap(termsOf).map(({ concept }) => concept)),
   };

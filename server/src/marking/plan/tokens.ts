@@ -56,9 +56,8 @@ export function tokenise(text: string): Token[] {
 /** Words that the stemmer would confuse with another: "withdrawal" is not "withdraw". */
 const UNSTEMMED = new Set(
   `ambulance avoidant causes consultant continuous contraindication definitive depending general induced initial
-  initially internal makes medical once positive preferably preventer surgically withdrawal worsens`.split(
-    /\s+/,
-  ),
+  initially internal makes medical normally once positive preferably preventer surgically typically
+  usually withdrawal worsens`.split(/\s+/),
 );
 
 /** What the inflections of a word share. Very short stems clash, as "one" and "on" would. */
