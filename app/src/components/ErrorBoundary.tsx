@@ -1,6 +1,8 @@
 import { Component, type ReactNode } from 'react';
 import { t } from '../localization';
 import { reportCrash } from '../services/crashReports';
+import { isOnline } from '../store/connection';
+import { queryClient } from '../store/queryClient';
 import { EmptyState } from './EmptyState';
 
 export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
@@ -14,6 +16,12 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed:
     reportCrash(error);
   }
 
+  retry = (): void => {
+    // A saved reply that caused the crash would cause it again. Offline, it is all there is.
+    if (isOnline()) queryClient.removeQueries();
+    this.setState({ crashed: false });
+  };
+
   render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
     return (
@@ -22,7 +30,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed:
         tone="error"
         title={t('crash.title')}
         message={t('crash.help')}
-        action={{ label: t('common.retry'), onPress: () => this.setState({ crashed: false }) }}
+        action={{ label: t('common.retry'), onPress: this.retry }}
       />
     );
   }
