@@ -6,7 +6,7 @@ import { queryClient } from './queryClient';
 
 const KEY = 'bedside.cache';
 
-/** Raise this when a cached reply changes shape: an older cache is then dropped. */
+/** A release that changes the shape of a cached reply raises this, and migrates the older cache. */
 const FORMAT_VERSION = 1;
 
 let stopSaving: (() => void) | undefined;
