@@ -1,4 +1,4 @@
-const UNCOMPILED = 'lucide-react-native|gifted-charts-core|@gorhom|@notifee|@sentry';
+const UNCOMPILED = 'lucide-react-native|gifted-charts-core|@gorhom|@notifee';
 
 function project(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
