@@ -1,14 +1,19 @@
-import type { Understander, Understanding } from '../src/patient/understand/types.ts';
+import type { Encoder } from '../src/models/encoder.ts';
 
-/** The real matcher, asked once for each utterance instead of once for each case. */
-export function remembering(matcher: Understander): Understander {
-  const understood = new Map<string, Promise<Understanding>>();
+function once<Input, Output>(compute: (input: Input) => Output): (input: Input) => Output {
+  const known = new Map<string, Output>();
+  return (input) => {
+    const key = JSON.stringify(input);
+    if (!known.has(key)) known.set(key, compute(input));
+    return known.get(key)!;
+  };
+}
+
+/** The real encoder, run once for each input instead of once for each case that it is put to. */
+export function remembering(encoder: Encoder): Encoder {
   return {
-    understand(...args) {
-      const key = JSON.stringify(args);
-      const understanding = understood.get(key) ?? matcher.understand(...args);
-      understood.set(key, understanding);
-      return understanding;
-    },
+    ...encoder,
+    embed: once(encoder.embed),
+    tune: async (adapter) => once(await encoder.tune(adapter)),
   };
 }

@@ -111,12 +111,10 @@ describe('changesByArea', () => {
 
   test('what is gained one way is lost the other', () => {
     const all = ['a', 'b', 'c', 'd'];
-    const found = fc
-      .subarray(all)
-      .map((findings) => ({
-        findings,
-        missedFindings: all.filter((each) => !findings.includes(each)),
-      }));
+    const found = fc.subarray(all).map((findings) => ({
+      findings,
+      missedFindings: all.filter((each) => !findings.includes(each)),
+    }));
     fc.assert(
       fc.property(found, found, (one, other) => {
         expect(changesIn('findings', one, other).gained).toEqual(

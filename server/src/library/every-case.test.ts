@@ -8,10 +8,12 @@ import { GENERIC_PLAN } from '../marking/check.ts';
 
 const server = await startServer({ caseFiles: LIBRARY_FILES });
 
+const learner = await server.signUp({ standard: true });
+
 const distinct = (pick) => new Set(LIBRARY.map(pick)).size;
 
 test('the library holds 136 different cases over the curriculum', async () => {
-  const { cases } = await (await server.signUp({ standard: true })).ok('GET', '/cases');
+  const { cases } = await learner.ok('GET', '/cases');
   expect(cases.filter(({ locked }) => !locked)).toHaveLength(136);
   expect(distinct(({ diagnosis }) => diagnosis.code)).toBe(136);
   expect(distinct(({ title }) => title)).toBe(136);
@@ -23,8 +25,7 @@ test('the library holds 136 different cases over the curriculum', async () => {
 });
 
 describe.each(EVERY_CASE)('%s', (_, record) => {
-  let learner;
-  const start = async () => (learner ??= await server.signUp({ standard: true })).start(record.id);
+  const start = () => learner.start(record.id, { restart: true });
 
   test('an ideal learner scores at least 90%', async () => {
     const attempt = await start();

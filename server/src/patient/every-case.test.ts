@@ -14,7 +14,7 @@ import { createUnderstander } from './understand/embedded.ts';
 const encoder = await loadEncoder();
 afterAll(() => encoder.close());
 
-const understander = remembering(await createUnderstander(encoder));
+const understander = await createUnderstander(remembering(encoder));
 const patient = createPatient(understander);
 
 const plain = (text) => splitWords(text).join(' ').toLowerCase();

@@ -1,19 +1,13 @@
 import { LIMITS } from '@bedside/contract';
 import type { Case } from '../cases/schema.ts';
 import type { ChatModel } from '../models/chat.ts';
+import { asHeard, inContext } from './context.ts';
 import { disclose } from './disclose.ts';
 import { faultIn } from './guard.ts';
 import { settleDoubt, voiceLine } from './language-model.ts';
 import { remember, type Memory } from './memory.ts';
-import { asksAboutPainAnywhere, isPainful, NO_PAIN } from './pain.ts';
 import { speak } from './speak.ts';
-import type {
-  AddedTopic,
-  Ask,
-  Understander,
-  Understanding,
-  Utterance,
-} from './understand/types.ts';
+import type { AddedTopic, Understander, Understanding, Utterance } from './understand/types.ts';
 
 export interface Turn {
   reply: string;
@@ -38,28 +32,6 @@ export const turnDeadline = (): number => Date.now() + LIMITS.requestTimeoutMs -
 const signalAt = (deadline: number): AbortSignal =>
   AbortSignal.timeout(Math.max(0, deadline - Date.now()));
 
-/** What was asked once the conversation is taken into account. */
-function inContext(
-  record: Case,
-  memory: Memory,
-  question: string,
-  heard: Understanding,
-): Understanding {
-  if (heard.act === 'yes' && memory.pending) {
-    return { ...heard, asks: [memory.pending, ...heard.asks], unsure: undefined };
-  }
-  const isBareQuestion =
-    heard.asks.length <= 1 && !['wants-answer', 'out-of-role'].includes(heard.act ?? '');
-  if (isBareQuestion && asksAboutPainAnywhere(question)) {
-    const painful = Object.keys(record.symptoms).filter((symptom) => isPainful(record, symptom));
-    const asks = (painful.length ? painful.slice(0, 2) : [NO_PAIN]).map((topic): Ask => ({
-      topic,
-    }));
-    return { asks, shortlist: heard.shortlist };
-  }
-  return heard;
-}
-
 export function createPatient(understander: Understander, chat?: ChatModel): Patient {
   async function understand(
     utterance: Utterance,
@@ -83,17 +55,18 @@ export function createPatient(understander: Understander, chat?: ChatModel): Pat
 
   return {
     understand,
-    async answer(record, memory, question, deadline = turnDeadline()) {
-      const { lastQuestion, lastAnswer } = memory;
+    async answer(record, memory, typed, deadline = turnDeadline()) {
+      const { question, context } = asHeard(record, memory, typed);
+      const { lastQuestion, lastAnswer } = context;
       const addedTopics = Object.entries(record.topics).map(([id, { examples }]) => ({
         id,
         examples,
       }));
       const heard = await understand({ question, lastQuestion, lastAnswer }, addedTopics, deadline);
-      const understanding = inContext(record, memory, question, heard);
+      const understanding = inContext(record, context, question, heard);
       const { asks, act, unsure } = understanding;
 
-      const disclosure = disclose(record, memory, asks, question);
+      const disclosure = disclose(record, context, asks, question);
       const { facts, findingIds, isCutShort } = disclosure;
       const isGreeted = asks.some(({ topic }) => topic === 'greeting');
       const cue = { persona: record.patient, facts, isCutShort, isGreeted, act, askBack: unsure };
