@@ -14,6 +14,7 @@ BATCHES_SORTED_TOGETHER = 24
 LEARNT_LINE_SHARE = 0.25
 # How much of the last exchange a turn sees. The server reads these from the weights.
 CONTEXT = {"questionUpTo": 30, "lastQuestion": 18, "answerUpTo": 16, "lastAnswer": 10}
+START, SEPARATOR = 101, 102
 INDEX = {label: index for index, label in enumerate(LABELS)}
 
 
@@ -38,18 +39,22 @@ class Batch:
 
 
 def encode(turn: Turn, tokenizer: PreTrainedTokenizerBase) -> Encoded:
-    def tokens(text: str) -> list[int]:
-        return list(tokenizer.encode(text, add_special_tokens=False))
+    # The backend is much quicker than its wrapper, but as shipped pads every text to 128 tokens.
+    backend = tokenizer.backend_tokenizer
+    backend.no_padding()
 
-    ids, spans = [tokenizer.cls_token_id], []
+    def tokens(text: str) -> list[int]:
+        return list(backend.encode(text, add_special_tokens=False).ids)
+
+    ids, spans = [START], []
     for part in turn.parts:
         start = len(ids)
         ids += tokens(part.text)
         spans.append((start, len(ids)))
     length = len(ids) - 1
-    ids.append(tokenizer.sep_token_id)
+    ids.append(SEPARATOR)
     if turn.last_question and length <= CONTEXT["questionUpTo"]:
-        ids += [*tokens(turn.last_question)[-CONTEXT["lastQuestion"] :], tokenizer.sep_token_id]
+        ids += [*tokens(turn.last_question)[-CONTEXT["lastQuestion"] :], SEPARATOR]
         if length <= CONTEXT["answerUpTo"]:
             ids += tokens(turn.last_answer)[: CONTEXT["lastAnswer"]]
     return Encoded(turn, ids, spans)

@@ -8,7 +8,7 @@ import torch
 from torch import nn
 from transformers import PreTrainedTokenizerBase
 
-from .batches import encode, label_masks
+from .batches import SEPARATOR, START, encode, label_masks
 from .lines import LABELS, Line
 from .network import ranking_loss
 from .turns import Turn, Turns
@@ -22,7 +22,6 @@ FEATURE_DROPOUT = 0.1
 
 # Features are numbered as in server/src/patient/understand/ngrams.ts. No token reaches BASE.
 BASE = 1 << 15
-START, SEPARATOR = 101, 102
 SHORT_TURN = 9
 
 

@@ -4,16 +4,17 @@ import type { Act } from './types.ts';
 
 // Scores are log odds. These limits were chosen on the tuning half of the evaluation sets.
 const CONFIDENT = -0.25;
-/** Two topics read from the same words are usually one question, so the second needs more. */
-const CONFIDENT_IN_SAME_WORDS = 0.5;
+/** A further topic needs more, and most if it is read from the same words as one already taken. */
+const FURTHER = { elsewhere: 0.5, inSameWords: 1 };
 const OWN_ILLNESS_TOO = 1.5;
 /** The best topic needs less, if it is clear of the next. */
-const LEADING = { score: -3, margin: 0.7 };
+const LEADING = { score: -2, margin: 1 };
+const PLAUSIBLE = -3;
 const WORTH_ASKING_BACK = -5.5;
 /** With something already understood, the patient asks about a likely second question or a tie. */
-const WORTH_ASKING_AS_WELL = { score: -2.2, margin: 1.5 };
-/** How far an act must outscore a doubtful topic to stop it being answered, or asked about. */
-const OVERRULES = { answer: 1, askBack: 3 };
+const WORTH_ASKING_AS_WELL = { score: -2.2, margin: 2.5 };
+/** The lead over a doubtful topic at which an act stops it being answered, or asked about. */
+const OVERRULES = { answer: -1, askBack: 3 };
 const PLAIN_ACT = 1;
 const SAME_WORDS_TOKENS = 1.5;
 const SAME_PHRASE_TOKENS = 3;
@@ -51,7 +52,8 @@ function afterBest(best: Rating, others: Rating[], acts: Rating[]): Decision {
   const asked = [best];
   const sharesWords = (topic: Rating) => asked.some((ask) => gap(ask, topic) < SAME_WORDS_TOKENS);
   for (const topic of others) {
-    if (topic.score > (sharesWords(topic) ? CONFIDENT_IN_SAME_WORDS : CONFIDENT)) asked.push(topic);
+    if (topic.score > (sharesWords(topic) ? FURTHER.inSameWords : FURTHER.elsewhere))
+      asked.push(topic);
   }
   const unsure = others.find(
     (topic) =>
@@ -82,7 +84,7 @@ export function decide(ratings: Rating[], text: string): Decision {
   if (!best || !act) return { asked: [], act: 'unintelligible', mayAsk: false };
 
   const refused = acts.find(({ label }) => REFUSED.has(label));
-  if (refused && refused.score > Math.max(Math.min(best.score, PLAIN_ACT), LEADING.score)) {
+  if (refused && refused.score > Math.max(Math.min(best.score, PLAIN_ACT), PLAUSIBLE)) {
     return { asked: [], act: refused.label as Act, mayAsk: refused.score < PLAIN_ACT };
   }
 
@@ -92,7 +94,7 @@ export function decide(ratings: Rating[], text: string): Decision {
   )!;
   // The nearest topic to a question that has none would be answered with a false "no".
   const outside = acts.find(({ label }) => label === 'other-question')!;
-  const isOutside = outside.score > Math.max(best.score, LEADING.score);
+  const isOutside = outside.score > Math.max(best.score, PLAUSIBLE);
   const leads =
     best.score > LEADING.score &&
     best.score - Math.max(others[0]!.score, outside.score) > LEADING.margin &&
@@ -100,7 +102,7 @@ export function decide(ratings: Rating[], text: string): Decision {
   if (!isOutside && (best.score > CONFIDENT || leads)) return afterBest(best, others, acts);
   // A turn that is plainly a statement, or a request to examine, leaves nothing to ask back about.
   const isSettled = isQuestion ? act.label === 'examine' : act.label !== 'acknowledgement';
-  const floor = isSettled && act.score > PLAIN_ACT ? LEADING.score : WORTH_ASKING_BACK;
+  const floor = isSettled && act.score > PLAIN_ACT ? PLAUSIBLE : WORTH_ASKING_BACK;
   if (!isOutside && best.score > Math.max(floor, rival.score - OVERRULES.askBack)) {
     return { asked: [], unsure: best, mayAsk: true };
   }
