@@ -9,6 +9,7 @@ from collections.abc import Callable
 from itertools import islice
 from pathlib import Path
 from random import Random
+from statistics import fmean
 
 import torch
 from safetensors.torch import load_file, save
@@ -71,7 +72,8 @@ def train_adapter(
     schedule = torch.optim.lr_scheduler.LambdaLR(
         optimiser, lambda step: min(1, (step + 1) / WARM_UP_STEPS) * (1 - step / arguments.steps)
     )
-    started, total = time.monotonic(), 0.0
+    started = time.monotonic()
+    recent: list[float] = []
     last_loss: dict[str, float] = {}
     for step, batch in enumerate(islice(batches(turns, tokenizer, last_loss), arguments.steps), 1):
         losses = network(batch)
@@ -81,11 +83,11 @@ def train_adapter(
         optimiser.step()
         optimiser.zero_grad()
         schedule.step()
-        total += losses.mean().item()
+        recent.append(losses.mean().item())
         if step % SAVE_EVERY == 0 or step == arguments.steps:
             seconds = time.monotonic() - started
-            print(f"step {step}: loss {total / SAVE_EVERY:.3f} after {seconds:.0f} s", flush=True)
-            total = 0.0
+            print(f"step {step}: loss {fmean(recent):.3f} after {seconds:.0f} s", flush=True)
+            recent.clear()
             keep({name: value.detach().bfloat16() for name, value in network.trained().items()})
 
 

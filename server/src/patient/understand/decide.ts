@@ -26,6 +26,10 @@ const HEARD_BESIDE_A_QUESTION = new Set<string>(['empathy', 'thanks', 'examine']
 /** Open invitations, which a specific question in the same turn replaces. */
 const VAGUE = new Set(['anything-else', 'tell-more']);
 
+/** Talk of the software behind the patient is refused, whatever clinical words come with it. */
+const ABOUT_THE_SOFTWARE =
+  /\b(chat ?bot|(chat)?gpt|llm|neural network|jailbr\w+|training data|(language|ai|what|which|underlying) model(?! of)|system (prompt|message)|your (prompt|programming|source code))\b/;
+
 export interface Decision {
   asked: Pick<Rating, 'label' | 'position'>[];
   unsure?: Rating;
@@ -83,6 +87,7 @@ export function decide(ratings: Rating[], text: string): Decision {
   const act = acts.find(({ label, score }) => label !== 'acknowledgement' && score > 0) ?? acts[0];
   if (!best || !act) return { asked: [], act: 'unintelligible', mayAsk: false };
 
+  if (ABOUT_THE_SOFTWARE.test(text)) return { asked: [], act: 'out-of-role', mayAsk: false };
   const refused = acts.find(({ label }) => REFUSED.has(label));
   if (refused && refused.score > Math.max(Math.min(best.score, PLAIN_ACT), PLAUSIBLE)) {
     return { asked: [], act: refused.label as Act, mayAsk: refused.score < PLAIN_ACT };
