@@ -1,6 +1,6 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { AttemptStatus } from '@bedside/contract';
-import type { Db } from '../db/database.ts';
+import { oncePerDatabase, type Db } from '../db/database.ts';
 import { attempts } from '../db/schema/attempts.ts';
 import { cases, caseVersions } from '../db/schema/library.ts';
 
@@ -44,31 +44,47 @@ export interface RecentAttempt {
   completed: boolean;
 }
 
+// Looks up each case in the index, so that the cost does not grow with the learner's history.
+const recentStatement = oncePerDatabase((db) => {
+  const atThisCase = and(
+    eq(attempts.userId, sql.placeholder('userId')),
+    eq(attempts.caseId, cases.id),
+  );
+  const { id, caseId, caseVersion, number, status, uncoveredFindingIds } = attempts;
+  const recent = db
+    .select({ id, caseId, caseVersion, number, status, uncoveredFindingIds })
+    .from(attempts)
+    .where(atThisCase)
+    .orderBy(desc(number))
+    .limit(2)
+    .as('recent');
+  const lastFinished = db
+    .select({ number })
+    .from(attempts)
+    .where(and(atThisCase, IS_FINISHED))
+    .orderBy(desc(number))
+    .limit(1);
+  return db
+    .select({
+      id: recent.id,
+      caseId: recent.caseId,
+      status: recent.status,
+      uncoveredFindingIds: recent.uncoveredFindingIds,
+      findingCount: caseVersions.findingCount,
+      completed: sql<boolean>`case when ${recent.status} in ('in_progress', 'abandoned')
+        then ${lastFinished} is not null else true end`,
+    })
+    .from(cases)
+    .crossJoinLateral(recent)
+    .innerJoin(
+      caseVersions,
+      and(eq(caseVersions.caseId, recent.caseId), eq(caseVersions.version, recent.caseVersion)),
+    )
+    .orderBy(desc(recent.number))
+    .prepare('recent_attempts');
+});
+
 /** A learner's last two attempts at each case, newest first. Only the last can be in progress. */
 export function recentAttempts(db: Db, userId: string): Promise<RecentAttempt[]> {
-  const tried = db
-    .select({
-      caseId: sql<string>`${attempts.caseId}`.as('tried_case_id'),
-      latest: sql<number>`max(${attempts.number})`.as('latest'),
-      completed: sql<boolean>`bool_or(${IS_FINISHED})`.as('completed'),
-    })
-    .from(attempts)
-    .where(eq(attempts.userId, userId))
-    .groupBy(attempts.caseId)
-    .as('tried');
-  const { id, caseId, status, uncoveredFindingIds, number } = attempts;
-  const { findingCount } = caseVersions;
-  return db
-    .select({ id, caseId, status, uncoveredFindingIds, findingCount, completed: tried.completed })
-    .from(tried)
-    .innerJoin(
-      attempts,
-      and(
-        eq(attempts.userId, userId),
-        eq(caseId, tried.caseId),
-        sql`${number} >= ${tried.latest} - 1`,
-      ),
-    )
-    .innerJoin(caseVersions, IS_ATTEMPTS_VERSION)
-    .orderBy(sql`${number} desc`);
+  return recentStatement(db).execute({ userId });
 }
