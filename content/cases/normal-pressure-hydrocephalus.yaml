@@ -14,7 +14,7 @@ vitals: {heartRate: 72, bloodPressure: 138/80, respiratoryRate: 14, oxygenSatura
 topics:
   walking:
     name: How he walks
-    examples: [How is his walking?, Does he shuffle?, Do his feet stick to the floor?, Describe how he walks]
+    examples: [How is his walking?, What is his walking like?, Does he shuffle?, Do his feet stick to the floor?, Describe how he walks]
   first-change:
     name: What changed first
     examples: [Which came first?, What came first?, What was the first thing you noticed?, Which symptom started first?]
@@ -118,7 +118,7 @@ findings:
     topics: [balance.character, walking]
     tells: [glued]
     why: Legs that work in bed but not for walking show a frontal gait disorder.
-    question: What is his walking like?
+    question: How is his walking?
     nudge: Ask her to describe exactly how he walks.
     direction: Each disorder of gait has its own look, and she has watched it for months.
   gait-first:

@@ -1,4 +1,4 @@
-import { topicOfKey } from '../cases/facts.ts';
+import { mainSymptomOf, topicOfKey } from '../cases/facts.ts';
 import type { Case } from '../cases/schema.ts';
 import { splitWords } from '../text/words.ts';
 import type { Memory } from './memory.ts';
@@ -7,6 +7,9 @@ import type { Ask, Understanding } from './understand/types.ts';
 
 /** Topics that give nothing away, and so are better answered than asked back about. */
 const HARMLESS = ['complaint', 'tell-more', 'anything-else'];
+
+const ONLY_THANKS =
+  /^(?:ok(?:ay)?,? )?thank(?:s| you) for (?:telling me|sharing)(?: (?:all|about|this|that|with me))*[.!]?$/i;
 
 const MAX_PAINS = 2;
 
@@ -30,19 +33,17 @@ export function asHeard(
   return { question: recommended.question, context: { ...memory, ...coldStart } };
 }
 
-/** Drops an asking back that would sound foolish. Nothing that the case holds bears on this. */
-function withoutNeedlessDoubt(memory: Memory, heard: Understanding): Understanding {
+/** Drops an asking back that would sound foolish. Only what has been said aloud bears on this. */
+function withoutNeedlessDoubt(record: Case, memory: Memory, heard: Understanding): Understanding {
   const { asks, unsure } = heard;
   if (!unsure) return heard;
+  const complaint = memory.told.complaint ? [mainSymptomOf(record)] : [];
   if (!asks.length) {
-    return HARMLESS.includes(unsure.topic)
-      ? { ...heard, asks: [unsure], unsure: undefined }
-      : heard;
+    const isHarmless = [...HARMLESS, ...complaint].includes(unsure.topic);
+    return isHarmless ? { ...heard, asks: [unsure], unsure: undefined } : heard;
   }
-  const covered = [
-    ...asks.map(({ symptom }) => symptom),
-    ...Object.keys(memory.told).map(topicOfKey),
-  ];
+  const named = asks.map(({ symptom }) => symptom);
+  const covered = [...named, ...complaint, ...Object.keys(memory.told).map(topicOfKey)];
   return covered.includes(unsure.topic) ? { ...heard, unsure: undefined } : heard;
 }
 
@@ -56,11 +57,14 @@ export function inContext(
   const { asks, act, shortlist } = heard;
   if (act === 'yes' && memory.pending) return { asks: [memory.pending, ...asks], act, shortlist };
 
+  // The matcher can take it for a follow-up, since it is short and comes after an answer.
+  if (ONLY_THANKS.test(question)) return { asks: [], act: 'thanks', shortlist };
+
   const isRefused = act === 'wants-answer' || act === 'out-of-role';
   if (asks.length <= 1 && !isRefused && asksAboutPainAnywhere(question)) {
     const painful = Object.keys(record.symptoms).filter((symptom) => isPainful(record, symptom));
     const topics = painful.length ? painful.slice(0, MAX_PAINS) : [NO_PAIN];
     return { asks: topics.map((topic): Ask => ({ topic })), shortlist };
   }
-  return withoutNeedlessDoubt(memory, heard);
+  return withoutNeedlessDoubt(record, memory, heard);
 }

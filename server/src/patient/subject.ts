@@ -3,6 +3,7 @@ import type { Case } from '../cases/schema.ts';
 import { splitWords } from '../text/words.ts';
 import { isPainful, mentionsPain } from './pain.ts';
 import { TOPIC_LINES } from './stock-lines.ts';
+import { TOPICS } from './topics.ts';
 
 /** Symptoms that people call by each other's names. */
 const NEIGHBOURS = [
@@ -116,7 +117,7 @@ export function whatIsDescribed(
     ? undefined
     : [main, ...mentioned].find(describes);
   const symptom = orNeighbour(current) ?? elsewhere ?? current;
-  const followsOtherTalk = subject !== undefined && subject !== current;
+  const followsOtherTalk = TOPICS.get(subject ?? '')?.kind === 'background';
   return described(
     symptom,
     symptom !== current ||

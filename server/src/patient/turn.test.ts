@@ -133,3 +133,17 @@ test('whatever is asked, a finding is uncovered exactly when it is told', () => 
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('a recommended question uncovers its finding whatever came before it', async () => {
+  const from = { ...FRESH_MEMORY, subject: 'joint-pain', told: { 'joint-pain': 1 } };
+  const spoken = ulcer.findings.postural.question.toLowerCase().replace('?', '');
+  expect((await lastTurn(['Do you smoke?', spoken], { from })).findingIds).toEqual(['postural']);
+});
+
+test('a relative’s past is not taken for the patient’s, and thanks asks for nothing', async () => {
+  const turns = await consult([
+    'Does anything like this run in the family?',
+    'Thanks for telling me all that.',
+  ]);
+  expect(turns.flatMap(({ answerKeys }) => answerKeys)).toEqual(['family-history']);
+});

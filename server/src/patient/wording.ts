@@ -81,7 +81,7 @@ export function wordFact(record: Case, memory: Memory, key: string, question: st
   return {
     key,
     text,
-    isRepeat: times > 0 && (Boolean(own) || !OPEN_INVITATIONS.includes(topic)),
+    isRepeat: times > 0 && !isFollowUp && (Boolean(own) || !OPEN_INVITATIONS.includes(topic)),
     deniedNoun: isDenial ? TOPIC_LINES.get(key)?.noun : undefined,
   };
 }

@@ -7,6 +7,7 @@ const CONFIDENT = -0.25;
 /** A further topic needs more, and most if it is read from the same words as one already taken. */
 const FURTHER = { elsewhere: 0.5, inSameWords: 1 };
 const OWN_ILLNESS_TOO = 1.5;
+const OWN_PAST_TOO = /\b(before|yourself|first time|you ever|you or)\b/;
 /** The best topic needs less, if it is clear of the next. */
 const LEADING = { score: -2, margin: 1 };
 const PLAUSIBLE = -3;
@@ -42,13 +43,15 @@ const isClinical = ({ label }: Rating) => TOPICS.get(label)?.kind !== 'conversat
 const gap = (a: Rating, b: Rating) => Math.abs(a.position - b.position);
 
 /** The topics in the running. A relative's illness must not be taken for the patient's own. */
-function candidates(ratings: Rating[]): Rating[] {
+function candidates(ratings: Rating[], text: string): Rating[] {
   const topics = ratings.filter(({ label }) => TOPICS.has(label));
   if (!topics.some(({ label, score }) => label === 'family-history' && score > CONFIDENT)) {
     return topics;
   }
-  return topics.filter(
-    ({ label, score }) => TOPICS.get(label)?.group !== 'past history' || score > OWN_ILLNESS_TOO,
+  return topics.filter(({ label, score }) =>
+    label === 'previous-episodes'
+      ? OWN_PAST_TOO.test(text)
+      : TOPICS.get(label)?.group !== 'past history' || score > OWN_ILLNESS_TOO,
   );
 }
 
@@ -81,7 +84,7 @@ function afterBest(best: Rating, others: Rating[], acts: Rating[]): Decision {
 
 /** Settles what a normalised turn asks about and what else it does, from ratings best first. */
 export function decide(ratings: Rating[], text: string): Decision {
-  const [best, ...others] = candidates(ratings);
+  const [best, ...others] = candidates(ratings, text);
   const acts = ratings.filter(({ label }) => !TOPICS.has(label));
   // "Okay" opens all kinds of turn, so any other act says more about it.
   const act = acts.find(({ label, score }) => label !== 'acknowledgement' && score > 0) ?? acts[0];
