@@ -11,6 +11,10 @@ const HARMLESS = ['complaint', 'tell-more', 'anything-else'];
 const ONLY_THANKS =
   /^(?:ok(?:ay)?,? )?thank(?:s| you) for (?:telling me|sharing)(?: (?:all|about|this|that|with me))*[.!]?$/i;
 
+/** A habit of taking painkillers, as against what was tried for this symptom. */
+const TAKES_PAINKILLERS =
+  /\b(?:take|taking|use|using|on) (?:any |regular )*pain ?killers\b(?! for)/i;
+
 const MAX_PAINS = 2;
 
 const plain = (text: string): string => splitWords(text).join(' ').toLowerCase();
@@ -65,6 +69,9 @@ export function inContext(
     const painful = Object.keys(record.symptoms).filter((symptom) => isPainful(record, symptom));
     const topics = painful.length ? painful.slice(0, MAX_PAINS) : [NO_PAIN];
     return { asks: topics.map((topic): Ask => ({ topic })), shortlist };
+  }
+  if (asks.length <= 1 && !isRefused && TAKES_PAINKILLERS.test(question)) {
+    return { asks: [{ topic: 'anti-inflammatories' }, { topic: 'medication' }], shortlist };
   }
   return withoutNeedlessDoubt(record, memory, heard);
 }

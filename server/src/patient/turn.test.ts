@@ -147,3 +147,7 @@ test('a relative’s past is not taken for the patient’s, and thanks asks for 
   ]);
   expect(turns.flatMap(({ answerKeys }) => answerKeys)).toEqual(['family-history']);
 });
+
+test('a question about painkillers gets those bought as well as those prescribed', async () => {
+  expect((await lastTurn(['Do you take any painkillers?'])).findingIds).toContain('nsaid');
+});
