@@ -45,3 +45,11 @@ test.each(['utf16le', 'latin1'])('a file in %s is refused by name', async (encod
 test.each(['', '- a list', '*alias', 'a: 1\n---\nb: 2'])('"%s" is not a case', async (contents) => {
   expect(await check(contents)).toEqual({ records: [], problems: [expect.stringContaining(file)] });
 });
+
+test.each([
+  source.replaceAll('\n', '\r'),
+  source.replaceAll(': ', ':\u00a0'),
+  `\`\`\`yaml\n${source}\`\`\`\n`,
+])('pasted text is the same case: %#', async (pasted) => {
+  expect(await check(pasted)).toEqual(await check(source));
+});

@@ -54,7 +54,12 @@ function offsetOfCutText(document: Document, source: string): number | undefined
 }
 
 /** Reads the text of one case file and applies every check that needs no model. */
-export function parseCase(source: string): ParsedCase {
+export function parseCase(saved: string): ParsedCase {
+  // Text pasted from a document or a web page brings these with it. Line numbers are kept.
+  const source = saved
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00a0', ' ')
+    .replace(/^```\w*$/gm, '');
   const lineCounter = new LineCounter();
   const document = parseDocument(source, { lineCounter, prettyErrors: false });
   const lineAt = (offset: number): number => lineCounter.linePos(offset).line;
