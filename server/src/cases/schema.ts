@@ -3,7 +3,6 @@ import { z } from 'zod';
 export const CASE_FORMAT = 1;
 
 export const MANNERS = ['anxious', 'stoical', 'chatty', 'guarded', 'in-pain', 'calm'] as const;
-export type Manner = (typeof MANNERS)[number];
 
 const Text = z.string().trim().min(1, 'This must not be empty.').max(2000);
 const Id = z

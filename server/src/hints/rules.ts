@@ -1,5 +1,5 @@
 import type { HintOffer, HintTierId } from '@bedside/contract';
-import { hasEvidence, type Work } from '../cases/evidence.ts';
+import { hasEvidence, splitEvidenceRef, type Work } from '../cases/evidence.ts';
 import { essentialTests, requiredSystems } from '../cases/facts.ts';
 import { findGiveaway } from '../cases/giveaways.ts';
 import type { Case } from '../cases/schema.ts';
@@ -51,7 +51,7 @@ function linesForArea(record: Case, work: Work, area: Area): HintLine[] {
 
 function directions(record: Case, work: Work): HintLine[] {
   return linesForArea(record, work, 'history').map((line) => {
-    const finding = line.target && record.findings[line.target.slice('finding.'.length)];
+    const finding = line.target && record.findings[splitEvidenceRef(line.target)[1]];
     if (!finding) return line;
     const text = `Ask: “${finding.question}” ${finding.direction}`;
     return { ...line, key: `direction.${line.key}`, text };

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
@@ -6,6 +5,7 @@ import proto from 'onnx-proto';
 import { applyAdapter } from './adapter.ts';
 import { writeAtomically } from './model-files.ts';
 import type { Weights } from './safetensors.ts';
+import { sha256 } from '../hash.ts';
 
 const { ModelProto, TensorProto } = proto.onnx;
 
@@ -47,7 +47,7 @@ async function derive(path: string, adapter?: Weights): Promise<Uint8Array> {
  */
 export async function slimGraph(path: string, adapter?: Weights): Promise<Uint8Array> {
   const { size } = await stat(path);
-  const key = createHash('sha256').update(`${FORMAT} ${size} ${adapter?.digest}`).digest('hex');
+  const key = sha256(`${FORMAT} ${size} ${adapter?.digest}`);
   const cached = join(dirname(path), `derived-${key.slice(0, 16)}.onnx`);
   if (existsSync(cached)) return readFile(cached);
   const graph = await derive(path, adapter);

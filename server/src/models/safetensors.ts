@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { sha256 } from '../hash.ts';
 
 export interface Weights {
   floats: ReadonlyMap<string, Float32Array>;
@@ -35,5 +35,5 @@ export async function readWeights(path: string): Promise<Weights> {
     else if (dtype === 'U8') integers.set(name, bytes);
     else throw new Error(`${path}: cannot read ${name}, which is ${dtype}`);
   }
-  return { floats, integers, metadata, digest: createHash('sha256').update(file).digest('hex') };
+  return { floats, integers, metadata, digest: sha256(file) };
 }

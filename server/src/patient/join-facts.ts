@@ -1,3 +1,4 @@
+import { capitalise } from '../text/words.ts';
 import type { Fact } from './wording.ts';
 
 const YES_OR_NO = /^(?:Oh,? )?(?:yes|no|yeah)[,.] (?=\S+ \S+ \S)/i;
@@ -7,8 +8,6 @@ const EVERYDAY_OPENER =
   /^(?:a|about|an|at|he|her|his|it|just|my|never|no|nobody|none|not|nothing|on|only|our|she|since|some|that|the|there|they|this|we|when|yes|around|for|in|all|one|two|three|four|five|six|more|most|much|very|worse|better|last|every|like)\b/i;
 
 const alternatives = new Intl.ListFormat('en-GB', { type: 'disjunction' });
-
-const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** A lead-in such as "Like I said," and then the sentence that it leads into. */
 export function afterLeadIn(leadIn: string, text: string): string {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { ageInYears } from '../cases/facts.ts';
 import { MANNERS, type Case } from '../cases/schema.ts';
 import { packagePath } from '../paths.ts';
+import { capitalise } from '../text/words.ts';
 
 const Lines = z.array(z.string());
 
@@ -85,7 +86,7 @@ const FEMININE: Record<string, string> = { he: 'she', him: 'her', his: 'her', hi
 function feminine(text: string): string {
   return text.replace(/\b(?:he|him|his|himself)\b/gi, (word) => {
     const swapped = FEMININE[word.toLowerCase()] ?? word;
-    return word.startsWith('H') ? swapped.charAt(0).toUpperCase() + swapped.slice(1) : swapped;
+    return word.startsWith('H') ? capitalise(swapped) : swapped;
   });
 }
 

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import type { Side, Sides } from './findings.ts';
 import type { Random } from './random.ts';
+import { sha256 } from '../hash.ts';
 
 export type Point = [x: number, y: number];
 /** SVG markup. A layer that a finding switches off is false or undefined. */
@@ -102,7 +102,7 @@ export function soft(blur: number, ...layers: Layer[]): string {
 }
 
 export function inside(path: string, ...layers: Layer[]): string {
-  const id = `clip${createHash('sha256').update(path).digest('hex').slice(0, 12)}`;
+  const id = `clip${sha256(path).slice(0, 12)}`;
   const clip = `<clipPath id="${id}"><path d="${path}" clip-rule="evenodd"/></clipPath>`;
   return `${clip}<g clip-path="url(#${id})">${stack(...layers)}</g>`;
 }

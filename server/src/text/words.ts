@@ -59,9 +59,4 @@ export function splitSentences(text: string): string[] {
   return text.split(/(?<=[.!?…]["”’]?)(?<!\b(?:Dr|Mr|Mrs|Ms|St)\.)\s+/u).filter(Boolean);
 }
 
-const conjunction = new Intl.ListFormat('en-GB');
-
-/** "a, b and c" */
-export function listInWords(items: readonly string[]): string {
-  return conjunction.format(items);
-}
+export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,6 +1,7 @@
 import { LIMITS, textLength } from '@bedside/contract';
 import { EXAMINATIONS } from '../../catalogue/examinations.ts';
 import { TESTS } from '../../catalogue/tests.ts';
+import { CORE_WEIGHT } from '../../marking/scores.ts';
 import { TOPICS } from '../../patient/topics.ts';
 import { splitEvidenceRef } from '../evidence.ts';
 import { answersOf } from '../facts.ts';
@@ -8,7 +9,6 @@ import type { Path, Problem } from '../problem.ts';
 import type { Case } from '../schema.ts';
 
 const MIN_ACTIONS = 4;
-const CORE_WEIGHT = 3;
 
 function exists(record: Case, ref: string): boolean {
   const [kind, id] = splitEvidenceRef(ref);
