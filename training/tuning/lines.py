@@ -35,6 +35,11 @@ def rows(path: Path) -> Iterator[tuple[str, list[str]]]:
             yield heading, row.split("\t")
 
 
+def rows_in(folder: str) -> Iterator[tuple[str, list[str]]]:
+    for path in sorted((LINES / folder).iterdir()):
+        yield from rows(path)
+
+
 GROUPS = {fields[0]: fields[1] for _, fields in list(rows(ROOT / "content" / "topics.tsv"))[1:]}
 LABELS = (*GROUPS, *ACTS)
 
@@ -58,14 +63,14 @@ def read_listed(name: str) -> list[Line]:
     return [labelled(fields[0], heading) for heading, fields in rows(LINES / name)]
 
 
-def read_compounds() -> list[Line]:
-    return [labelled(text, labels) for _, (text, labels) in rows(LINES / "compound.tsv")]
+def read_singles() -> list[Line]:
+    return [labelled(text, labels) for _, (text, labels) in rows_in("single")]
 
 
 def read_follow_ups() -> list[Line]:
     return [
         labelled(text, labels, question, answer)
-        for _, (question, answer, text, labels) in rows(LINES / "follow-ups.tsv")
+        for _, (question, answer, text, labels) in rows_in("follow-ups")
     ]
 
 
@@ -73,7 +78,7 @@ def read_consultations() -> list[Line]:
     """Turns in order. A third field holds the patient's answer to that turn."""
     turns = []
     last = ("", "", "")
-    for title, (text, labels, *answer) in rows(LINES / "consultations.txt"):
+    for title, (text, labels, *answer) in rows_in("consultations"):
         context = last[1:] if last[0] == title else ("", "")
         turns.append(labelled(text, labels, *context))
         last = (title, text, "".join(answer))

@@ -40,7 +40,7 @@ class Turns:
         self.templates = Templates(random)
         self.phrasings = lines.read_listed("phrasings.txt")
         self.acts = lines.read_listed("acts.txt")
-        self.compounds = lines.read_compounds()
+        self.singles = lines.read_singles()
         self.follow_ups = lines.read_follow_ups()
         self.consultations = lines.read_consultations()
         self.remarks = [line for line in self.acts if line.labels[0] in lines.COURTESIES]
@@ -53,7 +53,7 @@ class Turns:
                 self.about.setdefault(key, []).append(line)
 
     def written(self) -> list[Line]:
-        return self.phrasings + self.acts + self.compounds + self.follow_ups + self.consultations
+        return self.phrasings + self.acts + self.singles + self.follow_ups + self.consultations
 
     def chance(self, probability: float) -> bool:
         return self.random.random() < probability
@@ -81,7 +81,7 @@ class Turns:
         sources = (
             (48, self.question),
             (21, lambda: self.random.choice(self.consultations)),
-            (3, lambda: self.random.choice(self.compounds)),
+            (3, lambda: self.random.choice(self.singles)),
             (6, lambda: self.random.choice(self.follow_ups)),
             (8, lambda: self.from_template("follow-up")),
             (8, lambda: self.random.choice(self.acts)),
