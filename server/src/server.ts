@@ -18,9 +18,11 @@ import { loadModels } from './load-models.ts';
 import { createLogger } from './log.ts';
 import { warmUp } from './marking/warm-up.ts';
 import type { Services } from './services.ts';
+import { createLibraryDrawer } from './studies/draw-library.ts';
 import { createImages } from './studies/images.ts';
 
 const MAINTENANCE_INTERVAL_MS = 30 * 60_000;
+const DRAWING_INTERVAL_MS = 30_000;
 
 export interface ServerOptions {
   onProgress?: (message: string) => void;
@@ -71,6 +73,7 @@ async function assemble(
     return services;
   });
   startRechecks(services);
+  services.jobs.every(DRAWING_INTERVAL_MS, createLibraryDrawer(services));
   if (maintain) services.jobs.every(MAINTENANCE_INTERVAL_MS, maintain);
   return { app: await buildApp(services), services };
 }

@@ -2,7 +2,7 @@ import type { TestResult } from '@bedside/contract';
 import { normalFinding } from '../catalogue/examinations.ts';
 import { resultOf } from '../catalogue/results.ts';
 import { TESTS } from '../catalogue/tests.ts';
-import { sha256 } from '../hash.ts';
+import { studyIdOf } from '../studies/artists.ts';
 import { subjectOf } from './facts.ts';
 import type { Case } from './schema.ts';
 
@@ -25,12 +25,7 @@ export function runTest(record: Case, testId: string): { result: TestResult; stu
     report: override?.report,
     picture: override?.picture,
   });
-  const study = picture
-    ? {
-        id: sha256(JSON.stringify(picture)).slice(0, 32),
-        picture,
-      }
-    : undefined;
+  const study = picture ? { id: studyIdOf(picture), picture } : undefined;
   const imageUrl = study ? `/api/studies/${study.id}` : null;
   return { result: { testId, name, category, values, result: report, imageUrl }, study };
 }

@@ -19,7 +19,7 @@ export interface Jobs {
   wake(queue: string): void;
   work(queue: string, handle: (id: string) => Promise<void>): Promise<void>;
   /** Runs `task` on this server, `milliseconds` after the end of each run. */
-  every(milliseconds: number, task: () => Promise<void>): void;
+  every(milliseconds: number, task: (stopping: AbortSignal) => Promise<void>): void;
   /** Gives work in hand a few seconds. What is cut short is swept up like a crash. */
   stop(): Promise<void>;
 }
@@ -40,7 +40,7 @@ export async function startJobs(database: Database, log: Logger): Promise<Jobs> 
   const wakers = new Map<string, () => void>();
   const timers = new Set<NodeJS.Timeout>();
   const running = new Set<Promise<unknown>>();
-  let stopped = false;
+  const stopping = new AbortController();
 
   /** Starts a task that `stop` waits for, and whose failure is logged. */
   function launch(task: () => Promise<void>): Promise<unknown> {
@@ -67,7 +67,7 @@ export async function startJobs(database: Database, log: Logger): Promise<Jobs> 
     }
 
     async function fetchJobs(): Promise<void> {
-      if (stopped || !free) return;
+      if (stopping.signal.aborted || !free) return;
       const batchSize = free;
       const jobs = await boss.fetch<{ id: string }>(queue, { batchSize });
       for (const job of jobs) void launch(() => run(job));
@@ -94,13 +94,13 @@ export async function startJobs(database: Database, log: Logger): Promise<Jobs> 
     },
     every(milliseconds, task) {
       const timer = setTimeout(async () => {
-        await launch(task);
-        if (!stopped) timer.refresh();
+        await launch(() => task(stopping.signal));
+        if (!stopping.signal.aborted) timer.refresh();
       }, milliseconds);
       timers.add(timer);
     },
     async stop() {
-      stopped = true;
+      stopping.abort();
       timers.forEach(clearTimeout);
       const finish = async (): Promise<void> => {
         while (running.size) await Promise.all(running);

@@ -19,8 +19,7 @@ export const IS_FINISHED = sql<boolean>`${attempts.committedAt} is not null`;
 export type ListedCase = typeof cases.$inferSelect &
   Pick<typeof caseVersions.$inferSelect, 'title' | 'specialty' | 'difficulty' | 'presentation'>;
 
-/** The current version of every case that meets `condition`, withdrawn ones too, by title. */
-export function listCases(db: Db, condition?: SQL): Promise<ListedCase[]> {
+function selectCases(db: Db, condition?: SQL) {
   const { title, specialty, difficulty, presentation } = caseVersions;
   return db
     .select({ ...getTableColumns(cases), title, specialty, difficulty, presentation })
@@ -30,8 +29,17 @@ export function listCases(db: Db, condition?: SQL): Promise<ListedCase[]> {
     .orderBy(title, cases.id);
 }
 
+/** The current version of every case that meets `condition`, withdrawn ones too, by title. */
+export function listCases(db: Db, condition?: SQL): Promise<ListedCase[]> {
+  return selectCases(db, condition);
+}
+
+const findStatement = oncePerDatabase((db) =>
+  selectCases(db, eq(cases.id, sql.placeholder('id'))).prepare('find_case'),
+);
+
 export async function findCase(db: Db, id: string): Promise<ListedCase | undefined> {
-  return (await listCases(db, eq(cases.id, id)))[0];
+  return (await findStatement(db).execute({ id }))[0];
 }
 
 export interface RecentAttempt {

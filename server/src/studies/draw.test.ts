@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
-import { drawingOf, drawStudy, FOOTER_HEIGHT, svgOf } from './draw.ts';
+import { drawingOf } from './artists.ts';
+import { drawStudy, FOOTER_HEIGHT, svgOf } from './draw.ts';
 import { FINDINGS } from './findings.ts';
 import { PICTURE_KINDS } from './picture.ts';
 

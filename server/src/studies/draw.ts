@@ -1,40 +1,9 @@
 import { createRequire } from 'node:module';
 import sharp, { type OverlayOptions } from 'sharp';
+import { drawingOf } from './artists.ts';
 import type { Drawing } from './drawing.ts';
-import { drawEcg } from './ecg/paper.ts';
-import type { Picture, PictureKind, PictureOf } from './picture.ts';
-import { seededRandom, type Random } from './random.ts';
-import { drawChestCt } from './scan/chest.ts';
-import { drawHead } from './scan/head.ts';
-import { drawKubCt } from './scan/kub.ts';
-import { drawAbdomen, drawAorta, drawKidneys } from './ultrasound/abdomen.ts';
-import { drawLegVeins, drawScrotum } from './ultrasound/doppler.ts';
-import { drawPelvis } from './ultrasound/pelvis.ts';
-import { drawAbdominalXray } from './xray/abdomen.ts';
-import { drawChestXray } from './xray/chest.ts';
-import { drawHipXray } from './xray/hip.ts';
-import { drawKneeXray, drawLowerLegXray } from './xray/leg.ts';
-import { drawSpineXray } from './xray/spine.ts';
-
-const ARTISTS: { [Kind in PictureKind]: (picture: PictureOf<Kind>, random: Random) => Drawing } = {
-  ecg: drawEcg,
-  'chest-xray': drawChestXray,
-  'abdominal-xray': drawAbdominalXray,
-  'hip-xray': drawHipXray,
-  'knee-xray': drawKneeXray,
-  'lower-leg-xray': drawLowerLegXray,
-  'spine-xray': drawSpineXray,
-  'ct-head': drawHead,
-  'mri-head': drawHead,
-  'ct-chest': drawChestCt,
-  'ct-kub': drawKubCt,
-  'ultrasound-abdomen': drawAbdomen,
-  'ultrasound-renal': drawKidneys,
-  'ultrasound-aorta': drawAorta,
-  'ultrasound-pelvis': drawPelvis,
-  'ultrasound-leg-veins': drawLegVeins,
-  'ultrasound-scrotum': drawScrotum,
-};
+import type { Picture } from './picture.ts';
+import { seededRandom } from './random.ts';
 
 /**
  * `blur` softens the whole study at a fraction of the cost of an SVG filter.
@@ -57,10 +26,6 @@ const FONT_FILE = createRequire(import.meta.url).resolve(
 
 /** The band under every study that holds the watermark, so that it never hides a finding. */
 export const FOOTER_HEIGHT = 64;
-
-export function drawingOf<Kind extends PictureKind>(picture: PictureOf<Kind>): Drawing {
-  return ARTISTS[picture.kind](picture, seededRandom(picture.seed));
-}
 
 export function svgOf({ width, height, medium, body }: Drawing): Buffer {
   const size = `width="${width}" height="${height + FOOTER_HEIGHT}"`;

@@ -9,7 +9,7 @@ export const PICTURE_KINDS = Object.keys(FINDINGS) as PictureKind[];
 
 export interface PictureOf<Kind extends PictureKind> {
   kind: Kind;
-  /** Varies the texture, so that no two patients share a normal picture. */
+  /** Varies the texture. */
   seed: number;
   ageYears: number;
   heartRate: number;
@@ -35,11 +35,14 @@ export function describePicture(
   findings?: unknown,
 ): Picture | null {
   if (findings === undefined && !hasNormalPicture(kind, subject)) return null;
+  const shown = FINDINGS[kind].parse(findings ?? {});
+  // Normal studies share a texture, which leaves few enough images to draw them all ahead.
+  const texture = Object.keys(shown).length ? subject.seed : 'normal';
   return {
     kind,
-    seed: Math.floor(stableFraction(subject.seed, kind) * 1_000_000),
+    seed: Math.floor(stableFraction(texture, kind) * 1_000_000),
     ageYears: subject.ageYears,
     heartRate: subject.vitals.heartRate,
-    findings: FINDINGS[kind].parse(findings ?? {}),
+    findings: shown,
   } as Picture;
 }

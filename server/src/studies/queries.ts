@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { Study } from '../cases/results.ts';
 import type { Db } from '../db/database.ts';
 import { studies } from '../db/schema/library.ts';
@@ -17,6 +17,10 @@ export async function findStudy(
   id: string,
 ): Promise<typeof studies.$inferSelect | undefined> {
   return (await db.select().from(studies).where(eq(studies.id, id)))[0];
+}
+
+export async function isDrawn(db: Db, id: string): Promise<boolean> {
+  return (await db.$count(studies, and(eq(studies.id, id), isNotNull(studies.image)))) > 0;
 }
 
 export async function saveImage(db: Db, id: string, image: Buffer): Promise<void> {
