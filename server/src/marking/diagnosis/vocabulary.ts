@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { lazyInSteps, mapInSteps } from '../../lazy.ts';
 import { foldSpelling, splitWords, wordKey } from '../../text/words.ts';
 import { Phrases, readLexiconFile } from '../lexicon-file.ts';
-import { correctTypo } from '../typos.ts';
+import { correctTypo } from '../../text/typos.ts';
 import { listedDiagnoses, namesOf } from './list.ts';
 
 const DiagnosisLexicon = z.strictObject({

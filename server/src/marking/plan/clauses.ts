@@ -20,7 +20,7 @@ export const runsOn = (clause: Clause): boolean => clause.joiner === 'and' || is
 const isJoiner = (role: Role | undefined): role is Joiner => JOINERS.some((each) => each === role);
 
 /** A line ends a sentence, unless it is in a list under a heading such as "Avoid:". */
-export function splitSentences(items: Item[]): Clause[][] {
+export function clausesBySentence(items: Item[]): Clause[][] {
   const sentences: Clause[][] = [[]];
   let joiner: Joiner | undefined;
   let clause: Clause | undefined;

@@ -1,4 +1,4 @@
-import { correctTypo } from '../typos.ts';
+import { correctTypo } from '../../text/typos.ts';
 import { conceptOf, isIn, lexicon, type Entry, type Role } from './lexicon.ts';
 import { keyOf, tokenise, type Token } from './tokens.ts';
 

@@ -1,4 +1,4 @@
-import { splitSentences, type Clause } from './clauses.ts';
+import { clausesBySentence, type Clause } from './clauses.ts';
 import { tentativeClauses } from './conditions.ts';
 import { impliedBy, resolveSenses } from './implied.ts';
 import type { Item } from './items.ts';
@@ -21,7 +21,7 @@ export interface Sentence {
 }
 
 export function readSentences(items: Item[]): Sentence[] {
-  return splitSentences(items).map((unresolved) => {
+  return clausesBySentence(items).map((unresolved) => {
     const clauses = unresolved.map(resolveSenses);
     const stances = readStances(clauses);
     const tentative = tentativeClauses(clauses);

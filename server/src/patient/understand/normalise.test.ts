@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createNormaliser } from './normalise.ts';
 
-const normalise = createNormaliser(['have', 'you', 'pain', 'chest', 'diarrhoea', 'tired'], (word) =>
-  ['tried', 'paint'].includes(word),
+const normalise = createNormaliser(
+  ['have', 'you', 'pain', 'chest', 'diarrhoea', 'tired', 'hypertension'],
+  (word) => ['tried', 'paint'].includes(word),
 );
 
 it.each([
@@ -21,6 +22,10 @@ it.each([
 
 it('leaves real words and unknown names alone', () => {
   expect(normalise('tried paint or zopiclone')).toBe('tried paint or zopiclone');
+});
+
+it('does not turn a word into its opposite', () => {
+  expect(normalise('hypertenson or hypotension')).toBe('hypertension or hypotension');
 });
 
 it('is unmoved by capitals and spacing', () => {

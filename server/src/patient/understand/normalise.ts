@@ -1,25 +1,10 @@
-import { distance } from 'fastest-levenshtein';
+import { nearestWords } from '../../text/typos.ts';
 import { SHORTHAND } from './shorthand.ts';
 
 const HESITATION = /\b(?:u+[hm]+|erm?|h?mm+(?:-hmm)?)\b[,.]*\s*/g;
 const STAMMER = /\b(\w[\w']*(?: [\w']+){0,2})(?:,? \1\b(?!'))+/g;
 const SHORTHAND_FORM = /\b(?:n\/v\/d|[a-z][/&+][a-z])\b|\bw\/|[&+]|[a-z][a-z\d']*/g;
 const SHORTEST_CORRECTED = 4;
-
-const sorted = (word: string) => [...word].sort().join('');
-
-/** The commonest known word that one slip, or two in a long word, could have turned into this. */
-function nearestWord(typed: string, vocabulary: readonly string[]): string {
-  let best = { word: typed, slips: typed.length < 8 ? 2 : 3 };
-  for (const word of vocabulary) {
-    if (word[0] !== typed[0] || Math.abs(word.length - typed.length) >= best.slips) continue;
-    const edits = distance(word, typed);
-    // Swapped letters take two edits to undo, but are the likeliest slip of all.
-    const slips = edits === 2 && sorted(word) === sorted(typed) ? 0.5 : edits;
-    if (slips < best.slips) best = { word, slips };
-  }
-  return best.word;
-}
 
 /**
  * Makes speech and hurried typing read like clean text: lower case, with no hesitations,
@@ -31,12 +16,9 @@ export function createNormaliser(
 ): (text: string) => string {
   const known = new Set(vocabulary);
   const correct = (word: string) =>
-    word.length < SHORTEST_CORRECTED ||
-    /['\d]/.test(word) ||
-    known.has(word) ||
-    isOrdinaryWord(word)
+    word.includes("'") || known.has(word) || isOrdinaryWord(word)
       ? word
-      : nearestWord(word, vocabulary);
+      : (nearestWords(word, vocabulary, SHORTEST_CORRECTED)[0] ?? word);
 
   return (text) => {
     const plain = text
