@@ -24,6 +24,10 @@ class Line:
     # The written line that this is a variation of.
     source: str = ""
 
+    @property
+    def asks(self) -> bool:
+        return bool(self.labels) and self.labels[0] in GROUPS
+
 
 def rows(path: Path) -> Iterator[tuple[str, list[str]]]:
     """Each row's tab-separated fields, with the `# heading` above it."""

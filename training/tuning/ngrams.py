@@ -13,10 +13,10 @@ from .lines import LABELS, Line
 from .network import ranking_loss
 from .turns import Turn, Turns
 
-TURN_COUNT = 320_000
+TURN_COUNT = 480_000
 BATCH_SIZE = 128
 EPOCHS = 2
-RAREST_PAIR = 14
+RAREST_PAIR = 18
 KEPT_WEIGHTS = 300_000
 FEATURE_DROPOUT = 0.1
 

@@ -14,6 +14,7 @@ STAMMER = re.compile(r"\b(\w[\w']*(?: [\w']+){0,2})(?:,? \1\b)+")
 STANDS_ALONE = re.compile(r"\b(the|your|pain|hurt)\b|.{45}")
 JOINS = ("", "", "", "and", "or", "and also", "like")
 ASIDES = ("like", "you know,", "sort of", "kind of", "just", "i guess", "i mean,", "actually")
+SMALL_WORDS = ("a", "an", "the", "do", "have", "is", "are", "been", "of", "to", "that", "any")
 RELATIVES = {"you": "he", "your": "his", "yourself": "himself", "you're": "he's", "you've": "he's"}
 AGREEMENT = {"have": "has", "do": "does", "are": "is", "were": "was"}
 HISTORY_GROUPS = ("past history", "medicines", "family and social")
@@ -38,12 +39,16 @@ class Turns:
     def __init__(self, random: Random) -> None:
         self.random = random
         self.templates = Templates(random)
-        self.phrasings = lines.read_listed("phrasings.txt")
-        self.acts = lines.read_listed("acts.txt")
-        self.singles = lines.read_singles()
+        alone = lines.read_listed("phrasings.txt") + lines.read_listed("acts.txt")
+        alone += lines.read_singles()
+        self.phrasings = [line for line in alone if line.asks and len(line.labels) == 1]
+        self.compounds = [line for line in alone if line.asks and len(line.labels) > 1]
+        self.acts = [line for line in alone if not line.asks]
         self.follow_ups = lines.read_follow_ups()
         self.consultations = lines.read_consultations()
-        self.remarks = [line for line in self.acts if line.labels[0] in lines.COURTESIES]
+        self.remarks = [
+            line for line in self.acts if set(line.labels).intersection(lines.COURTESIES)
+        ]
         self.answers = [
             line.last_answer for line in self.follow_ups + self.consultations if line.last_answer
         ]
@@ -53,7 +58,7 @@ class Turns:
                 self.about.setdefault(key, []).append(line)
 
     def written(self) -> list[Line]:
-        return self.phrasings + self.acts + self.singles + self.follow_ups + self.consultations
+        return self.phrasings + self.acts + self.compounds + self.follow_ups + self.consultations
 
     def chance(self, probability: float) -> bool:
         return self.random.random() < probability
@@ -70,7 +75,7 @@ class Turns:
     def question(self) -> Line:
         return (
             self.random.choice(self.phrasings)
-            if self.chance(0.55)
+            if self.chance(0.6)
             else self.from_template("question")
         )
 
@@ -79,13 +84,13 @@ class Turns:
 
     def main_line(self) -> Line:
         sources = (
-            (48, self.question),
-            (21, lambda: self.random.choice(self.consultations)),
-            (3, lambda: self.random.choice(self.singles)),
-            (6, lambda: self.random.choice(self.follow_ups)),
-            (8, lambda: self.from_template("follow-up")),
-            (8, lambda: self.random.choice(self.acts)),
-            (4, lambda: self.from_template("act")),
+            (36, self.question),
+            (36, lambda: self.random.choice(self.consultations)),
+            (4, lambda: self.random.choice(self.compounds)),
+            (7, lambda: self.random.choice(self.follow_ups)),
+            (5, lambda: self.from_template("follow-up")),
+            (7, lambda: self.random.choice(self.acts)),
+            (3, lambda: self.from_template("act")),
             (2, lambda: self.from_template("echo")),
         )
         weights, makers = zip(*sources, strict=True)
@@ -128,7 +133,9 @@ class Turns:
         at = self.random.randrange(len(words))
         if self.chance(0.04):
             words[at] = self.mistype(words[at])
-        elif len(words) > 3 and self.chance(0.12):
+        elif len(words) > 3 and words[at] in SMALL_WORDS and self.chance(0.2):
+            del words[at]
+        elif len(words) > 3 and self.chance(0.1):
             words.insert(at, self.random.choice(ASIDES))
         elif len(words) > 5 and self.chance(0.05):
             words = [*words[: self.random.randint(1, 3)], *words]
@@ -152,7 +159,7 @@ class Turns:
 
     def sample(self) -> Turn:
         main = self.main_line()
-        asks = bool(main.labels) and main.labels[0] in GROUPS
+        asks = main.asks
         if asks and len(main.text) < 80:
             main = self.padded(main)
         parts = [main]

@@ -19,7 +19,8 @@ const patient = createPatient(understander);
 
 const plain = (text) => splitWords(text).join(' ').toLowerCase();
 const trainedOn = new Set(
-  readdirSync(packagePath('training', 'lines'))
+  readdirSync(packagePath('training', 'lines'), { recursive: true })
+    .filter((name) => name.includes('.'))
     .flatMap((name) => readFileSync(packagePath('training', 'lines', name), 'utf8').split(/[\n\t]/))
     .map(plain),
 );
