@@ -17,8 +17,10 @@ export async function checkPassword(
   { email, password, address }: PasswordTry,
 ): Promise<UserRow | undefined> {
   await limits.signInsByAddress(address);
-  await limits.wrongPasswords.spend(email, address);
-  const user = await userByEmail(db, email);
+  const [user] = await Promise.all([
+    userByEmail(db, email),
+    limits.wrongPasswords.spend(email, address),
+  ]);
   if (!(await matchesSecret(user?.passwordHash, password))) return undefined;
   await limits.wrongPasswords.forgive(email, address);
   return user;
