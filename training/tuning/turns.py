@@ -75,7 +75,7 @@ class Turns:
     def question(self) -> Line:
         return (
             self.random.choice(self.phrasings)
-            if self.chance(0.6)
+            if self.chance(0.65)
             else self.from_template("question")
         )
 
@@ -84,11 +84,11 @@ class Turns:
 
     def main_line(self) -> Line:
         sources = (
-            (36, self.question),
-            (36, lambda: self.random.choice(self.consultations)),
+            (32, self.question),
+            (42, lambda: self.random.choice(self.consultations)),
             (4, lambda: self.random.choice(self.compounds)),
-            (7, lambda: self.random.choice(self.follow_ups)),
-            (5, lambda: self.from_template("follow-up")),
+            (6, lambda: self.random.choice(self.follow_ups)),
+            (4, lambda: self.from_template("follow-up")),
             (7, lambda: self.random.choice(self.acts)),
             (3, lambda: self.from_template("act")),
             (2, lambda: self.from_template("echo")),
