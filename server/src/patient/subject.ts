@@ -106,7 +106,7 @@ export function whatIsDescribed(
   const current = hasSymptom(record, subject) ? subject : main;
   if (mentionsPain(question) || attribute === 'pleuritic') {
     // "Does it hurt to breathe in?" names its pain by what brings it on, heard of or not.
-    const unheard = attribute === 'pleuritic' ? Object.keys(record.symptoms) : [];
+    const unheard = attribute === 'pleuritic' ? Object.keys(record.symptoms).filter(describes) : [];
     const pains = [current, main, ...mentioned, ...unheard].filter((symptom) =>
       isPainful(record, symptom),
     );

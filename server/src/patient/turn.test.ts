@@ -82,6 +82,14 @@ test('pain with no place named is answered for wherever it is', async () => {
   expect((await lastTurn(['Are you in any pain?'], { record })).reply).toMatch(/^No, I'm not/);
 });
 
+test('a pain that was not asked about stays hidden', async () => {
+  const aboutTheHip =
+    'I see you had a new hip put in last year, and the scar has healed. Any pain?';
+  for (const question of [aboutTheHip, 'Is it worse when you take a deep breath?']) {
+    expect((await lastTurn([question])).findingIds, question).toEqual([]);
+  }
+});
+
 test('a carer answers for a baby, and what cannot apply gets a sensible reply', async () => {
   const baby = { name: 'Ada Test', age: '8 months', sex: 'female', manner: 'calm' };
   const speaker = { name: 'Bo Test', relation: 'father' };
