@@ -1,7 +1,8 @@
 // Reports the longest main-thread task in each long list and large screen, as on a CPU four times
 // slower. It scales CPU time, which unlike Chromium's throttling holds up on a busy machine.
-// Usage: npx tsx e2e/responsiveness.ts [ADDRESS]
-import { chromium, expect } from '@playwright/test';
+// Usage: npx tsx e2e/responsiveness.ts [ADDRESS] [--only library|chat|history]... [--runs N] [--throttle]
+import { chromium, expect, type Page } from '@playwright/test';
+import { parseArgs } from 'node:util';
 import { App } from './support/app.ts';
 import { chromiumPath, PHONE } from './support/environment.ts';
 import { Learner } from './support/learner.ts';
@@ -16,20 +17,28 @@ interface TraceEvent {
   name: string;
   pid: number;
   tid: number;
+  /** Elapsed time, in microseconds. */
+  dur?: number;
   /** The thread's CPU time, in microseconds. */
   tdur?: number;
   args?: { name?: string };
 }
 
-const browser = await chromium.launch({ executablePath: chromiumPath() });
-const page = await browser.newPage({
-  ...PHONE,
-  baseURL: process.argv[2] ?? 'http://127.0.0.1:3000',
+const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    only: { type: 'string', multiple: true, default: ['library', 'chat', 'history'] },
+    runs: { type: 'string', default: '1' },
+    // Has Chromium slow the page down, and reports elapsed time. It needs idle cores.
+    throttle: { type: 'boolean', default: false },
+  },
 });
-const app = new App(page);
+const baseURL = positionals[0] ?? 'http://127.0.0.1:3000';
+const browser = await chromium.launch({ executablePath: chromiumPath() });
 
-async function timeTasks(action: () => Promise<unknown>): Promise<number[]> {
-  await browser.startTracing(page, { categories: ['disabled-by-default-devtools.timeline'] });
+async function timeTasks(page: Page, action: () => Promise<unknown>): Promise<number[]> {
+  // Without "-*" Chromium records its default categories too, and the recording makes long tasks.
+  await browser.startTracing(page, { categories: ['-*', 'disabled-by-default-devtools.timeline'] });
   await action();
   await page.waitForTimeout(SETTLE_MS);
   const { traceEvents } = JSON.parse(String(await browser.stopTracing())) as {
@@ -42,20 +51,26 @@ async function timeTasks(action: () => Promise<unknown>): Promise<number[]> {
         event.name === 'RunTask' &&
         mainThreads.some(({ pid, tid }) => pid === event.pid && tid === event.tid),
     )
-    .map(({ tdur = 0 }) => Math.round((SLOWDOWN * tdur) / 1000));
+    .map(({ dur = 0, tdur = 0 }) => Math.round((options.throttle ? dur : SLOWDOWN * tdur) / 1000));
 }
 
-/** A long action is traced in rounds, since one trace of it would not fit in a string. */
-async function measure(name: string, action: () => Promise<unknown>, rounds = 1): Promise<void> {
+/** A long action is traced in rounds, which keeps each trace small. */
+async function measure(
+  page: Page,
+  name: string,
+  action: () => Promise<unknown>,
+  rounds = 1,
+): Promise<void> {
   let tasks: number[] = [];
-  for (let round = 0; round < rounds; round += 1) tasks = tasks.concat(await timeTasks(action));
+  for (let round = 0; round < rounds; round += 1)
+    tasks = tasks.concat(await timeTasks(page, action));
   tasks.sort((a, b) => b - a);
   console.log(
     `${name}: longest ${tasks[0]} ms, ${tasks.filter((task) => task > 100).length} over 100 ms`,
   );
 }
 
-async function scroll(steps: number, pixels: number): Promise<void> {
+async function scroll(page: Page, steps: number, pixels: number): Promise<void> {
   await page.mouse.move(195, 500);
   for (let step = 0; step < steps; step += 1) {
     await page.mouse.wheel(0, pixels);
@@ -64,49 +79,69 @@ async function scroll(steps: number, pixels: number): Promise<void> {
 }
 
 /** Lets the app finish starting and fetching ahead, which are not what is measured. */
-async function open(learner: Learner, path: string): Promise<void> {
+async function open(page: Page, learner: Learner, path: string): Promise<void> {
   await learner.open(page, path);
   await page.waitForTimeout(3 * SETTLE_MS);
+  if (!options.throttle) return;
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: SLOWDOWN });
 }
 
+const SCENES: Record<string, (page: Page, learner: Learner, attemptId: string) => Promise<void>> = {
+  async library(page, learner) {
+    await open(page, learner, '/');
+    await measure(page, 'Search the Library', async () => {
+      await page.locator('input').first().click();
+      await page.keyboard.type('pain', { delay: 200 });
+    });
+    await open(page, learner, '/');
+    await measure(page, 'Scroll the Library', () => scroll(page, 100, 120));
+  },
+
+  async chat(page, learner, attemptId) {
+    await open(page, learner, `/attempts/${attemptId}/consultation`);
+    await page.locator('textarea').click();
+    await measure(page, 'Type and send at turn 116', () =>
+      page.keyboard.type('Any pain?\n', { delay: 150 }),
+    );
+    await measure(page, 'Scroll the conversation', () => scroll(page, 150, -120));
+    await measure(page, 'Open Examine', () => page.click('[aria-label=Examine]'));
+    await page.keyboard.press('Escape');
+    await measure(page, 'Open Investigations', () => page.click('[aria-label^="Next:"]'));
+  },
+
+  async history(page, learner) {
+    await open(page, learner, '/history');
+    await expect(new App(page).screen).toContainText(`${ATTEMPTS} finished attempts`);
+    await measure(page, 'Scroll History', () => scroll(page, 30, 560), 10);
+    await measure(page, 'Open a scorecard', () => page.mouse.click(195, 500));
+    await measure(page, 'Open Compare', () => page.click('[aria-label="Compare attempts"]'));
+  },
+};
+
 try {
-  const learner = await Learner.signUp(page.request);
+  const scenes = options.only.map((name) => {
+    const scene = SCENES[name];
+    if (!scene) throw new Error(`--only takes ${Object.keys(SCENES).join(', ')}, not "${name}"`);
+    return scene;
+  });
+  const learner = await Learner.signUp((await browser.newContext({ baseURL })).request);
   await learner.buyStandard();
-  for (let count = 1; count < ATTEMPTS; count += 1) {
+  // Without History, it is enough to fill the pages that the app fetches ahead and saves.
+  const attempts = options.only.includes('history') ? ATTEMPTS : 100;
+  for (let count = 1; count < attempts; count += 1) {
     await learner.post(`/attempts/${await learner.play(ULCER.id)}/decision`, WEAK.decision);
   }
   await learner.play(ULCER.id, STRONG);
-  const attemptId = await learner.play(ULCER.id, {
-    questions: Array<string>(TURNS).fill(QUESTIONS.medicines),
-  });
 
-  await open(learner, '/');
-  await measure('Search the Library', () =>
-    page
-      .locator('input')
-      .first()
-      .click()
-      .then(() => page.keyboard.type('pain', { delay: 200 })),
-  );
-  await open(learner, '/');
-  await measure('Scroll the Library', () => scroll(100, 120));
-
-  await open(learner, `/attempts/${attemptId}/consultation`);
-  await page.locator('textarea').click();
-  await measure('Type and send at turn 116', () =>
-    page.keyboard.type('Any pain?\n', { delay: 150 }),
-  );
-  await measure('Scroll the conversation', () => scroll(150, -120));
-
-  await measure('Open Examine', () => page.click('[aria-label=Examine]'));
-  await page.keyboard.press('Escape');
-  await measure('Open Investigations', () => page.click('[aria-label^="Next:"]'));
-
-  await open(learner, '/history');
-  await expect(app.screen).toContainText(`${ATTEMPTS} finished attempts`);
-  await measure('Scroll History', () => scroll(30, 560), 10);
-  await measure('Open a scorecard', () => page.mouse.click(195, 500));
-  await measure('Open Compare', () => page.click('[aria-label="Compare attempts"]'));
+  for (let run = 0; run < Number(options.runs); run += 1) {
+    const attemptId = await learner.play(ULCER.id, {
+      questions: Array<string>(TURNS).fill(QUESTIONS.medicines),
+    });
+    const page = await browser.newPage({ ...PHONE, baseURL });
+    for (const scene of scenes) await scene(page, learner, attemptId);
+    await page.close();
+  }
 } finally {
   await browser.close();
 }
