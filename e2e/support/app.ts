@@ -109,8 +109,7 @@ export class App {
 
   /** Waits for the device's cache to hold a reply, named by its query key. */
   async expectSaved(...queryKey: string[]): Promise<void> {
-    const cache = (): Promise<string> =>
-      this.page.evaluate(() => localStorage.getItem('bedside.cache') ?? '');
-    await expect.poll(async () => (await cache()).includes(JSON.stringify(queryKey))).toBe(true);
+    const keys = (): Promise<string[]> => this.page.evaluate(() => Object.keys(localStorage));
+    await expect.poll(keys).toContain(`bedside.cache.${JSON.stringify(queryKey)}`);
   }
 }

@@ -1,9 +1,9 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
-type SavedQuery = PersistedClient['clientState']['queries'][number];
+export type SavedQuery = PersistedClient['clientState']['queries'][number];
 
-/** Android cannot read back an AsyncStorage row of over 2 MB. */
+/** Well inside what a browser or Android lets an app store, and quick to read at launch. */
 export const CACHE_BUDGET_BYTES = 1_500_000;
 const HISTORY_PAGES_KEPT = 4;
 const LISTS = ['server', 'library', 'catalogue', 'insights', 'history'];
