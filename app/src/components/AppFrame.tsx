@@ -1,11 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useColorScheme, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
-import { size, themedStyles, useTheme } from '../constants/theme';
+import { DarkMode, size, themedStyles, useTheme } from '../constants/theme';
+
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <DarkMode value={useColorScheme() === 'dark'}>
+      <Column>{children}</Column>
+    </DarkMode>
+  );
+}
 
 /** Hands Paper our colours, and keeps the app to one centred column in a wide window. */
-export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+function Column({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { dark, colors } = useTheme();
   const wide = useWindowDimensions().width > size.column;

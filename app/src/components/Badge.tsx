@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, radius, space, TINTS, useTheme, type Tone } from '../constants/theme';
+import { layout, radius, space, TINTS, useFills, type Tone } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -11,9 +11,9 @@ interface Props {
 }
 
 export function Badge({ label, tone = 'secondary', icon }: Props): ReactElement {
-  const { colors } = useTheme();
+  const fills = useFills();
   return (
-    <View style={[layout.tightRow, styles.badge, { backgroundColor: colors[TINTS[tone]] }]}>
+    <View style={[layout.tightRow, styles.badge, fills[TINTS[tone]]]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
       <Text variant="small" weight="500" color={tone} style={layout.shrink}>
         {label}

@@ -1,4 +1,11 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  startTransition,
+  useOptimistic,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { LIMITS } from '@bedside/contract/limits';
@@ -124,8 +131,18 @@ interface SearchProps {
   onChangeText(text: string): void;
 }
 
+/** A keystroke redraws only the field. The screen follows in short slices. */
 export function SearchField({ label, value, onChangeText }: SearchProps): ReactElement {
   const { t } = useTranslation();
+  const [typed, showTyped] = useOptimistic(value);
+
+  function type(text: string): void {
+    startTransition(() => {
+      showTyped(text);
+      onChangeText(text);
+    });
+  }
+
   return (
     <Input
       compact
@@ -133,20 +150,20 @@ export function SearchField({ label, value, onChangeText }: SearchProps): ReactE
       icon="search"
       label={label}
       placeholder={label}
-      value={value}
-      onChangeText={onChangeText}
+      value={typed}
+      onChangeText={type}
       maxLength={LIMITS.searchLength}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       trailing={
-        value !== '' && (
+        typed !== '' && (
           <IconButton
             icon="x"
             label={t('common.clearSearch')}
             color="secondary"
             iconSize={18}
-            onPress={() => onChangeText('')}
+            onPress={() => type('')}
           />
         )
       }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as icons from '../constants/icons';
 import { layout, radius, TINTS, useTheme, type ColorName, type Tone } from '../constants/theme';
@@ -12,10 +12,14 @@ interface IconProps {
 }
 
 /** Decoration only: the text or control beside it carries the meaning. */
-export function Icon({ name, size = 20, color = 'secondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'secondary',
+}: IconProps): ReactElement {
   const Glyph = icons[name];
   return <Glyph size={size} color={useTheme().colors[color]} style={styles.glyph} aria-hidden />;
-}
+});
 
 interface TileProps {
   name: IconName;

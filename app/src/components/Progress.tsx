@@ -11,13 +11,14 @@ interface RingProps {
 
 export function Ring({ percent, size, children }: RingProps): ReactElement {
   const { colors } = useTheme();
+  const styles = useStyles();
   const strokeWidth = Math.round(size / 12);
   const r = (size - strokeWidth) / 2;
   const circle = { cx: size / 2, cy: size / 2, r, strokeWidth, fill: 'none' };
   const length = 2 * Math.PI * r;
   return (
     <View style={[layout.centre, { width: size, height: size }]}>
-      <View aria-hidden style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.fromTop]}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors.track} />
           {percent > 0 && (
@@ -63,6 +64,7 @@ export function Segments({ value, max }: BarProps): ReactElement {
 
 const useStyles = themedStyles(({ colors }) => ({
   track: { height: 6, borderRadius: radius.round, backgroundColor: colors.track },
+  fromTop: { transform: [{ rotate: '-90deg' }] },
   filled: { backgroundColor: colors.brand },
   segments: { flexDirection: 'row', gap: 3, marginHorizontal: 20, marginBottom: 10 },
   segment: { flex: 1, height: 4 },

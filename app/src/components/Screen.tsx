@@ -1,8 +1,15 @@
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
+import {
+  Children,
+  startTransition,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LIST_PROPS } from '../constants/lists';
 import { layout, space, themedStyles, useTheme } from '../constants/theme';
 import { OfflineBanner } from './Notice';
 import { useDeferredMount } from './useDeferredMount';
@@ -72,19 +79,16 @@ export function Body({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** A long page, drawn one child at a time so that its top shows at once. */
+/** A long page, drawn in short slices and one child a frame, so that its top shows at once. */
 export function LongBody({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <FlatList
-      tabIndex={0}
-      data={Children.toArray(children).filter(isValidElement)}
-      renderItem={({ item }) => item}
-      initialNumToRender={2}
-      maxToRenderPerBatch={1}
-      updateCellsBatchingPeriod={LIST_PROPS.updateCellsBatchingPeriod}
-      contentContainerStyle={[layout.list, useBottomRoom()]}
-    />
-  );
+  const parts = useMemo(() => Children.toArray(children), [children]);
+  const [drawn, setDrawn] = useState(0);
+  useEffect(() => {
+    if (drawn >= parts.length) return;
+    const frame = requestAnimationFrame(() => startTransition(() => setDrawn(drawn + 1)));
+    return () => cancelAnimationFrame(frame);
+  }, [drawn, parts.length]);
+  return <Body>{parts.slice(0, drawn)}</Body>;
 }
 
 /** Scrolls the focused field clear of the keyboard. */

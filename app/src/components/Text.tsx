@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
-import { fontFamily, typography, useTheme, type ColorName } from '../constants/theme';
+import { fontFamily, typography, useInks, type ColorName } from '../constants/theme';
 
 interface Props extends TextProps {
   children: ReactNode;
@@ -22,19 +22,31 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const inks = useInks();
   return (
     <PaperText
       maxFontSizeMultiplier={2}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       style={[
-        typography[variant],
-        { fontFamily, color: colors[color] },
-        weight && { fontWeight: weight },
-        align && { textAlign: align },
+        styles.text,
+        styles[variant],
+        inks[color],
+        weight && styles[weight],
+        align && styles[align],
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typography,
+  text: { fontFamily },
+  '400': { fontWeight: '400' },
+  '500': { fontWeight: '500' },
+  '600': { fontWeight: '600' },
+  '700': { fontWeight: '700' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -1,10 +1,5 @@
-import {
-  Platform,
-  StyleSheet,
-  useColorScheme,
-  useWindowDimensions,
-  type TextStyle,
-} from 'react-native';
+import { createContext, use } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 const lightColors = {
   page: '#F8FAFC',
@@ -184,8 +179,11 @@ export function useNarrow(): boolean {
   return useWindowDimensions().width < 360;
 }
 
+/** Set once, in `AppFrame`. Asking the system instead would add a listener to every text and icon. */
+export const DarkMode = createContext(false);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? dark : light;
+  return use(DarkMode) ? dark : light;
 }
 
 /** Builds a component's styles once for each theme, and returns the hook that picks between them. */
@@ -198,3 +196,18 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return useTheme().dark ? darkStyles : lightStyles;
   };
 }
+
+/** A ready-made style for each colour. A browser draws these faster than one written inline. */
+function colorStyles<Style extends TextStyle>(
+  styleOf: (color: string) => Style,
+): () => Record<ColorName, Style> {
+  return themedStyles(
+    ({ colors }) =>
+      Object.fromEntries(
+        Object.entries(colors).map(([name, color]) => [name, styleOf(color)]),
+      ) as Record<ColorName, Style>,
+  );
+}
+
+export const useInks = colorStyles((color) => ({ color }));
+export const useFills = colorStyles((backgroundColor) => ({ backgroundColor }));

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 import { Inert } from '../components/Inert';
+import { useDeferredMount } from '../components/useDeferredMount';
 import { layout } from '../constants/theme';
 
 /**
@@ -16,11 +17,14 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
 
 const COVERED = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
+/** A tap only changes the route. The new screen is then drawn in slices, while the old one stays. */
 function Scene({ children }: { children: ReactNode }): ReactElement {
-  const covered = !useIsFocused();
+  const focused = useIsFocused();
+  const covered = !useDeferredValue(focused) && !focused;
+  const mounted = useDeferredMount();
   return (
     <Inert when={covered} style={[layout.fill, covered && COVERED]}>
-      {children}
+      {mounted && children}
     </Inert>
   );
 }

@@ -19,7 +19,7 @@ export function familiarName(name: string): string {
 
 export function longDate(timestamp: string, now: Date = new Date()): string {
   const date = dayjs(timestamp);
-  return date.format(date.isSame(now, 'year') ? 'ddd D MMM' : 'D MMM YYYY');
+  return date.format(date.year() === now.getFullYear() ? 'ddd D MMM' : 'D MMM YYYY');
 }
 
 export const shortDate = (timestamp: string): string => dayjs(timestamp).format('D MMM');

@@ -2,7 +2,7 @@ import type { Attempt, Briefing } from '@bedside/contract';
 import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { LIST_PROPS } from '../../constants/lists';
+import { LIST_PROPS } from '../listProps';
 import { space } from '../../constants/theme';
 import { useOnline } from '../../store/connection';
 import { nextToSend, type QueuedQuestion } from '../../store/messageQueue';

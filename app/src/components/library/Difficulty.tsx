@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme, type ColorName } from '../../constants/theme';
+import { useFills, type ColorName } from '../../constants/theme';
 import { t } from '../../localization';
 
 const LEVELS = ['easy', 'moderate', 'hard'] as const;
@@ -16,16 +16,13 @@ export function DifficultyBars({
   difficulty: number;
   color?: ColorName;
 }): ReactElement {
-  const backgroundColor = useTheme().colors[color];
+  const fill = useFills()[color];
   return (
     <View style={styles.bars}>
       {LEVELS.map((level, index) => (
         <View
           key={level}
-          style={[
-            styles.bar,
-            { backgroundColor, height: 5 + 3 * index, opacity: index < difficulty ? 1 : 0.25 },
-          ]}
+          style={[styles.bar, styles[level], fill, index >= difficulty && styles.faint]}
         />
       ))}
     </View>
@@ -35,4 +32,8 @@ export function DifficultyBars({
 const styles = StyleSheet.create({
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
   bar: { width: 3, borderRadius: 1 },
+  easy: { height: 5 },
+  moderate: { height: 8 },
+  hard: { height: 11 },
+  faint: { opacity: 0.25 },
 });

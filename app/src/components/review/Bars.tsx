@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { useTheme, type ColorName } from '../../constants/theme';
@@ -23,7 +23,7 @@ export function Bars({ bars, width, height, widest, order }: BarsProps): ReactEl
   const { colors } = useTheme();
   const [due, setDue] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setDue(true), order * STAGGER_MS);
+    const timer = setTimeout(() => startTransition(() => setDue(true)), order * STAGGER_MS);
     return () => clearTimeout(timer);
   }, [order]);
 

@@ -1,5 +1,5 @@
 import type { AttemptDigest, Competency } from '@bedside/contract';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, startTransition, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout, space, useTheme } from '../../constants/theme';
@@ -86,7 +86,7 @@ export const CompetencyChart = memo(function CompetencyChart({
         </Text>
       </View>
       <View
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => startTransition(() => setWidth(nativeEvent.layout.width))}
         style={grouped ? [styles.groups, { marginLeft: SCALE_ROOM }] : styles.rows}
       >
         {grouped && <Scale />}

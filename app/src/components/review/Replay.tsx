@@ -2,7 +2,7 @@ import type { Attempt, DecisionDraft } from '@bedside/contract';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { LIST_PROPS } from '../../constants/lists';
+import { LIST_PROPS } from '../listProps';
 import { layout } from '../../constants/theme';
 import { speakerName, timeline, type Moment } from '../../utils/attempt';
 import { dotted } from '../../utils/format';

@@ -1,6 +1,13 @@
 import type { Attempt } from '@bedside/contract';
 import { LIMITS } from '@bedside/contract/limits';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -39,7 +46,7 @@ function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
 
   const readAloud = usePreferences((preferences) => preferences.readAloud);
   const [sheet, setSheet] = useState<'findings' | 'examine' | null>(null);
-  const examine = useCallback(() => setSheet('examine'), []);
+  const examine = useCallback(() => startTransition(() => setSheet('examine')), []);
   useReplyEffects(attempt.id);
 
   const queued = useUnsent(attempt.id);
@@ -73,7 +80,7 @@ function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
           icon="listChecks"
           label={`${uncovered}/${total}`}
           aria-label={t('findings.counter', { uncovered, total })}
-          onPress={() => setSheet('findings')}
+          onPress={() => startTransition(() => setSheet('findings'))}
         />
         <HintButton attempt={attempt} closeLabel={t('hints.backTo', { name })} />
       </Header>

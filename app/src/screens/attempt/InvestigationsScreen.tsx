@@ -1,6 +1,6 @@
 import type { Attempt, Catalogue, TestCategory } from '@bedside/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { OpenAttempt, StepHeader, useGoToStep } from '../../components/attempt/OpenAttempt';
@@ -14,7 +14,7 @@ import { SearchField } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { ButtonPair, Footer, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { LIST_PROPS } from '../../constants/lists';
+import { LIST_PROPS } from '../../components/listProps';
 import { layout } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/routes';
 import { haptics } from '../../services/haptics';
@@ -60,11 +60,7 @@ function Investigations({ attempt }: { attempt: Attempt }): ReactElement {
   const [confirming, setConfirming] = useState<Test[]>();
 
   const tests = catalogue.data?.tests;
-  const searched = useDeferredValue(words);
-  const rows = useMemo(
-    () => (tests ? grouped(tests, shown, searched) : []),
-    [tests, shown, searched],
-  );
+  const rows = useMemo(() => (tests ? grouped(tests, shown, words) : []), [tests, shown, words]);
   const selectedIds = useDraft(attempt.id, 'testIds');
   const selected = tests?.filter(({ id }) => selectedIds?.includes(id)) ?? [];
   const hasResults = attempt.orders.length > 0;

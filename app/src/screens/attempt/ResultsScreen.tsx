@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { roundEntries, RoundRow } from '../../components/results/RoundRow';
 import { ButtonPair, Footer, Screen } from '../../components/Screen';
-import { LIST_PROPS } from '../../constants/lists';
+import { LIST_PROPS } from '../../components/listProps';
 import { layout } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/routes';
 

@@ -12,11 +12,12 @@ import { TabHeader } from '../../components/Header';
 import { CaseCard } from '../../components/library/CaseCard';
 import { CaseSheet } from '../../components/library/CaseSheet';
 import { WeeklyCard } from '../../components/library/WeeklyCard';
+import { LIST_PROPS } from '../../components/listProps';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { SpecialtyFilter } from '../../components/SpecialtyFilter';
 import { useRefresh } from '../../components/useRefresh';
-import { LIST_PROPS } from '../../constants/lists';
+import { useTopFirst } from '../../components/useTopFirst';
 import { layout } from '../../constants/theme';
 import type { RootNavigation } from '../../navigation/routes';
 import { useOnline } from '../../store/connection';
@@ -44,6 +45,7 @@ export function LibraryScreen(): ReactElement {
     useMemo(() => ({ words, specialty, status }), [words, specialty, status]),
   );
   const shown = useMemo(() => filterCases(cases ?? [], filter), [cases, filter]);
+  const rows = useTopFirst(shown, filter.words);
   const weeklyCase = cases?.find(({ id }) => id === weekly?.caseId);
   const sheetCase = cases?.find(({ id }) => id === sheetCaseId);
 
@@ -79,7 +81,7 @@ export function LibraryScreen(): ReactElement {
       {cases ? (
         <FlatList
           {...LIST_PROPS}
-          data={shown}
+          data={rows}
           extraData={online}
           refreshControl={refreshControl}
           contentContainerStyle={layout.list}

@@ -14,7 +14,7 @@ import { InsightsCard } from '../../components/review/InsightsCard';
 import { Screen } from '../../components/Screen';
 import { SpecialtyFilter } from '../../components/SpecialtyFilter';
 import { useRefresh } from '../../components/useRefresh';
-import { LIST_PROPS } from '../../constants/lists';
+import { LIST_PROPS } from '../../components/listProps';
 import { layout } from '../../constants/theme';
 import type { RootNavigation } from '../../navigation/routes';
 import { useOnline } from '../../store/connection';
