@@ -53,6 +53,8 @@ test('History loads older attempts as it scrolls, and keeps its place', async ({
   subscriber,
 }) => {
   for (let count = 0; count < 56; count += 1) await subscriber.play(ULCER.id);
+  // A browser may report no idle time for as long as it scrolls or shows a spinner.
+  await page.addInitScript(() => void (window.requestIdleCallback = () => 1));
   await subscriber.open(page, '/history');
   await page.getByRole('radio', { name: 'Abandoned' }).click();
   await expect(app.button(/Attempt 55 ·/)).toBeVisible();

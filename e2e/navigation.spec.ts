@@ -88,3 +88,24 @@ test('a wide window gets a centred column', async ({ app, page, learner }) => {
   expect(width).toBeLessThanOrEqual(560);
   expect(x + width / 2).toBeCloseTo(640, 0);
 });
+
+test('a search typed faster than its results are drawn keeps every letter, and clears', async ({
+  app,
+  page,
+  subscriber,
+}) => {
+  await subscriber.open(page);
+  const field = page.getByRole('searchbox');
+  await field.pressSequentially('nearlyfainted');
+  for (let step = 0; step < 'fainted'.length; step += 1) await field.press('ArrowLeft');
+  await field.pressSequentially('x ');
+  await expect(field).toHaveValue('nearlyx fainted');
+  await app.button('Clear filters').click();
+  await expect(field).toHaveValue('');
+
+  await field.pressSequentially('nearly fainted');
+  await expect(app.card(ULCER.title)).toBeVisible();
+  await app.button('Clear search').click();
+  await expect(field).toHaveValue('');
+  await expect(app.screen).toContainText('All cases');
+});

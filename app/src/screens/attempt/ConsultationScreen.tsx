@@ -1,6 +1,7 @@
 import type { Attempt } from '@bedside/contract';
 import { LIMITS } from '@bedside/contract/limits';
 import {
+  memo,
   startTransition,
   useCallback,
   useDeferredValue,
@@ -26,6 +27,7 @@ import { Footer, Screen } from '../../components/Screen';
 import { IconButton } from '../../components/Touchable';
 import { layout, radius, themedStyles } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/routes';
+import type { QueuedQuestion } from '../../store/messageQueue';
 import { useUnsent } from '../../store/outbox';
 import { setReadAloud, usePreferences } from '../../store/preferences';
 import { questionCount, speakerName } from '../../utils/attempt';
@@ -34,12 +36,24 @@ import { dotted, familiarName } from '../../utils/format';
 export function ConsultationScreen({ route }: ScreenProps<'Consultation'>): ReactElement {
   return (
     <OpenAttempt attemptId={route.params.attemptId} step="consultation">
-      {(attempt) => <Consultation attempt={attempt} />}
+      {(attempt) => <LiveConsultation attempt={attempt} />}
     </OpenAttempt>
   );
 }
 
-function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
+interface Props {
+  attempt: Attempt;
+  queued: QueuedQuestion[];
+}
+
+/** Questions and replies are drawn in short slices, so that they never hold up the next keystroke. */
+function LiveConsultation({ attempt }: Pick<Props, 'attempt'>): ReactElement {
+  const queued = useUnsent(attempt.id);
+  const shown = useDeferredValue(useMemo(() => ({ attempt, queued }), [attempt, queued]));
+  return <Consultation {...shown} />;
+}
+
+const Consultation = memo(function Consultation({ attempt, queued }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const goTo = useGoToStep(attempt.id);
@@ -49,7 +63,6 @@ function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
   const examine = useCallback(() => startTransition(() => setSheet('examine')), []);
   useReplyEffects(attempt.id);
 
-  const queued = useUnsent(attempt.id);
   // A question whose reply was lost can already be in the attempt while it is still queued.
   const unsent = useMemo(
     () => queued.filter(({ id }) => !attempt.messages.some((message) => message.id === id)),
@@ -60,15 +73,7 @@ function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
     questionCount(attempt) -
     unsent.filter(({ state }) => state !== 'refused').length;
 
-  // Redrawn in short slices, so that a long conversation never holds up the next keystroke.
   const { case: briefing, messages, exams, hints } = attempt;
-  const conversation = useDeferredValue(
-    useMemo(
-      () => ({ briefing, messages, exams, hints, unsent }),
-      [briefing, messages, exams, hints, unsent],
-    ),
-  );
-
   const { patient, findingCount: total } = briefing;
   const uncovered = attempt.uncoveredFindingIds.length;
   const name = familiarName(speakerName(briefing));
@@ -91,7 +96,7 @@ function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
   return (
     <Screen plain aboveKeyboard header={header} offlineMessage={t('offline.chatBanner')}>
       <Divider />
-      <Conversation {...conversation} onExamine={examine} />
+      <Conversation {...{ briefing, messages, exams, hints, unsent }} onExamine={examine} />
       <Footer>
         <View style={layout.row}>
           <IconButton
@@ -126,7 +131,7 @@ function Consultation({ attempt }: { attempt: Attempt }): ReactElement {
       {sheet === 'examine' && <ExamineSheet attempt={attempt} onClose={() => setSheet(null)} />}
     </Screen>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   speaker: {
