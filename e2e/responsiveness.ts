@@ -12,11 +12,14 @@ const SLOWDOWN = 4;
 const ATTEMPTS = 2000;
 const TURNS = 115;
 const SETTLE_MS = 2000;
+/** Without "-*" Chromium records its default categories too, and the recording makes long tasks. */
+const CATEGORIES = ['-*', 'devtools.timeline', 'disabled-by-default-devtools.timeline'];
 
 interface TraceEvent {
   name: string;
   pid: number;
   tid: number;
+  ts: number;
   /** Elapsed time, in microseconds. */
   dur?: number;
   /** The thread's CPU time, in microseconds. */
@@ -36,22 +39,33 @@ const { values: options, positionals } = parseArgs({
 const baseURL = positionals[0] ?? 'http://127.0.0.1:3000';
 const browser = await chromium.launch({ executablePath: chromiumPath() });
 
-async function timeTasks(page: Page, action: () => Promise<unknown>): Promise<number[]> {
-  // Without "-*" Chromium records its default categories too, and the recording makes long tasks.
-  await browser.startTracing(page, { categories: ['-*', 'disabled-by-default-devtools.timeline'] });
+interface Task {
+  ms: number;
+  /** The engine spent most of it on a full garbage collection. */
+  collecting: boolean;
+}
+
+async function timeTasks(page: Page, action: () => Promise<unknown>): Promise<Task[]> {
+  await browser.startTracing(page, { categories: CATEGORIES });
   await action();
   await page.waitForTimeout(SETTLE_MS);
   const { traceEvents } = JSON.parse(String(await browser.stopTracing())) as {
     traceEvents: TraceEvent[];
   };
   const mainThreads = traceEvents.filter(({ args }) => args?.name === 'CrRendererMain');
-  return traceEvents
-    .filter(
+  const onMainThread = (name: string): TraceEvent[] =>
+    traceEvents.filter(
       (event) =>
-        event.name === 'RunTask' &&
+        event.name === name &&
         mainThreads.some(({ pid, tid }) => pid === event.pid && tid === event.tid),
-    )
-    .map(({ dur = 0, tdur = 0 }) => Math.round((options.throttle ? dur : SLOWDOWN * tdur) / 1000));
+    );
+  const collections = onMainThread('MajorGC');
+  return onMainThread('RunTask').map(({ ts, dur = 0, tdur = 0 }) => ({
+    ms: Math.round((options.throttle ? dur : SLOWDOWN * tdur) / 1000),
+    collecting: collections.some(
+      (gc) => gc.ts >= ts && gc.ts < ts + dur && 2 * (gc.dur ?? 0) > dur,
+    ),
+  }));
 }
 
 /** A long action is traced in rounds, which keeps each trace small. */
@@ -61,13 +75,15 @@ async function measure(
   action: () => Promise<unknown>,
   rounds = 1,
 ): Promise<void> {
-  let tasks: number[] = [];
+  let tasks: Task[] = [];
   for (let round = 0; round < rounds; round += 1)
     tasks = tasks.concat(await timeTasks(page, action));
-  tasks.sort((a, b) => b - a);
-  console.log(
-    `${name}: longest ${tasks[0]} ms, ${tasks.filter((task) => task > 100).length} over 100 ms`,
-  );
+  tasks.sort((a, b) => b.ms - a.ms);
+  const cause = tasks[0]?.collecting
+    ? ` (garbage collection; otherwise ${tasks.find(({ collecting }) => !collecting)?.ms} ms)`
+    : '';
+  const over = tasks.filter(({ ms }) => ms > 100).length;
+  console.log(`${name}: longest ${tasks[0]?.ms} ms${cause}, ${over} over 100 ms`);
 }
 
 async function scroll(page: Page, steps: number, pixels: number): Promise<void> {
