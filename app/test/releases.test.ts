@@ -6,10 +6,12 @@ import { createMessageQueue } from '../src/store/messageQueue';
 import { usePreferences } from '../src/store/preferences';
 import { queries } from '../src/store/queries';
 import { queryClient } from '../src/store/queryClient';
-import firstRelease from './fixtures/0.1.0.json';
 
-test('all that release 0.1.0 left on a device opens, and its queued questions go out', async () => {
-  await AsyncStorage.multiSet(Object.entries(firstRelease));
+const RELEASES = ['0.1.0', '0.2.0'];
+
+test.each(RELEASES)('what %s left on a device opens, and its queue goes out', async (release) => {
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(Object.entries(jest.requireActual(`./fixtures/${release}.json`)));
   await Promise.all(
     [useSession, useDrafts, usePreferences].map(({ persist }) => persist.rehydrate()),
   );
