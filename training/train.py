@@ -31,7 +31,12 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--rate", type=float, default=1.2e-3, help="the peak learning rate")
     parser.add_argument("--seed", type=int, default=1)
     parser.add_argument("--threads", type=int, default=2)
-    parser.add_argument("--start-from", type=Path, help="an earlier adapter with the same topics")
+    parser.add_argument(
+        "--start-from",
+        type=Path,
+        nargs="+",
+        help="an earlier adapter with the same topics, or several branches of one to average",
+    )
     parser.add_argument("--only", choices=["adapter", "ngrams"], help="train one model of the two")
     parser.add_argument("--out", type=Path, default=ROOT / "server" / "weights")
     return parser.parse_args()
@@ -60,10 +65,12 @@ def train_adapter(
 ) -> None:
     network = Network()
     if arguments.start_from:
-        for name, value in load_file(arguments.start_from).items():
-            network.trained()[name].data.copy_(value)
+        earlier = [load_file(path) for path in arguments.start_from]
+        for name, parameter in network.trained().items():
+            parameter.data.copy_(torch.stack([each[name].float() for each in earlier]).mean(0))
     else:
         network.start_at_centroids(turns.written(), tokenizer)
+    network.train()
 
     parameters = list(network.trained().values())
     optimiser = torch.optim.AdamW(

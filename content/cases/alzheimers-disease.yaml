@@ -127,7 +127,7 @@ findings:
     topics: [memory.timing]
     tells: [day to day]
     why: Marked fluctuation suggests delirium or Lewy body disease.
-    question: Does her memory problem come and go?
+    question: Does the forgetfulness come and go?
     nudge: Ask whether she has good and bad spells.
     direction: Variation over hours would point elsewhere.
   function:

@@ -142,7 +142,7 @@ findings:
     topics: [anxiety.onset, psychosis.onset]
     tells: [eight months]
     why: The diagnosis needs at least a month of symptoms, which excludes a brief psychotic episode.
-    question: How long have you felt on edge?
+    question: When did the anxiety start?
     nudge: Establish how long this has lasted.
     direction: Duration separates several conditions that look alike on the day.
   decline:

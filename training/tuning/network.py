@@ -39,7 +39,7 @@ class Network(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.bert = AutoModel.from_pretrained(
-            MODEL, add_pooling_layer=False, hidden_dropout_prob=0, attention_probs_dropout_prob=0
+            MODEL, add_pooling_layer=False, attention_probs_dropout_prob=0
         )
         for name, parameter in self.bert.named_parameters():
             parameter.requires_grad = "LayerNorm" in name or "bias" in name or "token_type" in name

@@ -85,12 +85,12 @@ class Turns:
     def main_line(self) -> Line:
         sources = (
             (32, self.question),
-            (42, lambda: self.random.choice(self.consultations)),
+            (39, lambda: self.random.choice(self.consultations)),
             (4, lambda: self.random.choice(self.compounds)),
             (6, lambda: self.random.choice(self.follow_ups)),
             (4, lambda: self.from_template("follow-up")),
-            (7, lambda: self.random.choice(self.acts)),
-            (3, lambda: self.from_template("act")),
+            (8, lambda: self.random.choice(self.acts)),
+            (5, lambda: self.from_template("act")),
             (2, lambda: self.from_template("echo")),
         )
         weights, makers = zip(*sources, strict=True)

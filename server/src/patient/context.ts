@@ -8,13 +8,6 @@ import type { Ask, Understanding } from './understand/types.ts';
 /** Topics that give nothing away, and so are better answered than asked back about. */
 const HARMLESS = ['complaint', 'tell-more', 'anything-else'];
 
-const ONLY_THANKS =
-  /^(?:ok(?:ay)?,? )?thank(?:s| you) for (?:telling me|sharing)(?: (?:all|about|this|that|with me))*[.!]?$/i;
-
-/** A habit of taking painkillers, as against what was tried for this symptom. */
-const TAKES_PAINKILLERS =
-  /\b(?:take|taking|use|using|on) (?:any |regular )*pain ?killers\b(?! for)/i;
-
 const MAX_PAINS = 2;
 
 const plain = (text: string): string => splitWords(text).join(' ').toLowerCase();
@@ -61,17 +54,11 @@ export function inContext(
   const { asks, act, shortlist } = heard;
   if (act === 'yes' && memory.pending) return { asks: [memory.pending, ...asks], act, shortlist };
 
-  // The matcher can take it for a follow-up, since it is short and comes after an answer.
-  if (ONLY_THANKS.test(question)) return { asks: [], act: 'thanks', shortlist };
-
   const isRefused = act === 'wants-answer' || act === 'out-of-role';
   if (asks.length <= 1 && !isRefused && asksAboutPainAnywhere(question)) {
     const painful = Object.keys(record.symptoms).filter((symptom) => isPainful(record, symptom));
     const topics = painful.length ? painful.slice(0, MAX_PAINS) : [NO_PAIN];
     return { asks: topics.map((topic): Ask => ({ topic })), shortlist };
-  }
-  if (asks.length <= 1 && !isRefused && TAKES_PAINKILLERS.test(question)) {
-    return { asks: [{ topic: 'anti-inflammatories' }, { topic: 'medication' }], shortlist };
   }
   return withoutNeedlessDoubt(record, memory, heard);
 }

@@ -12,8 +12,10 @@ const WORD_BONUSES = [
   { fromRank: 3000, bonus: 0.3 },
   { fromRank: 500, bonus: 0.15 },
 ];
-/** The closeness needed where no shared topic is understood, and where one is. */
+/** The closeness needed where the turn asks no shared topic, and where it does. */
 const NEEDED = { alone: 0.62, contested: 0.78 };
+/** A word in common is chance unless the meanings are at least this similar. */
+const RELATED = 0.42;
 /** How much closer an example must be than the description of the shared topic it displaces. */
 const CLEARLY_CLOSER = 0.2;
 
@@ -29,10 +31,17 @@ export interface AddedMatch {
   displaced: string[];
 }
 
-/** The added topic that a clause asks about, given the shared topics heard in it. */
+export interface HeardClause {
+  clause: string;
+  /** The shared topics heard in this clause. */
+  heard: string[];
+  /** Whether any part of the turn asks a shared topic. */
+  isContested: boolean;
+}
+
+/** The added topic that a clause asks about. */
 export type AddedTopicMatcher = (
-  clause: string,
-  heard: string[],
+  clause: HeardClause,
   topics: AddedTopic[],
 ) => Promise<AddedMatch | undefined>;
 
@@ -65,18 +74,21 @@ export function createAddedTopicMatcher(
   const sharedStems = (a: Profile, b: Profile) =>
     b.stems.filter((stem) => a.stems.some((other) => isSameStem(stem, other)));
   const wordBonus = (a: Profile, b: Profile) => Math.max(0, ...sharedStems(a, b).map(bonusFor));
-  const closeness = async (a: Profile, b: Profile) =>
-    similarity(await a.vector(), await b.vector()) + wordBonus(a, b);
+  async function closeness(a: Profile, b: Profile): Promise<number> {
+    const inMeaning = similarity(await a.vector(), await b.vector());
+    return inMeaning < RELATED ? inMeaning : inMeaning + wordBonus(a, b);
+  }
 
-  return async (clause, heard, topics) => {
+  return async ({ clause, heard, isContested }, topics) => {
     const asked = profileOf(clause);
+    const needed = isContested ? NEEDED.contested : NEEDED.alone;
     let best: { id: string; example: Profile; closeness: number } | undefined;
     for (const { id, examples } of topics) {
       for (const example of examples.map((text) => profiles.memo(text))) {
         // Most turns plainly ask a shared topic, and this spares them a second run of the encoder.
         if (heard.length > 0 && !wordBonus(asked, example) && asked.text !== example.text) continue;
         const match = { id, example, closeness: await closeness(asked, example) };
-        if (match.closeness > (best?.closeness ?? NEEDED.alone)) best = match;
+        if (match.closeness > (best?.closeness ?? needed)) best = match;
       }
     }
     if (!best) return undefined;
@@ -89,7 +101,7 @@ export function createAddedTopicMatcher(
     const displaced = heard.filter((topic) => !isListed(topic));
     for (const topic of displaced) {
       const rival = await closeness(asked, described(topic));
-      if (best.closeness < Math.max(NEEDED.contested, rival + CLEARLY_CLOSER)) return undefined;
+      if (best.closeness < rival + CLEARLY_CLOSER) return undefined;
     }
     return { id: best.id, displaced };
   };

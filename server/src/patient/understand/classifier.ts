@@ -4,7 +4,7 @@ import type { Utterance } from './types.ts';
 import type { Trained } from './weights.ts';
 
 const MAX_TOKENS = 256;
-const NGRAM_SHARE = 0.4;
+const NGRAM_SHARE = 0.35;
 
 export interface Rating {
   /** A topic or an act. */

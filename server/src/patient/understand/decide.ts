@@ -2,20 +2,22 @@ import { TOPICS } from '../topics.ts';
 import type { Rating } from './classifier.ts';
 import type { Act } from './types.ts';
 
-// Scores are log odds. These limits were chosen on the tuning half of the evaluation sets.
+// Scores are log odds. docs/understanding.md says how these limits were chosen.
 const CONFIDENT = -0.25;
 /** A further topic needs more, and most if it is read from the same words as one already taken. */
 const FURTHER = { elsewhere: 0.5, inSameWords: 1 };
 const OWN_ILLNESS_TOO = 1.5;
 const OWN_PAST_TOO = /\b(before|yourself|first time|you ever|you or)\b/;
 /** The best topic needs less, if it is clear of the next. */
-const LEADING = { score: -2, margin: 1 };
+const LEADING = { score: -1.5, margin: 0.5 };
 const PLAUSIBLE = -3;
 const WORTH_ASKING_BACK = -5.5;
 /** With something already understood, the patient asks about a likely second question or a tie. */
-const WORTH_ASKING_AS_WELL = { score: -2.2, margin: 2.5 };
+const WORTH_ASKING_AS_WELL = { score: -1.7, margin: 4.5 };
 /** The lead over a doubtful topic at which an act stops it being answered, or asked about. */
 const OVERRULES = { answer: -1, askBack: 3 };
+/** Advice names many symptoms. One that is this weak, and this far behind it, is not being asked. */
+const WITHIN_ADVICE = { score: 1, lead: 3 };
 const PLAIN_ACT = 1;
 const SAME_WORDS_TOKENS = 1.5;
 const SAME_PHRASE_TOKENS = 3;
@@ -94,6 +96,14 @@ export function decide(ratings: Rating[], text: string): Decision {
   const refused = acts.find(({ label }) => REFUSED.has(label));
   if (refused && refused.score > Math.max(Math.min(best.score, PLAIN_ACT), PLAUSIBLE)) {
     return { asked: [], act: refused.label as Act, mayAsk: refused.score < PLAIN_ACT };
+  }
+
+  const advice = acts.find(({ label }) => label === 'explanation')!;
+  if (
+    best.score < WITHIN_ADVICE.score &&
+    advice.score > Math.max(best.score, 0) + WITHIN_ADVICE.lead
+  ) {
+    return { asked: [], act: act.label as Act, mayAsk: false };
   }
 
   const isQuestion = text.endsWith('?');

@@ -6,11 +6,12 @@ import { clausesOf } from './clauses.ts';
 import { decide, type Decision } from './decide.ts';
 import { createNormaliser } from './normalise.ts';
 import { createSubjectFinder } from './subjects.ts';
-import type { AddedTopic, Ask, Understander } from './types.ts';
+import type { Act, AddedTopic, Ask, Understander } from './types.ts';
 import { readTrained } from './weights.ts';
 
 const SHORTLIST_LENGTH = 12;
 const SHORTEST_CLAUSE_WORDS = 3;
+const REMARKS: string[] = ['summary', 'explanation', 'empathy'] satisfies Act[];
 
 /** Understands a learner with the tuned encoder, inside this process. */
 export async function createUnderstander(encoder: Encoder): Promise<Understander> {
@@ -24,19 +25,31 @@ export async function createUnderstander(encoder: Encoder): Promise<Understander
   const matchAdded = createAddedTopicMatcher(encoder, normalise, vocabulary);
 
   /** Lets a case's own topic take the place of whatever was heard in the same clause. */
-  async function withAdded(text: string, heard: Decision, topics: AddedTopic[]): Promise<Decision> {
+  async function withAdded(
+    text: string,
+    ratings: Rating[],
+    topics: AddedTopic[],
+  ): Promise<Decision> {
+    const heard = decide(ratings, text);
     if (topics.length === 0 || !heard.mayAsk) return heard;
+    const remarks = ratings.filter(({ label, score }) => REMARKS.includes(label) && score > 0);
+    const isContested = heard.asked.length > 0;
     const clauses = clausesOf(text, encoder.tokenise);
     const asked: Decision['asked'] = [];
     let start = 0;
     for (const { text: clause, end } of clauses) {
-      const within = heard.asked.filter(({ position }) => position >= start && position < end);
-      const rivals = within.map(({ label }) => label);
-      const isFiller =
+      const isWithin = ({ position }: { position: number }) => position >= start && position < end;
+      const within = heard.asked.filter(isWithin);
+      const isRemark =
         clauses.length > 1 &&
         !clause.endsWith('?') &&
-        clause.split(' ').length < SHORTEST_CLAUSE_WORDS;
-      const match = isFiller ? undefined : await matchAdded(clause, rivals, topics);
+        (clause.split(' ').length < SHORTEST_CLAUSE_WORDS || remarks.some(isWithin));
+      const match = isRemark
+        ? undefined
+        : await matchAdded(
+            { clause, heard: within.map(({ label }) => label), isContested },
+            topics,
+          );
       asked.push(...within.filter(({ label }) => !match?.displaced.includes(label)));
       if (match && !asked.some(({ label }) => label === match.id)) {
         asked.push({ label: match.id, position: start });
@@ -54,7 +67,7 @@ export async function createUnderstander(encoder: Encoder): Promise<Understander
         lastQuestion: normalise(lastQuestion),
         lastAnswer,
       });
-      const { asked, unsure, act } = await withAdded(text, decide(ratings, text), addedTopics);
+      const { asked, unsure, act } = await withAdded(text, ratings, addedTopics);
 
       const toAsk = ({ label, position }: Pick<Rating, 'label' | 'position'>): Ask => {
         const hasSubject = TOPICS.get(label)?.kind === 'attribute' || label === 'tell-more';
