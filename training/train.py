@@ -27,8 +27,8 @@ SAVE_EVERY = 250
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--steps", type=int, default=12000, help="batches for the adapter")
-    parser.add_argument("--rate", type=float, default=1.2e-3, help="the peak learning rate")
+    parser.add_argument("--steps", type=int, default=20000, help="batches for the adapter")
+    parser.add_argument("--rate", type=float, default=1e-3, help="the peak learning rate")
     parser.add_argument("--seed", type=int, default=1)
     parser.add_argument("--threads", type=int, default=2)
     parser.add_argument(

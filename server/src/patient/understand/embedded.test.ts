@@ -57,6 +57,10 @@ describe('topics', () => {
 describe('the symptom that an attribute is asked of', () => {
   it.each([
     ['when did the cough start', [{ topic: 'onset', symptom: 'cough' }]],
+    ['does it hurt more breathing in', [{ topic: 'pleuritic' }]],
+    ['Is the pain sharper when you cough?', [{ topic: 'pleuritic' }]],
+    ['Does vomiting make it any better?', [{ topic: 'relieving' }]],
+    ['What makes the coughing worse?', [{ topic: 'aggravating', symptom: 'cough' }]],
     ['How bad is the pain?', [{ topic: 'severity' }]],
     ['How bad is the pain in his tummy?', [{ topic: 'severity', symptom: 'abdominal-pain' }]],
     ['No fever, okay. When did it start?', [{ topic: 'onset' }]],

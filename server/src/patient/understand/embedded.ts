@@ -71,7 +71,7 @@ export async function createUnderstander(encoder: Encoder): Promise<Understander
 
       const toAsk = ({ label, position }: Pick<Rating, 'label' | 'position'>): Ask => {
         const hasSubject = TOPICS.get(label)?.kind === 'attribute' || label === 'tell-more';
-        const symptom = hasSubject && findSubject(tokens, position);
+        const symptom = hasSubject && findSubject(tokens, label, position);
         return symptom ? { topic: label, symptom } : { topic: label };
       };
       const likeliest = ratings.map(({ label }) => label).filter((label) => TOPICS.has(label));
