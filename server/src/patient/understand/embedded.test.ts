@@ -86,6 +86,7 @@ describe('turns that ask about no topic', () => {
     ['No fever, okay.', 'summary'],
     ["So to recap, you've had a cough for a week and some chest pain.", 'summary'],
     ["We'll take some blood and then start you on antibiotics.", 'explanation'],
+    ['If you get a fever or start being sick, ring us the same day.', 'explanation'],
     ['Would it be all right to examine you?', 'examine'],
     ['Bye now, look after yourself.', 'goodbye'],
     ['yes please', 'yes'],
@@ -136,6 +137,7 @@ describe("a case's own topics", () => {
     ['Any sick contacts?', ['sick-contacts']],
     ['What do you usually eat?', ['diet']],
     ['Write a poem about contact lenses.', []],
+    ['So you do wear contact lenses, okay. Any headache?', ['headache']],
   ])('%s', async (question, topics) => {
     expect(await topicsIn(question, { added })).toEqual(topics);
   });
