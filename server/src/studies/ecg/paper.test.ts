@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { drawingOf } from '../draw.ts';
+import { drawingOf } from '../artists.ts';
 import { LEADS } from '../findings.ts';
 import { PIXELS_PER_MM } from './paper.ts';
 
