@@ -7,7 +7,7 @@ import { listCases } from '../library/queries.ts';
 import type { Services } from '../services.ts';
 import { isDrawn, registerStudies } from './queries.ts';
 
-const PICTURED_TESTS = [...TESTS].filter(([, { picture }]) => picture).map(([id]) => id);
+export const PICTURED_TESTS = [...TESTS].filter(([, { picture }]) => picture).map(([id]) => id);
 
 /**
  * A task that draws every image the library can show, so that no learner waits for one. Each run
